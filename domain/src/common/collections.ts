@@ -1,0 +1,29 @@
+export function sumBy<T>(values: readonly T[], getAmount: (value: T) => number): number {
+  return values.reduce((total, value) => total + getAmount(value), 0);
+}
+
+export function indexById<T extends { id: string }>(values: readonly T[]): Map<string, T> {
+  return new Map(values.map((value) => [value.id, value]));
+}
+
+/** Hermes and Node 20 have no `Map.groupBy`. */
+export function groupBy<T, Key>(values: readonly T[], getKey: (value: T) => Key): Map<Key, T[]> {
+  const groups = new Map<Key, T[]>();
+  for (const value of values) {
+    const key = getKey(value);
+    const group = groups.get(key);
+    if (group === undefined) groups.set(key, [value]);
+    else group.push(value);
+  }
+  return groups;
+}
+
+/** Returns the first `pageSize` of `rows` and, if more follow, the cursor of the last one returned. */
+export function paginate<T>(
+  rows: readonly T[],
+  pageSize: number,
+  getCursor: (row: T) => number,
+): { rows: T[]; nextCursor: number | null } {
+  const lastRow = rows.length > pageSize ? rows[pageSize - 1] : undefined;
+  return { rows: rows.slice(0, pageSize), nextCursor: lastRow === undefined ? null : getCursor(lastRow) };
+}
