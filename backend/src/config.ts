@@ -1,0 +1,42 @@
+import { emailSchema } from '@muselet/domain';
+import { z } from 'zod';
+
+const MIN_AUTH_SECRET_LENGTH = 32;
+
+const listSchema = z.string().transform((text) => text.split(/[\s,;]+/).filter((entry) => entry !== ''));
+
+export const databaseConfigSchema = z.object({
+  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must be a postgres:// address'),
+});
+
+export const serverConfigSchema = databaseConfigSchema.extend({
+  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// address' }),
+  MAIL_FROM: z
+    .string()
+    .regex(/^([^<>]*<[^@\s]+@[^@\s]+>|[^@\s<>]+@[^@\s<>]+)$/, 'must be an address or "Name <address>"'),
+  PUBLIC_URL: z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// address' }),
+  AUTH_SECRET: z
+    .string()
+    .min(MIN_AUTH_SECRET_LENGTH, `must have at least ${MIN_AUTH_SECRET_LENGTH} characters`),
+  SIGNUP_ALLOWLIST: listSchema.pipe(
+    z.array(z.union([z.literal('*'), emailSchema])).min(1, 'must be * or a comma-separated list of emails'),
+  ),
+  PORT: z.coerce.number('must be a port number').int().min(0).max(65_535).default(3000),
+  HOST: z.string().default('0.0.0.0'),
+  TRUSTED_PROXIES: listSchema.default([]),
+  LOG_LEVEL: z.enum(['error', 'warn', 'info', 'debug']).default('info'),
+});
+
+/** Throws an error that names each missing or invalid variable, and none of their values. */
+export function readConfig<Schema extends z.ZodType>(
+  schema: Schema,
+  environment: NodeJS.ProcessEnv,
+): z.output<Schema> {
+  const result = schema.safeParse(environment);
+  if (result.success) return result.data;
+  const problems = result.error.issues.map(({ path, message }) => {
+    const name = String(path[0]);
+    return environment[name] === undefined ? `${name} is not set` : `${name} is invalid: ${message}`;
+  });
+  throw new Error(problems.join('\n'));
+}

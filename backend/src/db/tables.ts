@@ -1,0 +1,92 @@
+import type {
+  CashMove,
+  Customer,
+  EditHistory,
+  Item,
+  LedgerSale,
+  Member,
+  NumberRange,
+  Payment,
+  PeriodClosing,
+  ReceiptEmail,
+  Register,
+  RejectedRecord,
+  SaleLine,
+  SaleStockMove,
+  ShopFields,
+  StoredStockMove,
+  VoidedRange,
+  ZReport,
+  ZReportSummary,
+} from '@muselet/domain';
+import type { Generated, GeneratedAlways } from 'kysely';
+
+interface ShopOwned {
+  shopId: string;
+}
+
+interface ListedInZ extends ShopOwned {
+  zNumber: number;
+}
+
+export interface SalePart extends ShopOwned {
+  ledgerSequence: number;
+  position: number;
+  saleId: string;
+}
+
+interface ShopsTable extends ShopFields {
+  id: Generated<string>;
+  createdByUserId: string;
+  creationRequestId: string | null;
+  revision: Generated<number>;
+  /** The revision at which anything in `ShopProfile` last changed. */
+  profileRevision: Generated<number>;
+  itemCount: Generated<number>;
+  customerCount: Generated<number>;
+  lastReservedNumber: Generated<number>;
+  lastLedgerSequence: Generated<number>;
+  lastSaleHash: Generated<string>;
+  zCounter: Generated<number>;
+  earliestOpenDay: string | null;
+}
+
+interface StockMovesTable extends ShopOwned, Omit<StoredStockMove, 'reason'> {
+  reason: StoredStockMove['reason'] | SaleStockMove['reason'];
+  ledgerSequence: number | null;
+  position: number | null;
+  saleId: string | null;
+}
+
+/** A row with one column for each of `Columns`, and the other fields of `Entity` in `details`. */
+type WithDetails<Entity, Columns extends keyof Entity> = Pick<Entity, Columns> & {
+  details: Omit<Entity, Columns>;
+};
+
+export interface Tables {
+  users: { id: Generated<string>; email: string };
+  signInCodes: { emailHash: string; codeHash: string; failedTryCount: number; expiresAt: string };
+  rateLimits: { key: string; hitCount: number; expiresAt: string };
+  sessions: { id: Generated<string>; userId: string; refreshTokenHash: string; expiresAt: string };
+  accessTokens: { tokenHash: string; sessionId: string; expiresAt: string };
+  shops: ShopsTable;
+  members: Omit<Member, 'id'> & { id: Generated<string>; removedAt: string | null };
+  items: Item & { editHistory: EditHistory };
+  customers: Customer & { editHistory: EditHistory };
+  registers: ShopOwned & Register;
+  numberBlocks: ShopOwned & NumberRange & { deviceId: string; requestId: string; reservedAt: string };
+  voidedRanges: ListedInZ & VoidedRange;
+  sales: Omit<LedgerSale, 'lines' | 'payments' | 'stockMoves'> & { transactionId: GeneratedAlways<string> };
+  saleLines: SalePart & SaleLine;
+  payments: SalePart & Payment;
+  stockMoves: StockMovesTable;
+  cashMoves: ListedInZ & CashMove & { arrivalOrder: GeneratedAlways<number> };
+  rejectedRecords: ListedInZ &
+    RejectedRecord & { deviceId: string; pushedByMemberId: string; rejectedAt: string };
+  /** `email` is erased once the message is sent or refused. */
+  receiptEmails: ShopOwned & Omit<ReceiptEmail, 'email'> & { email: string | null };
+  zReports: WithDetails<ZReport, keyof ZReportSummary | 'shopId' | 'lastLedgerSequence' | 'checksum'> & {
+    requestId: string;
+  };
+  periodClosings: WithDetails<PeriodClosing, 'shopId' | 'period' | 'zNumber' | 'checksum'>;
+}

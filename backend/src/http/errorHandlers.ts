@@ -1,0 +1,24 @@
+import { ApiError } from '@muselet/domain';
+import type { FastifyError, FastifyInstance } from 'fastify';
+
+const MAX_MESSAGE_LENGTH = 500;
+
+function toApiError(error: FastifyError | ApiError): ApiError {
+  if (error instanceof ApiError) return error;
+  const { statusCode = 500 } = error;
+  if (statusCode >= 500) return new ApiError('internal_error', 'The request failed; see the server log');
+  if (statusCode === 413) return new ApiError('payload_too_large', error.message);
+  if (statusCode === 429) return new ApiError('rate_limited', error.message);
+  return new ApiError('invalid_request', error.message.slice(0, MAX_MESSAGE_LENGTH));
+}
+
+export function registerErrorHandlers(server: FastifyInstance): void {
+  server.setErrorHandler<FastifyError | ApiError>((error, request, reply) => {
+    const { status, code, message, blockers } = toApiError(error);
+    if (status >= 500) request.log.error({ err: error }, 'Request failed');
+    return reply.code(status).send({ code, message, blockers });
+  });
+  server.setNotFoundHandler(() => {
+    throw new ApiError('not_found', 'No route matches this method and path');
+  });
+}

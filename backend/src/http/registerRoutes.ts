@@ -1,0 +1,67 @@
+import { getPathParameterNames, ROUTES, type RouteDefinition, type RouteName } from '@muselet/domain';
+import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
+import { z } from 'zod';
+import { authorizeRequest } from '../auth/authorization';
+import type { ServerContext } from '../context';
+import type { Handlers } from './handlerTypes';
+
+type UntypedHandler = (context: ServerContext, input: object) => Promise<unknown>;
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    handlerContext: ServerContext;
+  }
+}
+
+/** Splits the route's input schema into Fastify's path, query and body schemas. */
+function buildRequestSchema({ method, path, input }: RouteDefinition): FastifySchema {
+  const parameterNames = getPathParameterNames(path);
+  const entries = Object.entries(input.shape);
+  const parameters = entries.filter(([name]) => parameterNames.includes(name));
+  const fields = entries.filter(([name]) => !parameterNames.includes(name));
+  return {
+    ...(parameters.length > 0 && { params: z.object(Object.fromEntries(parameters)) }),
+    ...(fields.length > 0 && {
+      [method === 'GET' ? 'querystring' : 'body']: z.object(Object.fromEntries(fields)),
+    }),
+  };
+}
+
+function getValidatedInput(request: FastifyRequest, schema: FastifySchema): object {
+  return {
+    ...(schema.querystring !== undefined && (request.query as object)),
+    ...(schema.body !== undefined && (request.body as object)),
+    ...(request.params as object),
+  };
+}
+
+export function registerRoutes(server: FastifyInstance, context: ServerContext, handlers: Handlers): void {
+  const ipRateLimit = {
+    max: context.signInLimits.requestsPerIp.max,
+    timeWindow: context.signInLimits.requestsPerIp.windowMs,
+  };
+  server.decorateRequest('handlerContext');
+
+  for (const [name, route] of Object.entries<RouteDefinition>(ROUTES)) {
+    // `Handlers` pairs each name with its own context and input types, which a loop cannot express.
+    const handle = handlers[name as RouteName] as UntypedHandler;
+    const schema = buildRequestSchema(route);
+    server.route({
+      method: route.method,
+      url: route.path,
+      schema,
+      config: { rateLimit: route.isRateLimitedByIp === true && ipRateLimit },
+      // Authorization comes before the body is read, so a stranger's upload is never parsed.
+      onRequest: async (request) => {
+        request.handlerContext = await authorizeRequest(context, route.access, request.headers);
+      },
+      handler: async (request, reply) => {
+        const output = await handle(request.handlerContext, getValidatedInput(request, schema));
+        return reply
+          .header('cache-control', 'no-store')
+          .code(output === undefined ? 204 : 200)
+          .send(output);
+      },
+    });
+  }
+}

@@ -1,0 +1,32 @@
+import type { LedgerReader } from '@muselet/domain';
+import { readSnapshot, type Database } from '../db/database';
+import { listVoidedRanges } from '../registers/registerQueries';
+import { getShopRow } from '../shops/shopQueries';
+import { listCashMoves } from '../zReports/openDay';
+import { findZReport, listPeriodClosings } from '../zReports/zReportQueries';
+import { readSalePages } from './saleQueries';
+
+/** Calls `read` with a reader on one snapshot, so that sales and closes can continue meanwhile. */
+export function readLedger<Result>(
+  db: Database,
+  shopId: string,
+  read: (reader: LedgerReader) => Promise<Result>,
+): Promise<Result> {
+  return readSnapshot(db, async (snapshot) =>
+    read({
+      counters: await getShopRow(snapshot, shopId),
+      readSalePages: (afterSequence, throughSequence) =>
+        readSalePages(snapshot, shopId, afterSequence, throughSequence),
+      async readClosedDay(zNumber) {
+        const zReport = await findZReport(snapshot, shopId, { number: zNumber });
+        if (zReport === null) return null;
+        return {
+          zReport,
+          cashMoves: await listCashMoves(snapshot, shopId, zNumber),
+          voidedRanges: await listVoidedRanges(snapshot, shopId, zNumber),
+          periodClosings: await listPeriodClosings(snapshot, shopId, [zNumber]),
+        };
+      },
+    }),
+  );
+}

@@ -1,0 +1,31 @@
+import { readConfig, serverConfigSchema } from './config';
+import { connectDatabase } from './db/database';
+import { migrateDatabase } from './db/migrate';
+import { createSmtpMailer } from './mail/smtpMailer';
+import { runCommand } from './runCommand';
+import { buildServer } from './server';
+
+runCommand(async () => {
+  const config = readConfig(serverConfigSchema, process.env);
+  const { db, pool } = await connectDatabase(config.DATABASE_URL);
+  await migrateDatabase({ db, pool });
+
+  const server = await buildServer({
+    db,
+    pool,
+    mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
+    publicUrl: config.PUBLIC_URL,
+    authSecret: config.AUTH_SECRET,
+    signupAllowlist: config.SIGNUP_ALLOWLIST,
+    trustedProxies: config.TRUSTED_PROXIES,
+    logger: { level: config.LOG_LEVEL },
+  });
+
+  const shutDown = async (): Promise<void> => {
+    // `close` stops accepting connections and waits for the requests, messages and jobs in flight.
+    await server.close();
+    await db.destroy();
+  };
+  for (const signal of ['SIGTERM', 'SIGINT']) process.once(signal, () => runCommand(shutDown));
+  await server.listen({ port: config.PORT, host: config.HOST });
+});

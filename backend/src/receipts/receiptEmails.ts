@@ -1,0 +1,50 @@
+import { buildReceiptTicket, renderTicketHtml, renderTicketText, type ReceiptEmail } from '@muselet/domain';
+import type { ServerContext } from '../context';
+import { insertRows } from '../db/bulkWrite';
+import type { Database } from '../db/database';
+import { enqueueJobs } from '../jobs/jobQueue';
+import { getSaleDetail } from '../ledger/saleDetails';
+import { isRecipientRefusal } from '../mail/smtpErrors';
+
+export async function queueReceiptEmails(
+  db: Database,
+  shopId: string,
+  requests: readonly ReceiptEmail[],
+): Promise<void> {
+  await insertRows(
+    db,
+    'receiptEmails',
+    requests.map((request) => ({ ...request, shopId })),
+  );
+  await enqueueJobs(
+    db,
+    'sendReceiptEmail',
+    requests.map(({ id }) => id),
+  );
+}
+
+export async function sendReceiptEmail({ db, mailer, log }: ServerContext, id: string): Promise<void> {
+  const request = await db
+    .selectFrom('receiptEmails')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
+  if (request.email === null) return;
+
+  const sale = await getSaleDetail(db, request.shopId, request.saleId);
+  const ticket = buildReceiptTicket(sale, request);
+  const shopName = sale.receiptContext.shop.name;
+  try {
+    await mailer.send({
+      to: request.email,
+      fromName: shopName,
+      subject: `${shopName} – ${ticket.name}`,
+      text: renderTicketText(ticket),
+      html: renderTicketHtml(ticket),
+    });
+  } catch (error) {
+    if (!isRecipientRefusal(error)) throw error;
+    log.warn({ err: error, receiptEmailId: id }, 'The SMTP server refused the recipient of a receipt');
+  }
+  await db.updateTable('receiptEmails').set({ email: null }).where('id', '=', id).execute();
+}

@@ -1,0 +1,53 @@
+import helmet from '@fastify/helmet';
+import rateLimit from '@fastify/rate-limit';
+import { MAX_PUSH_BYTES } from '@muselet/domain';
+import Fastify, { type FastifyInstance } from 'fastify';
+import { validatorCompiler } from 'fastify-type-provider-zod';
+import type { Pool } from 'pg';
+import { generateRandomCode } from './auth/signInCodes';
+import { DEFAULT_SIGN_IN_LIMITS } from './auth/signInLimits';
+import type { ServerContext } from './context';
+import { handlers } from './handlers';
+import { registerErrorHandlers } from './http/errorHandlers';
+import { enableGracefulShutdown } from './http/gracefulShutdown';
+import { LOG_SERIALIZERS } from './http/logging';
+import { registerRoutes } from './http/registerRoutes';
+import { registerJobRunner } from './jobs/jobRunner';
+
+type RequiredOptions = Pick<ServerContext, 'db' | 'mailer' | 'publicUrl' | 'authSecret' | 'signupAllowlist'>;
+type OverridableOptions = Partial<Pick<ServerContext, 'clock' | 'signInLimits' | 'generateSignInCode'>>;
+
+export interface ServerOptions extends RequiredOptions, OverridableOptions {
+  pool: Pool;
+  trustedProxies?: string[];
+  logger: { level: string; stream?: { write(line: string): void } };
+}
+
+export async function buildServer({
+  pool,
+  trustedProxies = [],
+  logger,
+  ...options
+}: ServerOptions): Promise<FastifyInstance> {
+  const server = Fastify({
+    logger: { ...logger, serializers: LOG_SERIALIZERS },
+    trustProxy: trustedProxies.length > 0 && trustedProxies,
+    bodyLimit: MAX_PUSH_BYTES,
+  });
+  const context: ServerContext = {
+    clock: { now: () => new Date() },
+    signInLimits: DEFAULT_SIGN_IN_LIMITS,
+    generateSignInCode: generateRandomCode,
+    ...options,
+    log: server.log,
+    ...enableGracefulShutdown(server),
+  };
+
+  await server.register(helmet);
+  await server.register(rateLimit, { global: false });
+  server.setValidatorCompiler(validatorCompiler);
+  registerErrorHandlers(server);
+  registerRoutes(server, context, handlers);
+  registerJobRunner(server, context, pool);
+  return server;
+}

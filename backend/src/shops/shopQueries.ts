@@ -1,0 +1,48 @@
+import { getShopIdentity, type Shop } from '@muselet/domain';
+import { sql, type Selectable, type Updateable } from 'kysely';
+import type { Database } from '../db/database';
+import type { Tables } from '../db/tables';
+
+export type ShopRow = Selectable<Tables['shops']>;
+
+export function toShop(row: ShopRow): Shop {
+  const { id, defaultVatRate, footer, businessType, zCounter } = row;
+  return { id, ...getShopIdentity(row), defaultVatRate, footer, businessType, zCounter };
+}
+
+export function getShopRow(db: Database, shopId: string): Promise<ShopRow> {
+  return db.selectFrom('shops').selectAll().where('id', '=', shopId).executeTakeFirstOrThrow();
+}
+
+/**
+ * Runs `write` in a transaction that holds the shop's row lock. Every write to a shop takes this lock, which
+ * keeps its revisions, sequences and hash chain in one gapless order across instances.
+ */
+export function runWithShopLock<Result>(
+  { db, shopId }: { db: Database; shopId: string },
+  write: (transaction: Database, shop: ShopRow) => Promise<Result>,
+): Promise<Result> {
+  return db.transaction().execute(async (transaction) => {
+    const shop = await transaction
+      .selectFrom('shops')
+      .selectAll()
+      .where('id', '=', shopId)
+      .forNoKeyUpdate()
+      .executeTakeFirstOrThrow();
+    return write(transaction, shop);
+  });
+}
+
+/** Applies `changes` to the shop row, and makes every device download the `ShopProfile` at its next pull. */
+export function updateShopProfile(
+  db: Database,
+  shopId: string,
+  changes: Updateable<Tables['shops']> = {},
+): Promise<ShopRow> {
+  return db
+    .updateTable('shops')
+    .set({ ...changes, revision: sql`revision + 1`, profileRevision: sql`revision + 1` })
+    .where('id', '=', shopId)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}

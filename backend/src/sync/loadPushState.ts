@@ -1,0 +1,177 @@
+import {
+  indexById,
+  type EditHistory,
+  type LedgerSale,
+  type PushReferences,
+  type PushState,
+  type StoredStockMove,
+  type Versioned,
+} from '@muselet/domain';
+import { sql } from 'kysely';
+import type { Database } from '../db/database';
+import { matchAny } from '../db/expressions';
+import { findSales } from '../ledger/saleQueries';
+import { listRegisters } from '../registers/registerQueries';
+import { listAllMembers } from '../shops/memberQueries';
+import { toShop, type ShopRow } from '../shops/shopQueries';
+import { CASH_MOVE_COLUMNS } from '../zReports/openDay';
+
+interface Loader {
+  db: Database;
+  shopId: string;
+  /** Collects the ids that were found in another shop. */
+  foreignIds: Set<string>;
+}
+
+/** Runs `query`, which looks `ids` up across all shops, and returns the rows of this shop. */
+async function loadOwnRows<Row extends { id: string; shopId: string }>(
+  { shopId, foreignIds }: Loader,
+  ids: readonly string[],
+  query: () => Promise<Row[]>,
+): Promise<Row[]> {
+  const rows = ids.length === 0 ? [] : await query();
+  for (const row of rows) if (row.shopId !== shopId) foreignIds.add(row.id);
+  return rows.filter((row) => row.shopId === shopId);
+}
+
+function indexVersioned<Row extends { id: string; editHistory: EditHistory }>(
+  rows: Row[],
+): Map<string, Versioned<Omit<Row, 'editHistory'>>> {
+  return new Map(rows.map(({ editHistory, ...entity }) => [entity.id, { entity, history: editHistory }]));
+}
+
+async function loadItems(loader: Loader, ids: string[]): Promise<Pick<PushState, 'items' | 'earlyStockQty'>> {
+  const { db, shopId } = loader;
+  const items = indexVersioned(
+    await loadOwnRows(loader, ids, () =>
+      db.selectFrom('items').selectAll().where('id', '=', matchAny(ids)).execute(),
+    ),
+  );
+  const missingIds = ids.filter((id) => !items.has(id));
+  if (missingIds.length === 0) return { items, earlyStockQty: new Map() };
+
+  const sums = await db
+    .selectFrom('stockMoves')
+    .select(({ fn }) => ['itemId', fn.sum<number>('delta').as('stockQty')])
+    .where('shopId', '=', shopId)
+    .where('itemId', '=', matchAny(missingIds))
+    .groupBy('itemId')
+    .execute();
+  return { items, earlyStockQty: new Map(sums.map((row) => [row.itemId, row.stockQty])) };
+}
+
+async function loadCustomers(
+  loader: Loader,
+  ids: string[],
+): Promise<Pick<PushState, 'customers' | 'earlyBalances'>> {
+  const { db, shopId } = loader;
+  const customers = indexVersioned(
+    await loadOwnRows(loader, ids, () =>
+      db.selectFrom('customers').selectAll().where('id', '=', matchAny(ids)).execute(),
+    ),
+  );
+  const missingIds = ids.filter((id) => !customers.has(id));
+  if (missingIds.length === 0) return { customers, earlyBalances: new Map() };
+
+  const { rows } = await sql<{ customerId: string; points: number; totalSpentCents: number }>`
+    select customer_id, sum(points_earned::bigint - points_redeemed) as points, sum(gross_cents) as total_spent_cents
+    from sales where shop_id = ${shopId} and customer_id = any(${missingIds}) group by customer_id
+  `.execute(db);
+  return {
+    customers,
+    earlyBalances: new Map(rows.map(({ customerId, ...balance }) => [customerId, balance])),
+  };
+}
+
+/** Loads the stored sales among `ids` with their refunds. For a new sale, the first lookup finds nothing. */
+async function loadSales(loader: Loader, ids: string[]): Promise<LedgerSale[]> {
+  const { db, shopId } = loader;
+  const rows = await loadOwnRows(loader, ids, () =>
+    db.selectFrom('sales').select(['id', 'shopId']).where('id', '=', matchAny(ids)).execute(),
+  );
+  if (rows.length === 0) return [];
+  const storedIds = matchAny(rows.map((row) => row.id));
+  return findSales(db, shopId, (query) =>
+    query.where((where) => where('id', '=', storedIds).or('originalSaleId', '=', storedIds)),
+  );
+}
+
+async function loadTakenNumbers({ db, shopId }: Loader, numbers: number[]): Promise<Set<number>> {
+  if (numbers.length === 0) return new Set();
+  const rows = await db
+    .selectFrom('sales')
+    .select('number')
+    .where('shopId', '=', shopId)
+    .where('number', '=', matchAny(numbers))
+    .execute();
+  return new Set(rows.map((row) => row.number));
+}
+
+async function loadMoves(
+  loader: Loader,
+  { stockMoveIds, cashMoveIds }: PushReferences,
+): Promise<Pick<PushState, 'stockMoves' | 'cashMoves'>> {
+  const { db } = loader;
+  const stockMoves = await loadOwnRows(loader, stockMoveIds, () =>
+    db
+      .selectFrom('stockMoves')
+      .select([
+        'shopId',
+        'id',
+        'itemId',
+        'delta',
+        'reason',
+        'adjustmentReason',
+        'costCents',
+        'at',
+        'memberId',
+        'revision',
+      ])
+      .where('id', '=', matchAny(stockMoveIds))
+      .where('saleId', 'is', null)
+      .$narrowType<Pick<StoredStockMove, 'reason'>>()
+      .execute(),
+  );
+  const cashMoves = await loadOwnRows(loader, cashMoveIds, () =>
+    db
+      .selectFrom('cashMoves')
+      .select(['shopId', ...CASH_MOVE_COLUMNS])
+      .where('id', '=', matchAny(cashMoveIds))
+      .execute(),
+  );
+  return {
+    stockMoves: indexById(stockMoves.map(({ shopId: _shopId, ...move }) => move)),
+    cashMoves: indexById(cashMoves.map(({ shopId: _shopId, ...move }) => move)),
+  };
+}
+
+async function loadReceiptEmailIds(loader: Loader, ids: string[]): Promise<Set<string>> {
+  const rows = await loadOwnRows(loader, ids, () =>
+    loader.db.selectFrom('receiptEmails').select(['id', 'shopId']).where('id', '=', matchAny(ids)).execute(),
+  );
+  return new Set(rows.map((row) => row.id));
+}
+
+/** Loads what a push can read, with a fixed number of queries. `db` must hold the shop's row lock. */
+export async function loadPushState(
+  db: Database,
+  shop: ShopRow,
+  references: PushReferences,
+): Promise<PushState> {
+  const { id: shopId, revision, lastLedgerSequence, lastSaleHash, itemCount, customerCount } = shop;
+  const loader = { db, shopId, foreignIds: new Set<string>() };
+  const registers = await listRegisters(db, shopId);
+  return {
+    shop: toShop(shop),
+    counters: { revision, lastLedgerSequence, lastSaleHash, itemCount, customerCount },
+    members: indexById(await listAllMembers(db, shopId)),
+    registers: new Map(registers.map((register) => [register.deviceId, register])),
+    ...(await loadItems(loader, references.itemIds)),
+    ...(await loadCustomers(loader, references.customerIds)),
+    ...(await loadMoves(loader, references)),
+    sales: indexById(await loadSales(loader, references.saleIds)),
+    receiptEmailIds: await loadReceiptEmailIds(loader, references.receiptEmailIds),
+    takenNumbers: await loadTakenNumbers(loader, references.saleNumbers),
+    foreignIds: loader.foreignIds,
+  };
+}
