@@ -4,6 +4,7 @@ import type { Handlers } from './http/handlerTypes';
 import { ledgerHandlers } from './ledger/handlers';
 import { registerHandlers } from './registers/handlers';
 import { shopHandlers } from './shops/handlers';
+import { staffHandlers } from './staff/handlers';
 import { syncHandlers } from './sync/handlers';
 import { zReportHandlers } from './zReports/handlers';
 
@@ -12,6 +13,7 @@ export const handlers: Handlers = {
   ...healthHandlers,
   ...authHandlers,
   ...shopHandlers,
+  ...staffHandlers,
   ...syncHandlers,
   ...registerHandlers,
   ...ledgerHandlers,

@@ -1,6 +1,7 @@
 import {
   buildPullPage,
   PULL_PAGE_SIZE,
+  type ParsedRouteInput,
   type PullPage,
   type RouteOutput,
   type ShopProfile,
@@ -54,13 +55,14 @@ async function loadShopProfile({ db, member }: ShopContext, shop: ShopRow): Prom
 
 export async function pullChanges(
   context: ShopContext,
-  { since }: { since: number },
+  { since, profile }: ParsedRouteInput<'pullChanges'>,
 ): Promise<RouteOutput<'pullChanges'>> {
   const shop = await getShopRow(context.db, context.shopId);
   return {
     ...(await loadPullPage(context.db, shop, since)),
-    profile: shop.profileRevision > since ? await loadShopProfile(context, shop) : null,
-    itemCount: shop.itemCount,
+    profile:
+      profile === 'always' || shop.profileRevision > since ? await loadShopProfile(context, shop) : null,
+    rowCount: shop.itemCount + shop.customerCount,
     serverTime: context.clock.now().toISOString(),
   };
 }

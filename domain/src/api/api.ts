@@ -1,10 +1,11 @@
 import type { z } from 'zod';
 import { accountRoutes } from './accountRoutes';
 import { reportRoutes } from './reportRoutes';
+import { staffRoutes } from './staffRoutes';
 import { syncRoutes } from './syncRoutes';
 
 /** The HTTP contract. The backend, the HTTP client and the fake all derive from this table. */
-export const ROUTES = { ...accountRoutes, ...syncRoutes, ...reportRoutes };
+export const ROUTES = { ...accountRoutes, ...syncRoutes, ...reportRoutes, ...staffRoutes };
 
 export type RouteName = keyof typeof ROUTES;
 export type RouteInput<Name extends RouteName> = z.input<(typeof ROUTES)[Name]['input']>;

@@ -5,7 +5,7 @@ import { MAX_SERIAL_NUMBER } from '../limits';
 export type RouteAccess = 'public' | 'user' | 'member' | 'owner';
 
 export interface RouteDefinition {
-  method: 'GET' | 'POST' | 'PUT';
+  method: 'GET' | 'POST' | 'PUT' | 'DELETE';
   /** A `:name` segment takes the input field of that name. The other fields are the query of a GET, or the body. */
   path: string;
   access: RouteAccess;

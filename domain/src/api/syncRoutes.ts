@@ -44,17 +44,20 @@ export const syncRoutes = {
     method: 'GET',
     path: '/sync',
     access: 'member',
-    input: z.object({ since: z.coerce.number<number>().int().min(0).default(0) }),
+    input: z.object({
+      since: z.coerce.number<number>().int().min(0).default(0),
+      profile: z.enum(['changed', 'always']).default('changed'),
+    }),
     output: z.object({
       /** The `since` of the next pull. It is below the request's only if the database was restored from a backup. */
       revision: z.int(),
       hasMore: z.boolean(),
       items: z.array(itemSchema),
       customers: z.array(customerSchema),
-      /** Null if it has not changed after `since`. */
+      /** Null if it has not changed after `since`, unless the request's `profile` is `always`. */
       profile: shopProfileSchema.nullable(),
-      /** The size of the whole catalogue, for download progress. */
-      itemCount: countSchema,
+      /** The number of items and customers in the shop, for download progress. */
+      rowCount: countSchema,
       serverTime: timestampSchema,
     }),
   },

@@ -4,7 +4,7 @@ import { sumBy } from '../common/collections';
 import { idSchema, priceCentsSchema, timestampSchema } from '../common/fields';
 import { MAX_LINE_QTY, MAX_SALE_LINES } from '../limits';
 import { paymentSchema } from '../payment/payment';
-import { discountPctSchema, lineQtySchema } from '../pricing/linePricing';
+import { discountPctSchema, exceedsCashierDiscount, lineQtySchema } from '../pricing/linePricing';
 
 /** A line copies its item when it is added, so a catalogue edit changes no price already in a cart. */
 const cartLineSchema = itemFieldsSchema
@@ -60,6 +60,14 @@ export function createCartLine(id: string, item: Item, priceCents: number): Cart
 export function applyLineChanges(line: CartLine, changes: CartLineChanges): CartLine {
   const changedLine = cartLineSchema.parse({ ...line, ...changes });
   return line.hasOpenPrice ? { ...changedLine, listPriceCents: changedLine.unitPriceCents } : changedLine;
+}
+
+/** A cashier may not exceed the discount limit, but may change the quantity of a line that an owner discounted. */
+export function canCashierApply(line: CartLine, changes: CartLineChanges): boolean {
+  const changedLine = applyLineChanges(line, changes);
+  const isPriceUnchanged =
+    changedLine.unitPriceCents === line.unitPriceCents && changedLine.discountPct === line.discountPct;
+  return isPriceUnchanged || !exceedsCashierDiscount(changedLine);
 }
 
 export function updateCartLine(cart: Cart, lineId: string, changes: CartLineChanges): Cart {

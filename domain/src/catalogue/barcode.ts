@@ -13,3 +13,14 @@ export function isBarcode(text: string): boolean {
 export function normalizeBarcode(barcode: string): string {
   return barcode.padStart(14, '0');
 }
+
+/** Removes the spaces and hyphens with which labels print a barcode. */
+export function stripBarcodeSeparators(text: string): string {
+  return text.replace(/[\s-]/g, '');
+}
+
+/** Returns the barcode that a hardware scanner typed at the end of `text`, or null. */
+export function findTrailingBarcode(text: string): string | null {
+  const digits = /\d*$/.exec(text.trim())?.[0] ?? '';
+  return isBarcode(digits) ? digits : null;
+}

@@ -1,9 +1,9 @@
+import { foldText } from '../common/text';
 import { normalizeBarcode } from './barcode';
 import type { Item } from './item';
 
 /** A shorter number in a query is a vintage, an age or a volume. */
 const BARCODE_FRAGMENT = /^\d{5,}$/;
-const COMBINING_MARKS = /[\u0300-\u036f]/g;
 const WORD_JOINERS = /['‘’`´‐‑–—-]/g;
 const WORD_SEPARATORS = /[\s.,;:!?()[\]"«»“”/&+·°]+/;
 const SYNONYMS = new Map([
@@ -25,16 +25,6 @@ export interface SearchKey {
 
 export interface Searchable {
   searchKey: SearchKey;
-}
-
-/** Lower-cases `text`, removes its accents and expands ligatures. */
-export function foldText(text: string): string {
-  return text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(COMBINING_MARKS, '')
-    .replace(/œ/g, 'oe')
-    .replace(/æ/g, 'ae');
 }
 
 function splitWords(foldedText: string, joinerReplacement: string): string[] {

@@ -14,7 +14,8 @@ export type FieldErrorCode =
   | 'invalid_volume'
   | 'invalid_count'
   | 'invalid_quantity'
-  | 'invalid_percent';
+  | 'invalid_percent'
+  | 'discount_limit';
 
 export function withError(code: FieldErrorCode): { error: FieldErrorCode } {
   return { error: code };

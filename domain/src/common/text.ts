@@ -1,3 +1,5 @@
+const COMBINING_MARKS = /[\u0300-\u036f]/g;
+
 type OptionalText = string | number | false | null | undefined;
 
 /** Drops the parts that are missing, false or empty. */
@@ -11,4 +13,20 @@ export function joinParts(parts: readonly OptionalText[], separator = ' · '): s
 
 export function capitalize(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+/** Joins `parts` into a name that every file system and HTTP header accepts. */
+export function buildFileName(parts: readonly string[], extension: string): string {
+  const words = foldText(parts.join(' ')).match(/[a-z0-9]+/g) ?? [];
+  return `${words.join('-')}.${extension}`;
+}
+
+/** Lower-cases `text`, removes its accents and expands ligatures. */
+export function foldText(text: string): string {
+  return text
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(COMBINING_MARKS, '')
+    .replace(/œ/g, 'oe')
+    .replace(/æ/g, 'ae');
 }

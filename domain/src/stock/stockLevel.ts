@@ -9,6 +9,12 @@ export function getStockLevel(item: Pick<Item, 'stockQty' | 'reorderLevel' | 'ha
   return item.stockQty <= item.reorderLevel ? 'low' : 'normal';
 }
 
+/** Includes the items that are out of stock. */
+export function isLowInStock(item: Item): boolean {
+  const level = getStockLevel(item);
+  return level === 'low' || level === 'out';
+}
+
 /** Returns the weighted average unit cost after receiving `receivedQty` units at `receivedCostCents`. */
 export function computeAverageCost(
   item: Pick<Item, 'stockQty' | 'costCents'>,

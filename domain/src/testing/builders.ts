@@ -8,12 +8,11 @@ import type { Shop, ShopFields } from '../shop/shop';
 
 export const TEST_TIMESTAMP = '2027-01-08T17:42:00.000Z';
 
-let idCounter = 0;
+// Tests run in Node. The domain's own type check has no Node or DOM types.
+declare const crypto: { randomUUID(): string };
 
-/** Returns the next id of a deterministic sequence. */
 export function createTestId(): string {
-  idCounter += 1;
-  return `00000000-0000-4000-8000-${String(idCounter).padStart(12, '0')}`;
+  return crypto.randomUUID();
 }
 
 export const TEST_SHOP_FIELDS: ShopFields = {

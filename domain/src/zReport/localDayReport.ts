@@ -5,6 +5,10 @@ import { getBusinessDay } from '../time/businessDay';
 import type { DayReport } from './dayReport';
 import { summarizeSales } from './salesSummary';
 
+export function isSaleInReport(report: DayReport, { deviceId, number }: Sale): boolean {
+  return isInRanges(report.totalsByRegister[deviceId]?.numberRanges ?? [], number);
+}
+
 /**
  * Adds a device's own later records to the server's last `report`. A record that the report already includes,
  * because only the response to its push was lost, is counted once.
@@ -15,9 +19,7 @@ export function addLocalRecords(
   timeZone: string,
 ): DayReport {
   const sales = local.sales
-    .filter(
-      ({ deviceId, number }) => !isInRanges(report.totalsByRegister[deviceId]?.numberRanges ?? [], number),
-    )
+    .filter((sale) => !isSaleInReport(report, sale))
     .map((sale) => ({ ...sale, businessDay: getBusinessDay(sale.createdAt, timeZone), anomalies: [] }));
   const cashMoves = [
     ...report.cashMoves,

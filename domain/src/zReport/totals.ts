@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { scaleRounded } from '../money/rounding';
 import { VAT_RATES } from '../money/vat';
-import { paymentMethodSchema } from '../payment/payment';
+import { PAYMENT_METHODS, paymentMethodSchema, type Payment } from '../payment/payment';
 import { isBelowListPrice } from '../pricing/linePricing';
 import type { SaleDraft } from '../sale/buildSale';
 import { isRefund, type SaleLine } from '../sale/sale';
@@ -97,6 +97,16 @@ export function listVatRows({ vatByRate, netByRate }: Totals): VatRow[] {
     if (vatCents === undefined || netCents === undefined) return [];
     return { vatRate, netCents, vatCents, grossCents: netCents + vatCents };
   });
+}
+
+/** Returns one row for each method in `totals`, largest amount first. */
+export function listPaymentRows({
+  paymentsByMethod,
+}: Pick<Totals, 'paymentsByMethod'>): Pick<Payment, 'method' | 'amountCents'>[] {
+  return PAYMENT_METHODS.flatMap((method) => {
+    const amountCents = paymentsByMethod[method];
+    return amountCents === undefined ? [] : { method, amountCents };
+  }).sort((left, right) => right.amountCents - left.amountCents);
 }
 
 /** Returns the average amount of a sale, refunds excluded. */

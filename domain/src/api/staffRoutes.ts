@@ -1,0 +1,38 @@
+import { z } from 'zod';
+import { emailSchema, idSchema } from '../common/fields';
+import { languageSchema } from '../common/language';
+import { memberSchema, roleSchema } from '../shop/member';
+import { emptyInputSchema, type RouteTable } from './routeDefinition';
+
+const memberIdInputSchema = z.object({ id: idSchema });
+
+export const staffRoutes = {
+  listMembers: {
+    method: 'GET',
+    path: '/members',
+    access: 'owner',
+    input: emptyInputSchema,
+    output: z.object({ members: z.array(memberSchema) }),
+  },
+  inviteMember: {
+    method: 'POST',
+    path: '/members',
+    access: 'owner',
+    input: z.object({ email: emailSchema, role: roleSchema, language: languageSchema.default('fr') }),
+    output: memberSchema,
+  },
+  updateMember: {
+    method: 'PUT',
+    path: '/members/:id',
+    access: 'owner',
+    input: memberSchema.pick({ id: true, name: true, role: true }),
+    output: z.void(),
+  },
+  removeMember: {
+    method: 'DELETE',
+    path: '/members/:id',
+    access: 'owner',
+    input: memberIdInputSchema,
+    output: z.void(),
+  },
+} as const satisfies RouteTable;
