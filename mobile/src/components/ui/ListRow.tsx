@@ -1,0 +1,98 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { RADIUS, SPACING, type Tone } from '../../constants/theme';
+import { useAccent } from '../../context/SectionContext';
+import { useAction, type Action } from '../../hooks/useAction';
+import { AppText, Caption } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Column } from './Layout';
+import { Touchable } from './Touchable';
+
+export function IconTile({ icon, tone }: { icon: IconName; tone?: Tone }): ReactNode {
+  const { main, tint } = useAccent(tone);
+  return (
+    <View style={[styles.iconTile, { backgroundColor: tint }]}>
+      <Icon name={icon} color={main} />
+    </View>
+  );
+}
+
+export interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  tone?: Tone;
+  leading?: ReactNode;
+  /** An amount or a count, at the end of the row. */
+  value?: string;
+  valueColor?: string;
+  /** Shown under `value`. */
+  trailing?: ReactNode;
+  onPress?: Action;
+  hasChevron?: boolean;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  tone,
+  leading,
+  value,
+  valueColor,
+  trailing,
+  onPress,
+  hasChevron,
+}: ListRowProps): ReactNode {
+  const { run, isPending } = useAction(() => onPress?.());
+  const content = (
+    <>
+      {icon === undefined ? leading : <IconTile icon={icon} tone={tone} />}
+      <Column isFlexible>
+        <AppText variant="bodyStrong" numberOfLines={2}>
+          {title}
+        </AppText>
+        {Boolean(subtitle) && <Caption numberOfLines={3}>{subtitle}</Caption>}
+      </Column>
+      {(value !== undefined || Boolean(trailing)) && (
+        <Column gap="xs" align="flex-end">
+          {value !== undefined && (
+            <AppText variant="amountStrong" color={valueColor}>
+              {value}
+            </AppText>
+          )}
+          {trailing}
+        </Column>
+      )}
+      {isPending ? (
+        <ActivityIndicator aria-hidden />
+      ) : (
+        hasChevron && <Icon name="chevron-forward" size={18} />
+      )}
+    </>
+  );
+  if (onPress === undefined) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable onPress={run} style={styles.row}>
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 60,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+  },
+  iconTile: {
+    width: 38,
+    height: 38,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.md,
+  },
+});

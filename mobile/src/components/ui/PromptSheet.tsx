@@ -1,0 +1,61 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { useAction } from '../../hooks/useAction';
+import { Button } from './Button';
+import { FormTextField } from './FormFields';
+import { Sheet } from './Sheet';
+import type { TextFieldProps } from './TextField';
+
+interface PromptSheetProps<Value> {
+  title: string;
+  subtitle?: string;
+  field: TextFieldProps;
+  initialText?: string;
+  schema: z.ZodType<Value, string>;
+  submitLabel: string;
+  /** The sheet closes once this resolves. If it rejects, the text is kept. */
+  onSubmit: (value: Value) => unknown;
+  onClose: () => void;
+  /** Secondary actions. */
+  children?: ReactNode;
+}
+
+/** A sheet that asks for one value. */
+export function PromptSheet<Value>({
+  title,
+  subtitle,
+  field,
+  initialText = '',
+  schema,
+  submitLabel,
+  onSubmit,
+  onClose,
+  children,
+}: PromptSheetProps<Value>): ReactNode {
+  const { control, handleSubmit } = useForm({
+    defaultValues: { text: initialText },
+    resolver: zodResolver(z.object({ text: schema }), undefined, { raw: true }),
+  });
+  const submit = useAction(
+    handleSubmit(async ({ text }) => {
+      await onSubmit(schema.parse(text));
+      onClose();
+    }),
+  );
+  return (
+    <Sheet title={title} subtitle={subtitle} onClose={onClose}>
+      <FormTextField
+        control={control}
+        name="text"
+        autoFocus
+        enterKeyHint="done"
+        onSubmitEditing={submit.run}
+        {...field}
+      />
+      <Button label={submitLabel} isBusy={submit.isPending} onPress={submit.run} />
+      {children}
+    </Sheet>
+  );
+}

@@ -1,0 +1,32 @@
+import { create } from 'zustand';
+import type { Section } from '../../constants/theme';
+
+interface ConfirmationRequest {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+  /** Gives its color to the confirm button. */
+  section?: Section;
+}
+
+interface OpenConfirmation extends ConfirmationRequest {
+  answer: (isConfirmed: boolean) => void;
+}
+
+export const useConfirmationStore = create<{ confirmation: OpenConfirmation | null }>(() => ({
+  confirmation: null,
+}));
+
+/** Shows the confirmation dialog and resolves to the answer. A dialog that is already open is cancelled. */
+export function requestConfirmation(request: ConfirmationRequest): Promise<boolean> {
+  useConfirmationStore.getState().confirmation?.answer(false);
+  return new Promise((resolve) => {
+    const answer = (isConfirmed: boolean): void => {
+      useConfirmationStore.setState({ confirmation: null });
+      resolve(isConfirmed);
+    };
+    useConfirmationStore.setState({ confirmation: { ...request, answer } });
+  });
+}

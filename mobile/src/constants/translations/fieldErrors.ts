@@ -1,0 +1,31 @@
+export const en = {
+  required: 'Fill in this field',
+  too_long: 'This is too long',
+  invalid_text: 'Remove the special characters',
+  invalid_email: 'Enter an address such as name@example.com',
+  invalid_price: 'Enter a price from 0 to 100,000, such as 12.50',
+  invalid_amount: 'Enter an amount such as 12.50',
+  invalid_barcode: 'A barcode has 8 to 14 digits',
+  invalid_vintage: 'Enter a year such as 2022',
+  invalid_volume: 'Enter millilitres, such as 750',
+  invalid_count: 'Enter a whole number up to 1,000,000',
+  invalid_quantity: 'Enter a quantity from 1 to 999',
+  invalid_percent: 'Enter a percentage from 0 to 100',
+  discount_limit: 'More than 20 % off the list price needs an owner',
+};
+
+export const fr: typeof en = {
+  required: 'Renseignez ce champ',
+  too_long: 'Ce texte est trop long',
+  invalid_text: 'Retirez les caractères spéciaux',
+  invalid_email: 'Saisissez une adresse du type nom@example.com',
+  invalid_price: 'Saisissez un prix de 0 à 100 000, par exemple 12,50',
+  invalid_amount: 'Saisissez un montant, par exemple 12,50',
+  invalid_barcode: 'Un code-barres compte de 8 à 14 chiffres',
+  invalid_vintage: 'Saisissez une année, par exemple 2022',
+  invalid_volume: 'Saisissez des millilitres, par exemple 750',
+  invalid_count: 'Saisissez un nombre entier jusqu’à 1 000 000',
+  invalid_quantity: 'Saisissez une quantité de 1 à 999',
+  invalid_percent: 'Saisissez un pourcentage de 0 à 100',
+  discount_limit: 'Au-delà de 20 % sous le prix de vente, il faut un gérant',
+};

@@ -1,0 +1,56 @@
+export const en = {
+  title: 'Registers',
+  name: 'Register name',
+  suggestedName: 'Counter',
+  setupTitle: 'Will you sell here?',
+  setupMessage: 'A register gets its own receipt numbers, so it keeps selling without a connection.',
+  setupRetired: 'An owner retired this register. To sell from it again, give it new receipt numbers.',
+  sellHere: 'Sell from this device',
+  backOfficeOnly: 'Back office only',
+  thisDevice: 'This device',
+  lastSeen: 'Last seen {{time}}',
+  inSync: 'In sync',
+  retired: 'Retired',
+  pendingSales: 'Sales waiting',
+  usedNumbers: 'Used numbers',
+  reservedNumbers: 'Reserved numbers',
+  voidedNumbers: 'Voided numbers',
+  retire: 'Retire',
+  retireNamed: 'Retire {{name}}',
+  retireTitle: 'Retire {{name}}?',
+  retireMessage:
+    'It stops selling and no longer holds up a closing. Its unused receipt numbers are voided for good and listed on the next Z.',
+  retireUnsyncedMessage: 'It is not in sync: sales that it has not sent are lost unless it reconnects.',
+  emptyTitle: 'No register yet',
+  emptyMessage: 'Each phone or tablet that sells is listed here.',
+};
+
+export const fr: typeof en = {
+  title: 'Caisses',
+  name: 'Nom de la caisse',
+  suggestedName: 'Comptoir',
+  setupTitle: 'Encaisser sur cet appareil ?',
+  setupMessage:
+    'Une caisse reçoit ses propres numéros de ticket : elle continue de vendre même sans connexion.',
+  setupRetired:
+    'Un gérant a retiré cette caisse du service. Pour encaisser à nouveau, elle doit recevoir de nouveaux numéros de ticket.',
+  sellHere: 'Utiliser comme caisse',
+  backOfficeOnly: 'Gestion uniquement',
+  thisDevice: 'Cet appareil',
+  lastSeen: 'Dernier contact : {{time}}',
+  inSync: 'À jour',
+  retired: 'Hors service',
+  pendingSales: 'Ventes à envoyer',
+  usedNumbers: 'Numéros utilisés',
+  reservedNumbers: 'Numéros réservés',
+  voidedNumbers: 'Numéros annulés',
+  retire: 'Retirer',
+  retireNamed: 'Retirer {{name}} du service',
+  retireTitle: 'Retirer {{name}} du service ?',
+  retireMessage:
+    'Cette caisse ne vendra plus et ne bloquera plus la clôture. Ses numéros inutilisés seront annulés définitivement et listés sur le prochain Z.',
+  retireUnsyncedMessage:
+    'Elle n’est pas synchronisée : ses ventes non envoyées seront perdues si elle ne se reconnecte pas.',
+  emptyTitle: 'Pas encore de caisse',
+  emptyMessage: 'Chaque téléphone ou tablette qui encaisse figure ici.',
+};

@@ -1,0 +1,60 @@
+import {
+  ApiError,
+  isLowInStock,
+  joinParts,
+  type Item,
+  type ItemType,
+  type UnitMargin,
+} from '@muselet/domain';
+import type { TFunction } from 'i18next';
+import type { Locale } from '../context/LocaleContext';
+import { AppError } from '../services/appError';
+import type { Formatters } from './formatters';
+
+const USUAL_VOLUMES_ML: Record<ItemType, number | null> = { wine: 750, beer: 330, spirit: 700, other: null };
+const MINUTES_PER_HOUR = 60;
+const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
+
+export function describeError(error: unknown, t: TFunction): string {
+  return error instanceof ApiError || error instanceof AppError
+    ? t(`errors.${error.code}`)
+    : t('errors.unexpected');
+}
+
+/** Returns an item's second line. The vintage and an unusual volume come first, so truncation never hides them. */
+export function describeItem(
+  item: Pick<Item, 'type' | 'vintage' | 'volumeMl' | 'producer'>,
+  format: Formatters,
+): string {
+  const { type, vintage, volumeMl, producer } = item;
+  return joinParts([
+    vintage,
+    volumeMl !== null && volumeMl !== USUAL_VOLUMES_ML[type] && format.volume(volumeMl),
+    producer,
+  ]);
+}
+
+export function describeAge(timestamp: string, now: string, t: TFunction): string {
+  const minutes = Math.floor((Date.parse(now) - Date.parse(timestamp)) / 60_000);
+  if (minutes < 1) return t('common.justNow');
+  if (minutes < MINUTES_PER_HOUR) return t('common.minutesAgo', { count: minutes });
+  if (minutes < MINUTES_PER_DAY)
+    return t('common.hoursAgo', { count: Math.floor(minutes / MINUTES_PER_HOUR) });
+  return t('common.daysAgo', { count: Math.floor(minutes / MINUTES_PER_DAY) });
+}
+
+export function describeMargin({ cents, percent }: UnitMargin, { t, format }: Locale): string {
+  return joinParts([
+    `${t('common.margin')} ${format.money(cents)}`,
+    percent !== null && format.percent(percent),
+  ]);
+}
+
+export function describeStockCounts(items: readonly Item[], t: TFunction): string {
+  const activeItems = items.filter((item) => !item.archived);
+  const lowCount = activeItems.filter(isLowInStock).length;
+  return joinParts([
+    t('common.itemCount', { count: activeItems.length }),
+    lowCount > 0 && t('items.lowCount', { count: lowCount }),
+  ]);
+}
