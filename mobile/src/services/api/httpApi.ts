@@ -1,0 +1,59 @@
+import {
+  ApiError,
+  errorBodySchema,
+  getPathParameterNames,
+  ROUTES,
+  type Api,
+  type Credentials,
+  type RouteDefinition,
+  type RouteInput,
+  type RouteName,
+  type RouteOutput,
+} from '@muselet/domain';
+import axios, { type AxiosRequestConfig } from 'axios';
+
+const DEFAULT_TIMEOUT_MS = 15_000;
+
+export function buildHeaders({ accessToken, shopId, deviceId }: Credentials): Record<string, string> {
+  return {
+    ...(accessToken !== undefined && { Authorization: `Bearer ${accessToken}` }),
+    ...(shopId !== undefined && { 'X-Shop-Id': shopId }),
+    ...(deviceId !== undefined && { 'X-Device-Id': deviceId }),
+  };
+}
+
+function buildRequest(route: RouteDefinition, input: Record<string, unknown>): AxiosRequestConfig {
+  const parameterNames = getPathParameterNames(route.path);
+  const fields = Object.fromEntries(Object.entries(input).filter(([name]) => !parameterNames.includes(name)));
+  return {
+    method: route.method,
+    url: route.path.replace(/:(\w+)/g, (_segment, name: string) => encodeURIComponent(String(input[name]))),
+    timeout: route.timeoutMs ?? DEFAULT_TIMEOUT_MS,
+    ...(route.method === 'GET' ? { params: fields } : { data: fields }),
+  };
+}
+
+export function createHttpApi(baseUrl: string): Api {
+  const client = axios.create({ baseURL: baseUrl, validateStatus: null });
+  return {
+    async request<Name extends RouteName>(
+      name: Name,
+      input: RouteInput<Name>,
+      credentials: Credentials = {},
+    ) {
+      const { status, data } = await client
+        .request<unknown>({ ...buildRequest(ROUTES[name], input), headers: buildHeaders(credentials) })
+        .catch((error: Error) => {
+          throw new ApiError('unreachable', `${name} got no response: ${error.message}`);
+        });
+      if (status === 204) return undefined as RouteOutput<Name>;
+      if (status === 200 && typeof data === 'object') return data as RouteOutput<Name>;
+
+      const body = errorBodySchema.safeParse(data).data;
+      // A captive portal or a proxy answered in place of the API.
+      if (body === undefined)
+        throw new ApiError('unreachable', `${name} got status ${status} without an API body`);
+      throw new ApiError(body.code, body.message, body.blockers);
+    },
+  };
+}

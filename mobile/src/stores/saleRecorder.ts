@@ -1,0 +1,54 @@
+import {
+  buildReceiptContext,
+  validateSale,
+  type Sale,
+  type SaleDraft,
+  type ShopProfile,
+} from '@muselet/domain';
+import pLimit from 'p-limit';
+import type { StoreApi } from 'zustand/vanilla';
+import type { Outbox } from '../services/sync/outbox';
+import type { ServerClock } from '../services/sync/serverClock';
+import type { DeviceRegister } from './deviceRegister';
+
+/** Numbers a sale or a refund and stores it in the outbox with one write. */
+export type RecordSale = (draft: SaleDraft) => Promise<Sale>;
+
+interface RecorderDependencies {
+  outbox: Outbox;
+  register: DeviceRegister;
+  profile: StoreApi<ShopProfile>;
+  clock: ServerClock;
+  deviceId: string;
+}
+
+export function createSaleRecorder({
+  outbox,
+  register,
+  profile,
+  clock,
+  deviceId,
+}: RecorderDependencies): RecordSale {
+  // The next number derives from the latest stored sale, so sales are recorded one at a time.
+  const runSerially = pLimit(1);
+  return (draft) =>
+    runSerially(async () => {
+      const errorCode = validateSale(draft);
+      if (errorCode !== null) throw new Error(`Sale ${draft.id} is invalid: ${errorCode}`);
+      const { shop, member } = profile.getState();
+      const sale: Sale = {
+        ...draft,
+        number: register.getNextNumber(),
+        createdAt: clock.getTimestamp(),
+        deviceId,
+        memberId: member.id,
+        receiptContext: buildReceiptContext(
+          shop,
+          register.store.getState().assignment?.name ?? '',
+          member.name,
+        ),
+      };
+      await outbox.append({ type: 'sale', data: sale });
+      return sale;
+    });
+}
