@@ -1,0 +1,1 @@
+export { DayReportScreen as default } from '../../../components/dayReport/DayReportScreen';

@@ -1,0 +1,1 @@
+export { CashDrawerScreen as default } from '../../components/cash/CashDrawerScreen';

@@ -1,0 +1,1 @@
+export { PeriodClosingScreen as default } from '../../../components/zReports/PeriodClosingScreen';

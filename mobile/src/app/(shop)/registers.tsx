@@ -1,0 +1,1 @@
+export { RegistersScreen as default } from '../../components/registers/RegistersScreen';

@@ -1,0 +1,1 @@
+export { ZReportScreen as default } from '../../../components/zReports/ZReportScreen';

@@ -1,0 +1,1 @@
+export { ZReportListScreen as default } from '../../../components/zReports/ZReportListScreen';

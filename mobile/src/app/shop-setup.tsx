@@ -1,0 +1,1 @@
+export { ShopSetupScreen as default } from '../components/shop/ShopSetupScreen';

@@ -1,0 +1,1 @@
+export { ShopPickerScreen as default } from '../components/shop/ShopPickerScreen';

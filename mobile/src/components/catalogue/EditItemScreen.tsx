@@ -1,0 +1,90 @@
+import { formatItemName, resolveCategoryName, type Item, type ItemFields } from '@muselet/domain';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useLocale } from '../../context/LocaleContext';
+import { useShopRuntime } from '../../context/ShopContext';
+import { useCategories, useItem } from '../../hooks/useCatalogue';
+import { useGuardedForm } from '../../hooks/useGuardedForm';
+import { editItem, pickChangedFields } from '../../stores/itemEditing';
+import { goBack } from '../../utils/navigation';
+import {
+  Button,
+  Footer,
+  ListCard,
+  ListRow,
+  NotFoundState,
+  Notice,
+  Screen,
+  ScrollBody,
+  showToast,
+} from '../ui';
+import { ItemFormFields } from './ItemFormFields';
+import { itemFormSchema, toItemFormValues } from './itemFormSchema';
+
+function EditItemForm({ item }: { item: Item }): ReactNode {
+  const { t, format } = useLocale();
+  const runtime = useShopRuntime();
+  const categories = useCategories();
+  // Changes are measured against the item as it was opened, not as another device has edited it since.
+  const [openedItem] = useState(item);
+  const form = useGuardedForm(itemFormSchema, toItemFormValues(openedItem, format));
+
+  async function saveItem(fields: ItemFields, message: string): Promise<void> {
+    const category = resolveCategoryName(fields.category, categories);
+    await editItem(runtime, item.id, pickChangedFields<ItemFields>({ ...fields, category }, openedItem));
+    const undoArchive = {
+      label: t('common.undo'),
+      onPress: () => editItem(runtime, item.id, { archived: false }),
+    };
+    showToast({ message, action: fields.archived && !openedItem.archived ? undoArchive : undefined });
+    form.liftGuard();
+    goBack();
+  }
+
+  const toggleArchived = form.handleSubmit(({ fields }) =>
+    saveItem(
+      { ...fields, archived: !openedItem.archived },
+      t(openedItem.archived ? 'items.restored' : 'items.archivedNamed', { name: item.name }),
+    ),
+  );
+
+  return (
+    <>
+      <ScrollBody>
+        {item.archived && <Notice tone="warning" icon="archive" message={t('items.archivedNotice')} />}
+        <ItemFormFields form={form} isNew={false} />
+        <ListCard>
+          <ListRow
+            icon="copy-outline"
+            title={t('items.newVintage')}
+            subtitle={t('items.newVintageHint')}
+            onPress={() => router.replace(`/items/new?copyOf=${item.id}`)}
+          />
+          <ListRow
+            icon="archive-outline"
+            tone="warning"
+            title={openedItem.archived ? t('items.restore') : t('items.archive')}
+            subtitle={openedItem.archived ? undefined : t('items.archiveHint')}
+            onPress={toggleArchived}
+          />
+        </ListCard>
+      </ScrollBody>
+      <Footer>
+        <Button
+          label={t('items.save')}
+          onPress={form.handleSubmit(({ fields }) => saveItem(fields, t('common.saved')))}
+        />
+      </Footer>
+    </>
+  );
+}
+
+export function EditItemScreen(): ReactNode {
+  const { t } = useLocale();
+  const item = useItem(useLocalSearchParams<{ id: string }>().id);
+  return (
+    <Screen section="catalogue" title={t('items.edit')} subtitle={item && formatItemName(item)}>
+      {item ? <EditItemForm item={item} /> : <NotFoundState />}
+    </Screen>
+  );
+}

@@ -1,0 +1,60 @@
+import { filterByQuery } from '@muselet/domain';
+import { useDeferredValue, useState, type ReactElement, type ReactNode } from 'react';
+import { useLocale } from '../../context/LocaleContext';
+import type { CatalogueItem } from '../../stores/catalogue';
+import { DownloadProgress, useIsCatalogueDownloaded } from '../items/CatalogueDownload';
+import { EmptyCatalogue } from '../items/EmptyCatalogue';
+import { ScanButton } from '../scanner/ScanButton';
+import { CardList, NoResults, SearchField } from '../ui';
+import { CatalogueFilters, EMPTY_CATALOGUE_FILTER, filterItems } from './CatalogueFilters';
+
+interface ItemBrowserProps {
+  items: readonly CatalogueItem[];
+  query: string;
+  renderRow: (item: CatalogueItem) => ReactNode;
+  renderHeader?: (visibleItems: readonly CatalogueItem[]) => ReactElement;
+}
+
+/** The filters and the list that the Catalogue and Stock screens share. */
+export function ItemBrowser({ items, query, renderRow, renderHeader }: ItemBrowserProps): ReactNode {
+  const [filter, setFilter] = useState(EMPTY_CATALOGUE_FILTER);
+  const isDownloaded = useIsCatalogueDownloaded();
+  const deferredQuery = useDeferredValue(query);
+  const visibleItems = filterItems(filterByQuery(items, deferredQuery), filter);
+
+  if (items.length === 0) return <EmptyCatalogue />;
+  return (
+    <>
+      {!isDownloaded && <DownloadProgress />}
+      <CatalogueFilters filter={filter} onChange={setFilter} />
+      {visibleItems.length === 0 ? (
+        <NoResults />
+      ) : (
+        <CardList
+          rows={visibleItems}
+          getKey={(item) => item.id}
+          renderRow={renderRow}
+          header={renderHeader?.(visibleItems)}
+          scrollKey={JSON.stringify([deferredQuery, filter])}
+        />
+      )}
+    </>
+  );
+}
+
+/** The search field of an item list, with a button that fills it from the camera. */
+export function ItemSearch({
+  query,
+  onChange,
+}: {
+  query: string;
+  onChange: (query: string) => void;
+}): ReactNode {
+  const { t } = useLocale();
+  return (
+    <>
+      <SearchField placeholder={t('items.searchPlaceholder')} query={query} onChange={onChange} />
+      <ScanButton onScan={onChange} />
+    </>
+  );
+}

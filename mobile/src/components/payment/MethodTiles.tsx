@@ -1,0 +1,55 @@
+import { PAYMENT_METHODS, type PaymentMethod } from '@muselet/domain';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { PAYMENT_METHOD_STYLES } from '../../constants/paymentMethods';
+import { COLORS, RADIUS } from '../../constants/theme';
+import { useLocale } from '../../context/LocaleContext';
+import { useAccent } from '../../context/SectionContext';
+import { AppText, Icon, Row, Touchable } from '../ui';
+
+interface MethodTilesProps {
+  selectedMethod: PaymentMethod | null;
+  onSelect: (method: PaymentMethod) => void;
+}
+
+export function MethodTiles({ selectedMethod, onSelect }: MethodTilesProps): ReactNode {
+  const { t } = useLocale();
+  const { main, tint } = useAccent();
+  return (
+    <Row role="radiogroup" aria-label={t('payment.method')} style={styles.tiles}>
+      {PAYMENT_METHODS.filter((method) => method !== 'points').map((method) => {
+        const isSelected = method === selectedMethod;
+        const color = isSelected ? main : COLORS.textMuted;
+        return (
+          <Touchable
+            key={method}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onSelect(method)}
+            style={[styles.tile, isSelected && { borderWidth: 2, borderColor: main, backgroundColor: tint }]}
+          >
+            <Icon name={PAYMENT_METHOD_STYLES[method].icon} size={22} color={color} />
+            <AppText variant="smallStrong" color={color} numberOfLines={1} maxFontSizeMultiplier={1}>
+              {t(`common.methods.${method}`)}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { gap: 6 },
+  tile: {
+    flex: 1,
+    height: 62,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    borderRadius: RADIUS.md,
+    borderWidth: 1,
+    borderColor: COLORS.border,
+    backgroundColor: COLORS.card,
+  },
+});

@@ -1,0 +1,75 @@
+import { isPaymentStarted, joinParts } from '@muselet/domain';
+import { router, useFocusEffect } from 'expo-router';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { COLORS } from '../../constants/theme';
+import { useLocale } from '../../context/LocaleContext';
+import { useServices } from '../../context/ServicesContext';
+import { useCart } from '../../hooks/useCart';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { AppText, Caption, Column, Screen } from '../ui';
+import { CardChargeSheet } from './CardChargeSheet';
+import { useRemovePayments } from './TakenPayments';
+import { TenderForm } from './TenderForm';
+
+function AmountDue({ cents }: { cents: number }): ReactNode {
+  const { t, format } = useLocale();
+  return (
+    <Column align="center" accessible aria-live="polite">
+      <AppText variant="caption" color={COLORS.onColorSecondary}>
+        {t('payment.amountDue')}
+      </AppText>
+      <AppText
+        variant="amountHero"
+        color={COLORS.onColor}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1}
+      >
+        {format.money(cents)}
+      </AppText>
+    </Column>
+  );
+}
+
+export function PaymentScreen(): ReactNode {
+  const { t, format } = useLocale();
+  const { haptics, keepScreenAwake } = useServices();
+  const { cart, totals } = useCart();
+  const removePayments = useRemovePayments();
+  const isFinished = cart.lines.length === 0;
+  const liftGuard = useLeaveGuard(
+    isPaymentStarted(cart),
+    async () => cart.pendingChargeCents === null && removePayments(cart.payments),
+  );
+
+  const returnToRegister = useEffectEvent(() => {
+    haptics.play('success');
+    liftGuard();
+    router.dismissTo('/');
+  });
+  useEffect(() => {
+    if (isFinished) returnToRegister();
+  }, [isFinished]);
+  useFocusEffect(keepScreenAwake);
+
+  if (isFinished) return null;
+  return (
+    <Screen
+      section="register"
+      title={t('payment.title')}
+      actions={
+        <Caption color={COLORS.onColorSecondary} align="right" style={styles.summary}>
+          {joinParts([t('common.itemCount', { count: totals.unitCount }), format.money(totals.grossCents)])}
+        </Caption>
+      }
+      hero={<AmountDue cents={totals.dueCents} />}
+    >
+      {/* The key resets the method and the typed amount after each tender. */}
+      <TenderForm key={cart.payments.length} cart={cart} totals={totals} />
+      {cart.pendingChargeCents !== null && <CardChargeSheet amountCents={cart.pendingChargeCents} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ summary: { maxWidth: '42%' } });

@@ -1,0 +1,181 @@
+import {
+  CASH_CAP_CENTS,
+  scaleRounded,
+  suggestCashAmounts,
+  type Cart,
+  type CartTotals,
+  type PaymentMethod,
+} from '@muselet/domain';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+import { COLORS, SPACING } from '../../constants/theme';
+import { useLocale } from '../../context/LocaleContext';
+import { useShopRuntime } from '../../context/ShopContext';
+import {
+  AppText,
+  Button,
+  Caption,
+  Card,
+  Chip,
+  Column,
+  EmptyState,
+  Footer,
+  Notice,
+  Row,
+  ScrollBody,
+} from '../ui';
+import { Keypad } from './Keypad';
+import { MethodTiles } from './MethodTiles';
+import { TakenPayments } from './TakenPayments';
+
+/** A bar's bill is often shared between two, three or four cards. */
+const SPLIT_SHARE_COUNTS = [2, 3, 4];
+
+interface Offer {
+  /** Null until a method or an amount is chosen. */
+  method: PaymentMethod | null;
+  offeredCents: number;
+  dueCents: number;
+}
+
+function OfferedAmount({ method, offeredCents, dueCents }: Offer): ReactNode {
+  const { t, format } = useLocale();
+  const hasChange = (method ?? 'cash') === 'cash' && offeredCents >= dueCents;
+  const differenceCents = Math.abs(offeredCents - dueCents);
+  const differenceColor = hasChange ? COLORS.success : COLORS.warning;
+  return (
+    <Card style={styles.offered}>
+      <Column accessible>
+        <Caption>{method === 'cash' ? t('payment.cashReceived') : t('common.amount')}</Caption>
+        <AppText variant="amountMedium" color={method === null ? COLORS.textSecondary : COLORS.text}>
+          {format.money(offeredCents)}
+        </AppText>
+      </Column>
+      <Column accessible align="flex-end" aria-live="polite" style={styles.difference}>
+        <Caption>{hasChange ? t('payment.change') : t('payment.remaining')}</Caption>
+        <AppText
+          variant="amountMedium"
+          color={differenceCents === 0 ? COLORS.textSecondary : differenceColor}
+        >
+          {format.money(differenceCents)}
+        </AppText>
+      </Column>
+    </Card>
+  );
+}
+
+function TenderButtons({ method, offeredCents, dueCents }: Offer): ReactNode {
+  const { t, format } = useLocale();
+  const { checkout } = useShopRuntime();
+
+  if (dueCents === 0)
+    return (
+      <Button
+        label={t('payment.complete')}
+        icon="checkmark-circle"
+        tone="success"
+        onPress={() => checkout.completeSale()}
+      />
+    );
+  if (method === null) {
+    return (
+      <Row>
+        <Button
+          label={t('common.methods.cash')}
+          icon="cash-outline"
+          tone="success"
+          isFlexible
+          onPress={() => checkout.takePayment('cash', dueCents)}
+        />
+        <Button
+          label={t('common.methods.card')}
+          icon="card-outline"
+          isFlexible
+          onPress={() => checkout.takePayment('card', dueCents)}
+        />
+      </Row>
+    );
+  }
+
+  const amount = format.money(offeredCents);
+  const props = { isDisabled: offeredCents === 0, onPress: () => checkout.takePayment(method, offeredCents) };
+  if (method === 'card')
+    return <Button {...props} label={t('payment.chargeCard', { amount })} icon="card-outline" />;
+  if (offeredCents < dueCents)
+    return <Button {...props} label={t('payment.addPayment', { amount })} icon="add" />;
+  return <Button {...props} label={t('payment.complete')} icon="checkmark-circle" tone="success" />;
+}
+
+/** Takes one tender: its method, its amount and the button that applies it. */
+export function TenderForm({ cart, totals }: { cart: Cart; totals: CartTotals }): ReactNode {
+  const { t, format } = useLocale();
+  const chargeFailure = useStore(useShopRuntime().checkout.store, (state) =>
+    state.failedCharge?.cart === cart ? state.failedCharge.outcome : null,
+  );
+  const [chosenMethod, setChosenMethod] = useState<PaymentMethod | null>(null);
+  const [chosenCents, setChosenCents] = useState<number | null>(null);
+  // The first key after a quick amount starts a new amount.
+  const [isTyped, setIsTyped] = useState(false);
+
+  const { dueCents, grossCents } = totals;
+  const method = chosenMethod ?? (chosenCents === null ? null : 'cash');
+  const takesCash = (method ?? 'cash') === 'cash';
+  const offeredCents = Math.min(chosenCents ?? dueCents, takesCash ? Infinity : dueCents);
+  const quickAmounts = takesCash
+    ? suggestCashAmounts(dueCents).map((cents) => ({ cents, label: format.shortMoney(cents) }))
+    : SPLIT_SHARE_COUNTS.map((count) => ({ cents: scaleRounded(dueCents, 1, count), label: `1/${count}` }));
+
+  function chooseAmount(cents: number | null, isFromKeypad: boolean): void {
+    setChosenCents(cents);
+    setIsTyped(isFromKeypad);
+  }
+
+  return (
+    <>
+      <ScrollBody width="narrow">
+        <TakenPayments payments={cart.payments} />
+        {chargeFailure !== null && <Notice tone="danger" message={t(`payment.failures.${chargeFailure}`)} />}
+        {dueCents === 0 ? (
+          <EmptyState
+            icon="checkmark-done-outline"
+            tone="success"
+            title={t('payment.nothingDueTitle')}
+            message={t('payment.nothingDueMessage')}
+          />
+        ) : (
+          <>
+            {takesCash && grossCents > CASH_CAP_CENTS && (
+              <Notice tone="warning" message={t('payment.cashCap')} />
+            )}
+            <MethodTiles selectedMethod={method} onSelect={setChosenMethod} />
+            <OfferedAmount method={method} offeredCents={offeredCents} dueCents={dueCents} />
+            <Row>
+              {[{ cents: dueCents, label: t('payment.exact') }, ...quickAmounts].map(({ cents, label }) => (
+                <Chip
+                  key={label}
+                  label={label}
+                  isFlexible
+                  isSelected={method !== null && cents === offeredCents}
+                  onPress={() => chooseAmount(cents, false)}
+                />
+              ))}
+            </Row>
+            <Keypad
+              cents={isTyped ? (chosenCents ?? 0) : 0}
+              onChange={(cents) => chooseAmount(cents === 0 ? null : cents, true)}
+            />
+          </>
+        )}
+      </ScrollBody>
+      <Footer width="narrow">
+        <TenderButtons method={method} offeredCents={offeredCents} dueCents={dueCents} />
+      </Footer>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  offered: { flexDirection: 'row', flexWrap: 'wrap', paddingVertical: SPACING.md },
+  difference: { flexGrow: 1 },
+});

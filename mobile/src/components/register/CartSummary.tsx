@@ -1,0 +1,62 @@
+import { joinParts } from '@muselet/domain';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useLocale } from '../../context/LocaleContext';
+import { useRegisterActions } from '../../context/RegisterActionsContext';
+import { useCart } from '../../hooks/useCart';
+import { AmountRow, AppText, Button, Column, IconButton, Row } from '../ui';
+
+/** The buttons that act on every line. */
+export function CartTools(): ReactNode {
+  const { t } = useLocale();
+  const { openSheet, clearCart } = useRegisterActions();
+  return (
+    <>
+      <Button
+        label={t('register.discount')}
+        icon="pricetag-outline"
+        variant="plain"
+        isCompact
+        onPress={() => openSheet({ kind: 'discount' })}
+      />
+      <IconButton icon="trash-outline" label={t('register.clearCart')} onPress={clearCart} />
+    </>
+  );
+}
+
+/** The cart's totals, with Park and Pay. */
+export function CartSummary(): ReactNode {
+  const { t, format } = useLocale();
+  const { openSheet, startPayment } = useRegisterActions();
+  const { cart, totals } = useCart();
+  const total = format.money(totals.grossCents);
+  return (
+    <Column gap="sm">
+      <View>
+        <AmountRow label={t('common.net')} value={format.money(totals.netCents)} />
+        {totals.vatRows.map(({ vatRate, vatCents }) => (
+          <AmountRow
+            key={vatRate}
+            label={t('common.vatAt', { rate: format.percent(vatRate) })}
+            value={format.money(vatCents)}
+          />
+        ))}
+      </View>
+      <Row>
+        <AppText variant="button" isFlexible>
+          {joinParts([cart.name ?? t('common.total'), t('common.itemCount', { count: totals.unitCount })])}
+        </AppText>
+        <AppText variant="amountMedium">{total}</AppText>
+      </Row>
+      <Row>
+        <Button
+          label={t('register.park')}
+          icon="pause"
+          variant="tinted"
+          onPress={() => openSheet({ kind: 'park' })}
+        />
+        <Button label={t('register.payAmount', { amount: total })} isFlexible onPress={startPayment} />
+      </Row>
+    </Column>
+  );
+}

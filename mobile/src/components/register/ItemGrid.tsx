@@ -1,0 +1,110 @@
+import { filterByQuery } from '@muselet/domain';
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useStore } from 'zustand';
+import { SPACING } from '../../constants/theme';
+import { useLocale } from '../../context/LocaleContext';
+import { useShopRuntime } from '../../context/ShopContext';
+import { useItemListings } from '../../hooks/useCatalogue';
+import { useIsTablet } from '../../hooks/useIsTablet';
+import { useScrollReset } from '../../hooks/useScrollReset';
+import type { ItemListing } from '../../stores/catalogue';
+import type { TileLayout } from '../../stores/tileLayout';
+import { DownloadProgress, useIsCatalogueDownloaded } from '../items/CatalogueDownload';
+import { EmptyCatalogue } from '../items/EmptyCatalogue';
+import { Caption, Chip, ChipBar, FREE_SCROLL_POSITION, NoResults } from '../ui';
+import { CART_PANEL_WIDTH } from './CartPanel';
+import { ItemTile } from './ItemTile';
+
+const MIN_TILE_WIDTH = 175;
+/** The room under the last row for the cart pill. */
+const DOCK_CLEARANCE = 88;
+
+/** A category name cannot collide with these, since names are trimmed. */
+const ALL_FILTER = ' all';
+const BEST_SELLERS_FILTER = ' best sellers';
+
+function selectTiles({ items, bestSellers }: TileLayout, filter: string): readonly ItemListing[] {
+  if (filter === ALL_FILTER) return items;
+  return filter === BEST_SELLERS_FILTER ? bestSellers : items.filter((item) => item.category === filter);
+}
+
+function renderTile({ item }: { item: ItemListing }): ReactElement {
+  return <ItemTile itemId={item.id} />;
+}
+
+/** `scrollKey` identifies the filter. The grid returns to its top when it changes. */
+function TileList({ tiles, scrollKey }: { tiles: readonly ItemListing[]; scrollKey: string }): ReactNode {
+  const listRef = useScrollReset<ItemListing>(scrollKey);
+  const gridWidth = useWindowDimensions().width - (useIsTablet() ? CART_PANEL_WIDTH : 0);
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={tiles}
+      renderItem={renderTile}
+      keyExtractor={(item) => item.id}
+      numColumns={Math.max(2, Math.floor(gridWidth / MIN_TILE_WIDTH))}
+      maintainVisibleContentPosition={FREE_SCROLL_POSITION}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={styles.tiles}
+    />
+  );
+}
+
+/** A search covers every category, and also the items created since the sale began. */
+export function ItemGrid({ query }: { query: string }): ReactNode {
+  const { t } = useLocale();
+  const layout = useStore(useShopRuntime().tileLayout);
+  const listings = useItemListings();
+  const isDownloaded = useIsCatalogueDownloaded();
+  const [chosenFilter, setChosenFilter] = useState(ALL_FILTER);
+
+  if (layout.items.length === 0) return <EmptyCatalogue />;
+  const filters = [
+    { value: ALL_FILTER, label: t('common.all') },
+    ...(layout.bestSellers.length > 0
+      ? [{ value: BEST_SELLERS_FILTER, label: t('register.bestSellers') }]
+      : []),
+    ...layout.categories.map((category) => ({ value: category, label: category })),
+  ];
+  const filter = filters.some(({ value }) => value === chosenFilter) ? chosenFilter : ALL_FILTER;
+  const isSearching = query.trim() !== '';
+  const tiles = isSearching
+    ? filterByQuery(listings, query).filter((item) => !item.archived)
+    : selectTiles(layout, filter);
+
+  return (
+    <>
+      {!isDownloaded && <DownloadProgress />}
+      {isSearching ? (
+        tiles.length > 0 && (
+          <Caption style={styles.resultCount}>{t('common.resultCount', { count: tiles.length })}</Caption>
+        )
+      ) : (
+        <ChipBar>
+          {filters.map(({ value, label }) => (
+            <Chip
+              key={value}
+              label={label}
+              isSelected={value === filter}
+              onPress={() => setChosenFilter(value)}
+            />
+          ))}
+        </ChipBar>
+      )}
+      {tiles.length === 0 ? (
+        <NoResults />
+      ) : (
+        <TileList tiles={tiles} scrollKey={isSearching ? query : filter} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { paddingHorizontal: SPACING.md, paddingBottom: DOCK_CLEARANCE },
+  resultCount: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md, paddingBottom: SPACING.xs },
+});

@@ -1,0 +1,115 @@
+import { findTrailingBarcode, isPaymentStarted, joinParts } from '@muselet/domain';
+import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { useCallback, useDeferredValue, useState, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { useLocale } from '../../context/LocaleContext';
+import { useRegisterActions } from '../../context/RegisterActionsContext';
+import { useServices } from '../../context/ServicesContext';
+import { useShop, useShopRuntime } from '../../context/ShopContext';
+import { useIsTablet } from '../../hooks/useIsTablet';
+import { Button, Column, IconButton, Screen, SearchField } from '../ui';
+import { CartDock } from './CartDock';
+import { CartPanel } from './CartPanel';
+import { ItemGrid } from './ItemGrid';
+import { RegisterAlerts } from './RegisterAlerts';
+import { RegisterSheets } from './RegisterSheets';
+
+function ParkedButton(): ReactNode {
+  const { t } = useLocale();
+  const { openSheet } = useRegisterActions();
+  const count = useStore(useShopRuntime().orders.store, (state) => state.parkedCarts.length);
+  const props = {
+    icon: 'pause-circle-outline',
+    variant: 'header',
+    label: joinParts([t('register.parked'), count > 0 && count]),
+    onPress: () => openSheet({ kind: 'parked' }),
+  } as const;
+  return useIsTablet() ? <Button {...props} isCompact /> : <IconButton {...props} badgeCount={count} />;
+}
+
+/** Opens what the Register must show when it gains focus, and closes its sheets when it loses it. */
+function useRegisterFocus(): void {
+  const { orders, register } = useShopRuntime();
+  const { openSheet, closeAllSheets } = useRegisterActions();
+  const { sheet } = useLocalSearchParams<{ sheet?: string }>();
+
+  useFocusEffect(useServices().keepScreenAwake);
+  useFocusEffect(
+    useCallback(() => {
+      // A payment that a crash interrupted resumes by itself.
+      if (isPaymentStarted(orders.store.getState().cart)) router.navigate('/payment');
+      else if (!register.store.getState().hasChosenUse) openSheet({ kind: 'setup' });
+      return closeAllSheets;
+    }, [orders, register, openSheet, closeAllSheets]),
+  );
+  // Another screen can link to a sheet. The parameter is consumed, so that the same link works again.
+  useFocusEffect(
+    useCallback(() => {
+      if (sheet !== 'parked' && sheet !== 'setup') return;
+      openSheet({ kind: sheet });
+      router.setParams({ sheet: undefined });
+    }, [openSheet, sheet]),
+  );
+}
+
+export function RegisterScreen(): ReactNode {
+  const { t } = useLocale();
+  const isTablet = useIsTablet();
+  const { addBarcode, openSheet } = useRegisterActions();
+  const registerName = useStore(
+    useShopRuntime().register.store,
+    ({ assignment }) => assignment?.isRetired === false && assignment.name,
+  );
+  const [query, setQuery] = useState('');
+  useRegisterFocus();
+
+  /** A hardware scanner types the digits, then Enter. */
+  function submitQuery(text: string): void {
+    const barcode = findTrailingBarcode(text);
+    if (barcode === null) {
+      Keyboard.dismiss();
+      return;
+    }
+    setQuery('');
+    addBarcode(barcode);
+  }
+
+  return (
+    <Screen
+      section="register"
+      title={t('shell.tabs.index')}
+      subtitle={joinParts([useShop().name, registerName])}
+      isTab
+      actions={<ParkedButton />}
+      search={
+        <>
+          <SearchField
+            placeholder={t('items.searchPlaceholder')}
+            query={query}
+            onChange={setQuery}
+            onSubmit={submitQuery}
+          />
+          <IconButton
+            icon="barcode-outline"
+            variant="white"
+            label={t('scanner.title')}
+            onPress={() => openSheet({ kind: 'scanner' })}
+          />
+        </>
+      }
+    >
+      <RegisterAlerts />
+      <View style={styles.body}>
+        <Column isFlexible>
+          <ItemGrid query={useDeferredValue(query)} />
+          {!isTablet && <CartDock />}
+        </Column>
+        {isTablet && <CartPanel />}
+      </View>
+      <RegisterSheets />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ body: { flex: 1, flexDirection: 'row' } });

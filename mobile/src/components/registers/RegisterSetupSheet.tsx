@@ -1,0 +1,63 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { joinParts, registerNameSchema } from '@muselet/domain';
+import { useState, type ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { useStore } from 'zustand';
+import { COLORS } from '../../constants/theme';
+import { useLocale } from '../../context/LocaleContext';
+import { useIsOwner, useShopRuntime } from '../../context/ShopContext';
+import { useAction } from '../../hooks/useAction';
+import { ignoreError } from '../../services/appError';
+import { describeError } from '../../utils/descriptions';
+import { AppText, Button, Column, FieldError, FormTextField, Sheet } from '../ui';
+
+/** Asks whether this device sells. Only a register holds receipt numbers, and only a register can block a close. */
+export function RegisterSetupSheet({ onClose }: { onClose: () => void }): ReactNode {
+  const { t } = useLocale();
+  const { register, sync, snapshots } = useShopRuntime();
+  const isOwner = useIsOwner();
+  const assignment = useStore(register.store, (state) => state.assignment);
+  const registerCount = useStore(
+    snapshots.dayReport,
+    ({ report }) => report?.registers.filter(({ retiredAt }) => retiredAt === null).length ?? 0,
+  );
+  const suggestedName =
+    assignment?.name ??
+    joinParts([t('registers.suggestedName'), registerCount > 0 && registerCount + 1], ' ');
+  const { control, handleSubmit } = useForm({
+    values: { name: suggestedName },
+    resetOptions: { keepDirtyValues: true },
+    resolver: zodResolver(z.object({ name: registerNameSchema })),
+  });
+  const [error, setError] = useState<unknown>(null);
+  const activate = useAction(
+    handleSubmit(({ name }) => sync.runExclusively(() => register.activate(name)).then(onClose, setError)),
+  );
+
+  function declineSelling(): void {
+    register.store.save({ hasChosenUse: true }).catch(ignoreError);
+    onClose();
+  }
+
+  return (
+    <Sheet title={t('registers.setupTitle')} onClose={declineSelling}>
+      <AppText color={COLORS.textMuted}>
+        {assignment?.isRetired ? t('registers.setupRetired') : t('registers.setupMessage')}
+      </AppText>
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('registers.name')}
+        onSubmitEditing={activate.run}
+      />
+      {error !== null && <FieldError message={describeError(error, t)} />}
+      <Column gap="xs">
+        <Button label={t('registers.sellHere')} isBusy={activate.isPending} onPress={activate.run} />
+        {isOwner && (
+          <Button label={t('registers.backOfficeOnly')} variant="plain" isCompact onPress={declineSelling} />
+        )}
+      </Column>
+    </Sheet>
+  );
+}

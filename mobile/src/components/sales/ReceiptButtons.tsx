@@ -1,0 +1,66 @@
+import { buildReceiptTicket, emailSchema, type Sale } from '@muselet/domain';
+import { useState, type ReactNode } from 'react';
+import { useLocale } from '../../context/LocaleContext';
+import { useServices } from '../../context/ServicesContext';
+import { useShopRuntime } from '../../context/ShopContext';
+import { Button, PromptSheet, Row, showToast } from '../ui';
+
+interface ReceiptButtonsProps {
+  sale: Sale;
+  /** True right after payment. Every later print or email is marked as a duplicate. */
+  isFirstIssue: boolean;
+}
+
+export function ReceiptButtons({ sale, isFirstIssue }: ReceiptButtonsProps): ReactNode {
+  const { t, language } = useLocale();
+  const { printer } = useServices();
+  const { outbox, sync, createId } = useShopRuntime();
+  const [isDuplicate, setIsDuplicate] = useState(!isFirstIssue);
+  const [isAskingEmail, setIsAskingEmail] = useState(false);
+
+  async function printReceipt(): Promise<void> {
+    if (await printer.print(buildReceiptTicket(sale, { language, isDuplicate }))) setIsDuplicate(true);
+  }
+
+  async function emailReceipt(email: string): Promise<void> {
+    await outbox.append({
+      type: 'receiptEmail',
+      data: { id: createId(), saleId: sale.id, email, language, isDuplicate },
+    });
+    setIsDuplicate(true);
+    showToast({
+      message: sync.store.getState().isOffline ? t('sales.emailQueued') : t('sales.emailSent', { email }),
+    });
+  }
+
+  return (
+    <Row>
+      <Button
+        label={t('common.print')}
+        icon="print-outline"
+        variant="tinted"
+        isCompact
+        isFlexible
+        onPress={printReceipt}
+      />
+      <Button
+        label={t('common.email')}
+        icon="mail-outline"
+        variant="tinted"
+        isCompact
+        isFlexible
+        onPress={() => setIsAskingEmail(true)}
+      />
+      {isAskingEmail && (
+        <PromptSheet
+          title={t('sales.emailTitle')}
+          field={{ label: t('sales.customerEmail'), kind: 'email' }}
+          schema={emailSchema}
+          submitLabel={t('common.send')}
+          onSubmit={emailReceipt}
+          onClose={() => setIsAskingEmail(false)}
+        />
+      )}
+    </Row>
+  );
+}
