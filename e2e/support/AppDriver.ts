@@ -1,0 +1,139 @@
+import type { Backend } from '@muselet/dev/localBackend';
+import { ShopClient } from '@muselet/dev/shopClient';
+import type { Language } from '@muselet/domain';
+import { getTranslator } from '@muselet/mobile/src/constants/translations/i18n';
+import { expect, type Page } from '@playwright/test';
+
+/** Uses the app as a shopkeeper does: by visible text, labels and roles. */
+export class AppDriver {
+  readonly t;
+
+  constructor(
+    readonly page: Page,
+    language: Language,
+  ) {
+    this.t = getTranslator(language);
+  }
+
+  isTablet() {
+    return this.page.viewportSize().width >= 768;
+  }
+
+  getButton(name: string | RegExp) {
+    return this.page.getByRole('button', { name, exact: true });
+  }
+
+  /** Finds a tile or a list row by part of its text. */
+  getRow(text: string) {
+    return this.page.getByRole('button', { name: text }).first();
+  }
+
+  /** Screens behind the current one stay in the document, so they are excluded. */
+  getText(text: string | RegExp) {
+    return this.page
+      .getByText(text, { exact: true })
+      .and(this.page.locator(':visible:not([aria-hidden="true"] *)'))
+      .first();
+  }
+
+  getField(label: string) {
+    return this.page.getByRole('textbox', { name: label, exact: true });
+  }
+
+  tapButton(name: string | RegExp) {
+    return this.getButton(name).click();
+  }
+
+  tapRow(text: string) {
+    return this.getRow(text).click();
+  }
+
+  tapChip(name: string) {
+    return this.page.getByRole('radio', { name, exact: true }).click();
+  }
+
+  confirmDialog(name: string) {
+    return this.page.getByRole('alertdialog').getByRole('button', { name, exact: true }).click();
+  }
+
+  async fillFields(textByLabel: Record<string, string>) {
+    for (const [label, text] of Object.entries(textByLabel)) await this.getField(label).fill(text);
+  }
+
+  typeSearch(query: string) {
+    return this.page.getByRole('searchbox').fill(query);
+  }
+
+  openTab(name: string) {
+    return this.page.getByRole('tab', { name }).click();
+  }
+
+  async openMenuEntry(title: string) {
+    await this.openTab(this.t('shell.tabs.menu'));
+    await this.tapRow(title);
+  }
+
+  async signIn({ mailer }: Backend, email: string) {
+    await this.page.goto('/');
+    await this.getField(this.t('common.email')).fill(email);
+    await this.tapButton(this.t('auth.sendCode'));
+    await this.getField(this.t('auth.codeLabel')).waitFor();
+    await this.getField(this.t('auth.codeLabel')).fill(mailer.getSignInCode(email));
+  }
+
+  /** Signs in and makes this device a register. */
+  async startSelling({ backend, member }: Pick<ShopClient, 'backend' | 'member'>) {
+    await this.signIn(backend, member.email);
+    await this.tapButton(this.t('registers.sellHere'));
+    await expect(this.page.getByRole('dialog')).toHaveCount(0);
+  }
+
+  /** On a tablet the cart is always open. */
+  async openCart() {
+    if (!this.isTablet()) await this.tapRow(this.t('register.viewCart'));
+  }
+
+  startPayment() {
+    return this.tapButton(new RegExp(`^${this.t('register.pay')}\\b`));
+  }
+
+  async typeOnKeypad(digits: string) {
+    for (const digit of digits) await this.tapButton(digit);
+  }
+
+  /** Pays the whole cart from Payment's bottom bar. */
+  async payCart(method: 'cash' | 'card' = 'cash') {
+    await this.startPayment();
+    await this.tapButton(this.t(`common.methods.${method}`));
+    if (method === 'card') await this.tapButton(this.t('payment.outcomes.approved'));
+    await this.getButton(this.t('common.print')).waitFor();
+  }
+
+  async sellItem(name: string, method?: 'cash' | 'card') {
+    await this.tapRow(name);
+    await this.payCart(method);
+  }
+
+  async parkCart(name = '') {
+    await this.openCart();
+    await this.page
+      .getByRole('button', { name: this.t('register.park'), exact: true })
+      .last()
+      .click();
+    await this.getField(this.t('register.orderName')).fill(name);
+    await this.tapButton(this.t('register.parkOrder'));
+  }
+
+  /** Cuts the route to the backend only, so that the preview itself can still be reloaded, as an installed app can. */
+  async goOffline() {
+    await this.page.route('**/api/**', (route) => route.abort());
+    await this.page.evaluate(() => window.dispatchEvent(new Event('offline')));
+    await this.getText(this.t('shell.offlineBanner')).waitFor();
+  }
+
+  async goOnline() {
+    await this.page.unroute('**/api/**');
+    await this.page.evaluate(() => window.dispatchEvent(new Event('online')));
+    await expect(this.getText(this.t('shell.offlineBanner'))).toBeHidden();
+  }
+}
