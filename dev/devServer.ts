@@ -27,6 +27,12 @@ export async function buildDevServer(
     },
     generateSignInCode: (email) =>
       Object.values(TEST_LOGINS).includes(email) ? TEST_LOGIN_CODE : generateRandomCode(),
+    passkeyClients: {
+      iosAppIds: [],
+      androidPackage: '',
+      androidFingerprints: [],
+      webOrigins: ['http://localhost:8081'],
+    },
     logger: { level: 'warn' },
     ...overrides,
   });

@@ -24,6 +24,20 @@ export const serverConfigSchema = databaseConfigSchema.extend({
   PORT: z.coerce.number('must be a port number').int().min(0).max(65_535).default(3000),
   HOST: z.string().default('0.0.0.0'),
   TRUSTED_PROXIES: listSchema.default([]),
+  IOS_APP_IDS: listSchema
+    .pipe(z.array(z.string().regex(/^[A-Z0-9]{10}\.\S+$/, 'must be <team id>.<bundle identifier>')))
+    .default([]),
+  ANDROID_PACKAGE: z.string().default('app.muselet.register'),
+  ANDROID_CERT_FINGERPRINTS: listSchema
+    .pipe(
+      z.array(
+        z
+          .string()
+          .toUpperCase()
+          .regex(/^([0-9A-F]{2}:){31}[0-9A-F]{2}$/, 'must be SHA-256 fingerprints such as AB:CD:…'),
+      ),
+    )
+    .default([]),
   LOG_LEVEL: z.enum(['error', 'warn', 'info', 'debug']).default('info'),
 });
 

@@ -17,6 +17,12 @@ runCommand(async () => {
     publicUrl: config.PUBLIC_URL,
     authSecret: config.AUTH_SECRET,
     signupAllowlist: config.SIGNUP_ALLOWLIST,
+    passkeyClients: {
+      iosAppIds: config.IOS_APP_IDS,
+      androidPackage: config.ANDROID_PACKAGE,
+      androidFingerprints: config.ANDROID_CERT_FINGERPRINTS,
+      webOrigins: [],
+    },
     trustedProxies: config.TRUSTED_PROXIES,
     logger: { level: config.LOG_LEVEL },
   });

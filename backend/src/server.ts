@@ -6,6 +6,7 @@ import { validatorCompiler } from 'fastify-type-provider-zod';
 import type { Pool } from 'pg';
 import { generateRandomCode } from './auth/signInCodes';
 import { DEFAULT_SIGN_IN_LIMITS } from './auth/signInLimits';
+import { loadProductBase } from './catalogue/productBase';
 import type { ServerContext } from './context';
 import { handlers } from './handlers';
 import { registerErrorHandlers } from './http/errorHandlers';
@@ -14,7 +15,12 @@ import { LOG_SERIALIZERS } from './http/logging';
 import { registerRoutes } from './http/registerRoutes';
 import { registerJobRunner } from './jobs/jobRunner';
 
-type RequiredOptions = Pick<ServerContext, 'db' | 'mailer' | 'publicUrl' | 'authSecret' | 'signupAllowlist'>;
+const FORM_CONTENT_TYPES = ['application/x-www-form-urlencoded', 'multipart/form-data'];
+
+type RequiredOptions = Pick<
+  ServerContext,
+  'db' | 'mailer' | 'publicUrl' | 'authSecret' | 'signupAllowlist' | 'passkeyClients'
+>;
 type OverridableOptions = Partial<Pick<ServerContext, 'clock' | 'signInLimits' | 'generateSignInCode'>>;
 
 export interface ServerOptions extends RequiredOptions, OverridableOptions {
@@ -39,12 +45,17 @@ export async function buildServer({
     signInLimits: DEFAULT_SIGN_IN_LIMITS,
     generateSignInCode: generateRandomCode,
     ...options,
+    productBase: await loadProductBase(),
     log: server.log,
     ...enableGracefulShutdown(server),
   };
 
-  await server.register(helmet);
+  await server.register(helmet, { contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } });
   await server.register(rateLimit, { global: false });
+  // Only the unsubscribe page and mail clients' one-click button post forms, and their content is not needed.
+  server.addContentTypeParser(FORM_CONTENT_TYPES, { parseAs: 'buffer' }, (_request, _body, done) =>
+    done(null),
+  );
   server.setValidatorCompiler(validatorCompiler);
   registerErrorHandlers(server);
   registerRoutes(server, context, handlers);

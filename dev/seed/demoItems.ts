@@ -1,4 +1,4 @@
-import { scaleRounded, type Item } from '@muselet/domain';
+import { computeCheckDigit, scaleRounded, type Item } from '@muselet/domain';
 import { buildItem } from '@muselet/domain/testing';
 import { Random } from './random';
 
@@ -111,11 +111,7 @@ const DEMO_CATEGORIES: { fields: Partial<Item>; rows: DemoRow[] }[] = [
 /** Returns an EAN-13 in the range that GS1 reserves for in-store use. */
 export function buildInStoreBarcode(serialNumber: number): string {
   const digits = `200${String(serialNumber).padStart(9, '0')}`;
-  const weightedSum = [...digits].reduce(
-    (sum, digit, index) => sum + Number(digit) * (index % 2 === 0 ? 1 : 3),
-    0,
-  );
-  return `${digits}${(10 - (weightedSum % 10)) % 10}`;
+  return `${digits}${computeCheckDigit(digits)}`;
 }
 
 /** Returns the demo's stocked items, most popular first. `stockQty` is the stock that the seed ends with. */

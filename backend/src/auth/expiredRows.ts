@@ -6,7 +6,13 @@ const RETENTION_MS = 24 * 60 * 60_000;
 
 export async function deleteExpiredAuthRows({ db, clock }: ServerContext): Promise<void> {
   const cutoff = addMilliseconds(clock.now().toISOString(), -RETENTION_MS);
-  for (const table of ['signInCodes', 'rateLimits', 'accessTokens', 'sessions'] as const) {
+  for (const table of [
+    'signInCodes',
+    'rateLimits',
+    'accessTokens',
+    'sessions',
+    'passkeyChallenges',
+  ] as const) {
     await db.deleteFrom(table).where('expiresAt', '<', cutoff).execute();
   }
 }

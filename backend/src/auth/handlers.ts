@@ -27,4 +27,13 @@ export const authHandlers = {
   },
 
   signOut: (context, { refreshToken }) => revokeSession(context, refreshToken),
+
+  async signOutOtherDevices({ db, user, sessionId }) {
+    const result = await db
+      .deleteFrom('sessions')
+      .where('userId', '=', user.id)
+      .where('id', '<>', sessionId)
+      .executeTakeFirst();
+    return { sessionCount: Number(result.numDeletedRows) };
+  },
 } satisfies Partial<Handlers>;

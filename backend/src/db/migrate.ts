@@ -4,12 +4,14 @@ import type { DatabaseConnection } from './database';
 import * as accounts from './migrations/0001_accounts';
 import * as catalogue from './migrations/0002_catalogue';
 import * as ledger from './migrations/0003_ledger';
+import * as backOffice from './migrations/0004_back_office';
 
 /** A released migration is never edited: a change is a new entry. */
 const MIGRATIONS = {
   '0001_accounts': accounts,
   '0002_catalogue': catalogue,
   '0003_ledger': ledger,
+  '0004_back_office': backOffice,
 };
 
 /** Applies the missing migrations of the app and of the job queue, one instance at a time. */

@@ -1,19 +1,25 @@
 import type {
+  Campaign,
   CashMove,
   Customer,
   EditHistory,
+  Invoice,
   Item,
   LedgerSale,
+  LoyaltyRule,
   Member,
   NumberRange,
+  PasskeySummary,
   Payment,
   PeriodClosing,
+  PriceList,
   ReceiptEmail,
   Register,
   RejectedRecord,
   SaleLine,
   SaleStockMove,
   ShopFields,
+  StoredPointsAdjustment,
   StoredStockMove,
   VoidedRange,
   ZReport,
@@ -37,6 +43,7 @@ export interface SalePart extends ShopOwned {
 
 interface ShopsTable extends ShopFields {
   id: Generated<string>;
+  loyaltyRule: LoyaltyRule;
   createdByUserId: string;
   creationRequestId: string | null;
   revision: Generated<number>;
@@ -63,16 +70,47 @@ type WithDetails<Entity, Columns extends keyof Entity> = Pick<Entity, Columns> &
   details: Omit<Entity, Columns>;
 };
 
+type CampaignProgress = Pick<Campaign, 'status' | 'recipients' | 'sentCount' | 'skippedCount'>;
+type CampaignsTable = Omit<Campaign, keyof CampaignProgress> & {
+  [Column in keyof CampaignProgress]: Generated<CampaignProgress[Column]>;
+};
+
+interface CampaignRecipientsTable {
+  id: Generated<string>;
+  campaignId: string;
+  customerId: string;
+  unsubscribeToken: Generated<string>;
+  isDone: Generated<boolean>;
+  claimedAt: string | null;
+}
+
+interface PasskeysTable extends Omit<PasskeySummary, 'id'> {
+  id: Generated<string>;
+  userId: string;
+  credentialId: string;
+  publicKey: Buffer;
+  counter: number;
+}
+
 export interface Tables {
   users: { id: Generated<string>; email: string };
   signInCodes: { emailHash: string; codeHash: string; failedTryCount: number; expiresAt: string };
   rateLimits: { key: string; hitCount: number; expiresAt: string };
   sessions: { id: Generated<string>; userId: string; refreshTokenHash: string; expiresAt: string };
   accessTokens: { tokenHash: string; sessionId: string; expiresAt: string };
+  passkeys: PasskeysTable;
+  passkeyChallenges: { id: Generated<string>; userId: string | null; challenge: string; expiresAt: string };
   shops: ShopsTable;
   members: Omit<Member, 'id'> & { id: Generated<string>; removedAt: string | null };
   items: Item & { editHistory: EditHistory };
   customers: Customer & { editHistory: EditHistory };
+  photos: ShopOwned & { id: string; content: Buffer; createdAt: string };
+  imports: ShopOwned & { digest: string; fraction: number; isComplete: Generated<boolean> };
+  priceLists: PriceList;
+  pointsAdjustments: ShopOwned & StoredPointsAdjustment;
+  campaigns: CampaignsTable;
+  campaignRecipients: CampaignRecipientsTable;
+  invoices: Invoice & { searchWords: string };
   registers: ShopOwned & Register;
   numberBlocks: ShopOwned & NumberRange & { deviceId: string; requestId: string; reservedAt: string };
   voidedRanges: ListedInZ & VoidedRange;

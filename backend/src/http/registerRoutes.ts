@@ -1,5 +1,12 @@
-import { getPathParameterNames, ROUTES, type RouteDefinition, type RouteName } from '@muselet/domain';
-import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
+import {
+  documentSchema,
+  getPathParameterNames,
+  ROUTES,
+  type DocumentResponse,
+  type RouteDefinition,
+  type RouteName,
+} from '@muselet/domain';
+import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify';
 import { z } from 'zod';
 import { authorizeRequest } from '../auth/authorization';
 import type { ServerContext } from '../context';
@@ -35,6 +42,11 @@ function getValidatedInput(request: FastifyRequest, schema: FastifySchema): obje
   };
 }
 
+function sendDocument(reply: FastifyReply, { contentType, fileName, body }: DocumentResponse): FastifyReply {
+  if (fileName !== undefined) reply.header('content-disposition', `attachment; filename="${fileName}"`);
+  return reply.type(contentType).send(body);
+}
+
 export function registerRoutes(server: FastifyInstance, context: ServerContext, handlers: Handlers): void {
   const ipRateLimit = {
     max: context.signInLimits.requestsPerIp.max,
@@ -50,6 +62,7 @@ export function registerRoutes(server: FastifyInstance, context: ServerContext, 
       method: route.method,
       url: route.path,
       schema,
+      bodyLimit: route.maxBodyBytes,
       config: { rateLimit: route.isRateLimitedByIp === true && ipRateLimit },
       // Authorization comes before the body is read, so a stranger's upload is never parsed.
       onRequest: async (request) => {
@@ -57,10 +70,9 @@ export function registerRoutes(server: FastifyInstance, context: ServerContext, 
       },
       handler: async (request, reply) => {
         const output = await handle(request.handlerContext, getValidatedInput(request, schema));
-        return reply
-          .header('cache-control', 'no-store')
-          .code(output === undefined ? 204 : 200)
-          .send(output);
+        reply.header('cache-control', 'no-store');
+        if (route.output === documentSchema) return sendDocument(reply, output as DocumentResponse);
+        return reply.code(output === undefined ? 204 : 200).send(output);
       },
     });
   }

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import type { Database } from '../db/database';
 
 /** A lower number runs first. */
-const JOB_PRIORITIES = { sendReceiptEmail: 0 };
+const JOB_PRIORITIES = { sendReceiptEmail: 0, sendCampaignMessage: 1 };
 
 export type JobName = keyof typeof JOB_PRIORITIES;
 

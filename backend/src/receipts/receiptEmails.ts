@@ -4,6 +4,7 @@ import { insertRows } from '../db/bulkWrite';
 import type { Database } from '../db/database';
 import { enqueueJobs } from '../jobs/jobQueue';
 import { getSaleDetail } from '../ledger/saleDetails';
+import { getShopSender } from '../mail/shopMail';
 import { isRecipientRefusal } from '../mail/smtpErrors';
 
 export async function queueReceiptEmails(
@@ -33,12 +34,12 @@ export async function sendReceiptEmail({ db, mailer, log }: ServerContext, id: s
 
   const sale = await getSaleDetail(db, request.shopId, request.saleId);
   const ticket = buildReceiptTicket(sale, request);
-  const shopName = sale.receiptContext.shop.name;
+  const sender = await getShopSender(db, request.shopId);
   try {
     await mailer.send({
       to: request.email,
-      fromName: shopName,
-      subject: `${shopName} – ${ticket.name}`,
+      ...sender,
+      subject: `${sender.fromName} – ${ticket.name}`,
       text: renderTicketText(ticket),
       html: renderTicketHtml(ticket),
     });

@@ -1,4 +1,4 @@
-import { ApiError, type Membership } from '@muselet/domain';
+import { ApiError, DEFAULT_LOYALTY_RULE, type Membership } from '@muselet/domain';
 import { canCreateShop } from '../auth/users';
 import type { Handlers, UserContext } from '../http/handlerTypes';
 import { listMemberships, upsertMember } from './memberQueries';
@@ -32,7 +32,12 @@ export const shopHandlers = {
     const membership = await db.transaction().execute(async (transaction) => {
       const row = await transaction
         .insertInto('shops')
-        .values({ ...fields, createdByUserId: user.id, creationRequestId: requestId })
+        .values({
+          ...fields,
+          loyaltyRule: DEFAULT_LOYALTY_RULE,
+          createdByUserId: user.id,
+          creationRequestId: requestId,
+        })
         .onConflict((conflict) => conflict.doNothing())
         .returningAll()
         .executeTakeFirst();

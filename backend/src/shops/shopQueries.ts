@@ -6,8 +6,8 @@ import type { Tables } from '../db/tables';
 export type ShopRow = Selectable<Tables['shops']>;
 
 export function toShop(row: ShopRow): Shop {
-  const { id, defaultVatRate, footer, businessType, zCounter } = row;
-  return { id, ...getShopIdentity(row), defaultVatRate, footer, businessType, zCounter };
+  const { id, defaultVatRate, footer, replyEmail, businessType, zCounter } = row;
+  return { id, ...getShopIdentity(row), defaultVatRate, footer, replyEmail, businessType, zCounter };
 }
 
 export function getShopRow(db: Database, shopId: string): Promise<ShopRow> {
@@ -45,4 +45,19 @@ export function updateShopProfile(
     .where('id', '=', shopId)
     .returningAll()
     .executeTakeFirstOrThrow();
+}
+
+/** Applies `changes` to the shop row and returns its next revision. `transaction` must hold the row's lock. */
+export async function allocateShopRevision(
+  transaction: Database,
+  shop: ShopRow,
+  changes: Updateable<Tables['shops']> = {},
+): Promise<number> {
+  const { revision } = await transaction
+    .updateTable('shops')
+    .set({ ...changes, revision: sql`revision + 1` })
+    .where('id', '=', shop.id)
+    .returning('revision')
+    .executeTakeFirstOrThrow();
+  return revision;
 }

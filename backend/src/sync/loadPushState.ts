@@ -40,7 +40,7 @@ function indexVersioned<Row extends { id: string; editHistory: EditHistory }>(
   return new Map(rows.map(({ editHistory, ...entity }) => [entity.id, { entity, history: editHistory }]));
 }
 
-async function loadItems(loader: Loader, ids: string[]): Promise<Pick<PushState, 'items' | 'earlyStockQty'>> {
+async function loadItems(loader: Loader, ids: string[]): Promise<Pick<PushState, 'items' | 'earlyStock'>> {
   const { db, shopId } = loader;
   const items = indexVersioned(
     await loadOwnRows(loader, ids, () =>
@@ -48,16 +48,20 @@ async function loadItems(loader: Loader, ids: string[]): Promise<Pick<PushState,
     ),
   );
   const missingIds = ids.filter((id) => !items.has(id));
-  if (missingIds.length === 0) return { items, earlyStockQty: new Map() };
+  if (missingIds.length === 0) return { items, earlyStock: new Map() };
 
   const sums = await db
     .selectFrom('stockMoves')
-    .select(({ fn }) => ['itemId', fn.sum<number>('delta').as('stockQty')])
+    .select(({ fn }) => [
+      'itemId',
+      fn.sum<number>('delta').as('stockQty'),
+      sql<boolean>`bool_or(reason = 'sale')`.as('hasSales'),
+    ])
     .where('shopId', '=', shopId)
     .where('itemId', '=', matchAny(missingIds))
     .groupBy('itemId')
     .execute();
-  return { items, earlyStockQty: new Map(sums.map((row) => [row.itemId, row.stockQty])) };
+  return { items, earlyStock: new Map(sums.map(({ itemId, ...stock }) => [itemId, stock])) };
 }
 
 async function loadCustomers(
@@ -152,6 +156,24 @@ async function loadReceiptEmailIds(loader: Loader, ids: string[]): Promise<Set<s
   return new Set(rows.map((row) => row.id));
 }
 
+async function loadPointsAdjustments(loader: Loader, ids: string[]): Promise<PushState['pointsAdjustments']> {
+  return indexById(
+    await loadOwnRows(loader, ids, () =>
+      loader.db.selectFrom('pointsAdjustments').selectAll().where('id', '=', matchAny(ids)).execute(),
+    ),
+  );
+}
+
+async function loadPriceListIds({ db, shopId }: Loader): Promise<Set<string>> {
+  const rows = await db
+    .selectFrom('priceLists')
+    .select('id')
+    .where('shopId', '=', shopId)
+    .where('deleted', '=', false)
+    .execute();
+  return new Set(rows.map((row) => row.id));
+}
+
 /** Loads what a push can read, with a fixed number of queries. `db` must hold the shop's row lock. */
 export async function loadPushState(
   db: Database,
@@ -170,6 +192,8 @@ export async function loadPushState(
     ...(await loadCustomers(loader, references.customerIds)),
     ...(await loadMoves(loader, references)),
     sales: indexById(await loadSales(loader, references.saleIds)),
+    pointsAdjustments: await loadPointsAdjustments(loader, references.pointsAdjustmentIds),
+    priceListIds: references.customerIds.length === 0 ? new Set() : await loadPriceListIds(loader),
     receiptEmailIds: await loadReceiptEmailIds(loader, references.receiptEmailIds),
     takenNumbers: await loadTakenNumbers(loader, references.saleNumbers),
     foreignIds: loader.foreignIds,

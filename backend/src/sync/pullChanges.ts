@@ -1,5 +1,8 @@
 import {
   buildPullPage,
+  customerSchema,
+  itemSchema,
+  priceListSchema,
   PULL_PAGE_SIZE,
   type ParsedRouteInput,
   type PullPage,
@@ -8,38 +11,33 @@ import {
 } from '@muselet/domain';
 import { sql } from 'kysely';
 import type { Database } from '../db/database';
+import type { Tables } from '../db/tables';
 import type { ShopContext } from '../http/handlerTypes';
 import { listAllMembers } from '../shops/memberQueries';
 import { getShopRow, toShop, type ShopRow } from '../shops/shopQueries';
 
-function omitEditHistory<Row extends { editHistory: unknown }>({
-  editHistory: _editHistory,
-  ...entity
-}: Row): Omit<Row, 'editHistory'> {
-  return entity;
-}
-
 /** Needs no lock: a row that changes meanwhile moves above `shop.revision`, and the next pull returns it. */
 async function loadPullPage(db: Database, shop: ShopRow, since: number): Promise<PullPage> {
-  if (since >= shop.revision) return buildPullPage([], [], shop.revision);
+  if (since >= shop.revision)
+    return buildPullPage({ items: [], customers: [], priceLists: [] }, shop.revision);
   const isChanged = sql<boolean>`shop_id = ${shop.id} and revision > ${since} and revision <= ${shop.revision}`;
-  const [items, customers] = await Promise.all([
-    db
-      .selectFrom('items')
-      .selectAll()
-      .where(isChanged)
-      .orderBy('revision')
-      .limit(PULL_PAGE_SIZE + 1)
-      .execute(),
-    db
-      .selectFrom('customers')
-      .selectAll()
-      .where(isChanged)
-      .orderBy('revision')
-      .limit(PULL_PAGE_SIZE + 1)
-      .execute(),
+  const selectChanged = <Table extends 'items' | 'customers' | 'priceLists'>(
+    table: Table,
+    columns: readonly string[],
+  ): Promise<{ rows: Tables[Table][] }> =>
+    sql<Tables[Table]>`
+      select ${sql.join(columns.map((column) => sql.ref(column)))} from ${sql.table(table)}
+      where ${isChanged} order by revision limit ${PULL_PAGE_SIZE + 1}
+    `.execute(db);
+  const [items, customers, priceLists] = await Promise.all([
+    selectChanged('items', itemSchema.keyof().options),
+    selectChanged('customers', customerSchema.keyof().options),
+    selectChanged('priceLists', priceListSchema.keyof().options),
   ]);
-  return buildPullPage(items.map(omitEditHistory), customers.map(omitEditHistory), shop.revision);
+  return buildPullPage(
+    { items: items.rows, customers: customers.rows, priceLists: priceLists.rows },
+    shop.revision,
+  );
 }
 
 async function loadShopProfile({ db, member }: ShopContext, shop: ShopRow): Promise<ShopProfile> {
@@ -50,6 +48,7 @@ async function loadShopProfile({ db, member }: ShopContext, shop: ShopRow): Prom
     member: members.find(({ id }) => id === member.id) ?? member,
     memberNames: Object.fromEntries(members.map(({ id, name }) => [id, name])),
     earliestOpenDay: shop.earliestOpenDay,
+    loyaltyRule: shop.loyaltyRule,
   };
 }
 

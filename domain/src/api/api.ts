@@ -1,11 +1,26 @@
 import type { z } from 'zod';
 import { accountRoutes } from './accountRoutes';
+import { campaignRoutes } from './campaignRoutes';
+import { catalogueRoutes } from './catalogueRoutes';
+import { customerRoutes } from './customerRoutes';
+import { passkeyRoutes } from './passkeyRoutes';
 import { reportRoutes } from './reportRoutes';
 import { staffRoutes } from './staffRoutes';
+import { statisticsRoutes } from './statisticsRoutes';
 import { syncRoutes } from './syncRoutes';
 
 /** The HTTP contract. The backend, the HTTP client and the fake all derive from this table. */
-export const ROUTES = { ...accountRoutes, ...syncRoutes, ...reportRoutes, ...staffRoutes };
+export const ROUTES = {
+  ...accountRoutes,
+  ...syncRoutes,
+  ...reportRoutes,
+  ...staffRoutes,
+  ...catalogueRoutes,
+  ...customerRoutes,
+  ...campaignRoutes,
+  ...statisticsRoutes,
+  ...passkeyRoutes,
+};
 
 export type RouteName = keyof typeof ROUTES;
 export type RouteInput<Name extends RouteName> = z.input<(typeof ROUTES)[Name]['input']>;

@@ -6,7 +6,7 @@ import { closeRequestSchema } from '../zReport/closeRequest';
 import { dayReportSchema } from '../zReport/dayReport';
 import { periodClosingSchema } from '../zReport/periodClosing';
 import { zReportSchema, zReportSummarySchema } from '../zReport/zReport';
-import { emptyInputSchema, serialParameterSchema, type RouteTable } from './routeDefinition';
+import { emptyInputSchema, idInputSchema, serialParameterSchema, type RouteTable } from './routeDefinition';
 
 export const SALES_PAGE_SIZE = 50;
 export const Z_REPORTS_PAGE_SIZE = 100;
@@ -79,6 +79,7 @@ export const reportRoutes = {
     access: 'member',
     input: z.object({
       businessDay: dateSchema.optional(),
+      customerId: idSchema.optional(),
       number: serialParameterSchema.optional(),
       before: serialParameterSchema.optional(),
     }),
@@ -88,7 +89,7 @@ export const reportRoutes = {
     method: 'GET',
     path: '/sales/:id',
     access: 'member',
-    input: z.object({ id: idSchema }),
+    input: idInputSchema,
     output: saleDetailSchema,
   },
   /** The ids of the items that appear on the most recent sales most often, most frequent first. */

@@ -1,10 +1,8 @@
 import { z } from 'zod';
-import { emailSchema, idSchema } from '../common/fields';
+import { emailSchema } from '../common/fields';
 import { languageSchema } from '../common/language';
 import { memberSchema, roleSchema } from '../shop/member';
-import { emptyInputSchema, type RouteTable } from './routeDefinition';
-
-const memberIdInputSchema = z.object({ id: idSchema });
+import { emptyInputSchema, idInputSchema, type RouteTable } from './routeDefinition';
 
 export const staffRoutes = {
   listMembers: {
@@ -32,7 +30,7 @@ export const staffRoutes = {
     method: 'DELETE',
     path: '/members/:id',
     access: 'owner',
-    input: memberIdInputSchema,
+    input: idInputSchema,
     output: z.void(),
   },
 } as const satisfies RouteTable;

@@ -3,6 +3,8 @@ import { itemSchema } from '../catalogue/item';
 import { countSchema, dateSchema, idSchema, timestampSchema } from '../common/fields';
 import { customerSchema } from '../customer/customer';
 import { MAX_PUSH_RECORDS } from '../limits';
+import { loyaltyRuleSchema } from '../loyalty/loyalty';
+import { priceListSchema } from '../pricing/priceList';
 import { numberRangeSchema } from '../register/numberRanges';
 import {
   deviceStatusSchema,
@@ -14,7 +16,7 @@ import {
 import { memberSchema } from '../shop/member';
 import { shopSchema } from '../shop/shop';
 import { pushResultSchema } from '../sync/records';
-import { emptyInputSchema, type RouteTable } from './routeDefinition';
+import { emptyInputSchema, revisionParameterSchema, type RouteTable } from './routeDefinition';
 
 /** The small, shop-wide data that every device keeps whole. */
 export const shopProfileSchema = z.object({
@@ -25,6 +27,7 @@ export const shopProfileSchema = z.object({
   memberNames: z.record(idSchema, z.string()),
   /** The earliest `businessDay` among the sales that are in no Z yet. */
   earliestOpenDay: dateSchema.nullable(),
+  loyaltyRule: loyaltyRuleSchema,
 });
 export type ShopProfile = z.infer<typeof shopProfileSchema>;
 
@@ -45,7 +48,7 @@ export const syncRoutes = {
     path: '/sync',
     access: 'member',
     input: z.object({
-      since: z.coerce.number<number>().int().min(0).default(0),
+      since: revisionParameterSchema.default(0),
       profile: z.enum(['changed', 'always']).default('changed'),
     }),
     output: z.object({
@@ -54,6 +57,7 @@ export const syncRoutes = {
       hasMore: z.boolean(),
       items: z.array(itemSchema),
       customers: z.array(customerSchema),
+      priceLists: z.array(priceListSchema),
       /** Null if it has not changed after `since`, unless the request's `profile` is `always`. */
       profile: shopProfileSchema.nullable(),
       /** The number of items and customers in the shop, for download progress. */

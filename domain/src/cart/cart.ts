@@ -4,11 +4,20 @@ import { sumBy } from '../common/collections';
 import { idSchema, priceCentsSchema, timestampSchema } from '../common/fields';
 import { MAX_LINE_QTY, MAX_SALE_LINES } from '../limits';
 import { paymentSchema } from '../payment/payment';
-import { discountPctSchema, exceedsCashierDiscount, lineQtySchema } from '../pricing/linePricing';
+import { discountPctSchema, lineQtySchema } from '../pricing/linePricing';
+import { resolveUnitPrice, type PriceList } from '../pricing/priceList';
 
 /** A line copies its item when it is added, so a catalogue edit changes no price already in a cart. */
 const cartLineSchema = itemFieldsSchema
-  .pick({ name: true, vintage: true, category: true, vatRate: true, costCents: true, hasOpenPrice: true })
+  .pick({
+    name: true,
+    vintage: true,
+    category: true,
+    vatRate: true,
+    costCents: true,
+    basePriceCents: true,
+    hasOpenPrice: true,
+  })
   .extend({
     id: idSchema,
     itemId: idSchema,
@@ -16,6 +25,8 @@ const cartLineSchema = itemFieldsSchema
     listPriceCents: priceCentsSchema,
     unitPriceCents: priceCentsSchema,
     discountPct: discountPctSchema,
+    /** An edited price stays when a customer is attached or detached. */
+    isPriceEdited: z.boolean(),
   });
 export type CartLine = z.infer<typeof cartLineSchema>;
 export type CartLineChanges = Partial<Pick<CartLine, 'qty' | 'unitPriceCents' | 'discountPct'>>;
@@ -25,8 +36,11 @@ export const cartSchema = z.object({
   id: idSchema,
   name: z.string().nullable(),
   parkedAt: timestampSchema.nullable(),
+  customerId: idSchema.nullable(),
   lines: z.array(cartLineSchema),
   payments: z.array(paymentSchema),
+  /** The points that the `points` payment stands for. */
+  pointsRedeemed: z.int(),
   /** The amount of a card charge whose outcome is not known yet. */
   pendingChargeCents: z.int().nullable(),
 });
@@ -35,39 +49,52 @@ export type Cart = z.infer<typeof cartSchema>;
 export type CartLimitCode = 'max_quantity' | 'max_lines';
 
 export function createCart(id: string): Cart {
-  return { id, name: null, parkedAt: null, lines: [], payments: [], pendingChargeCents: null };
+  return {
+    id,
+    name: null,
+    parkedAt: null,
+    customerId: null,
+    lines: [],
+    payments: [],
+    pointsRedeemed: 0,
+    pendingChargeCents: null,
+  };
 }
 
 /** `priceCents` is the resolved list price, or the price typed for an open-price item. */
 export function createCartLine(id: string, item: Item, priceCents: number): CartLine {
-  const { name, vintage, category, vatRate, costCents, hasOpenPrice } = item;
-  const price = { listPriceCents: priceCents, unitPriceCents: priceCents, discountPct: 0 };
-  return cartLineSchema.parse({
-    id,
-    itemId: item.id,
-    name,
-    vintage,
-    category,
-    vatRate,
-    costCents,
-    hasOpenPrice,
-    qty: 1,
-    ...price,
-  });
+  const price = {
+    listPriceCents: priceCents,
+    unitPriceCents: priceCents,
+    discountPct: 0,
+    isPriceEdited: false,
+  };
+  return cartLineSchema.parse({ ...item, ...price, id, itemId: item.id, qty: 1 });
 }
 
 /** Throws if `changes` are out of range. The typed price of an open-price line is also its list price. */
 export function applyLineChanges(line: CartLine, changes: CartLineChanges): CartLine {
   const changedLine = cartLineSchema.parse({ ...line, ...changes });
-  return line.hasOpenPrice ? { ...changedLine, listPriceCents: changedLine.unitPriceCents } : changedLine;
+  if (line.hasOpenPrice) return { ...changedLine, listPriceCents: changedLine.unitPriceCents };
+  if (changedLine.unitPriceCents === line.unitPriceCents) return changedLine;
+  return { ...changedLine, isPriceEdited: changedLine.unitPriceCents !== line.listPriceCents };
 }
 
-/** A cashier may not exceed the discount limit, but may change the quantity of a line that an owner discounted. */
-export function canCashierApply(line: CartLine, changes: CartLineChanges): boolean {
-  const changedLine = applyLineChanges(line, changes);
-  const isPriceUnchanged =
-    changedLine.unitPriceCents === line.unitPriceCents && changedLine.discountPct === line.discountPct;
-  return isPriceUnchanged || !exceedsCashierDiscount(changedLine);
+/** Attaches a customer, or none, and applies `priceList` to every line whose price was not typed or edited. */
+export function setCartCustomer(cart: Cart, customerId: string | null, priceList: PriceList | null): Cart {
+  const lines = cart.lines.map((line) => {
+    if (line.hasOpenPrice) return line;
+    const listPriceCents = resolveUnitPrice(
+      { id: line.itemId, basePriceCents: line.basePriceCents },
+      priceList,
+    );
+    return {
+      ...line,
+      listPriceCents,
+      unitPriceCents: line.isPriceEdited ? line.unitPriceCents : listPriceCents,
+    };
+  });
+  return { ...cart, customerId, lines };
 }
 
 export function updateCartLine(cart: Cart, lineId: string, changes: CartLineChanges): Cart {

@@ -24,3 +24,15 @@ export function findTrailingBarcode(text: string): string | null {
   const digits = /\d*$/.exec(text.trim())?.[0] ?? '';
   return isBarcode(digits) ? digits : null;
 }
+
+/** Returns the GS1 check digit that follows `digits`. */
+export function computeCheckDigit(digits: string): number {
+  const weightedSum = [...digits]
+    .reverse()
+    .reduce((sum, digit, index) => sum + Number(digit) * (index % 2 === 0 ? 3 : 1), 0);
+  return (10 - (weightedSum % 10)) % 10;
+}
+
+export function hasValidCheckDigit(barcode: string): boolean {
+  return computeCheckDigit(barcode.slice(0, -1)) === Number(barcode.slice(-1));
+}

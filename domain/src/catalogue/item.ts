@@ -45,6 +45,9 @@ export const itemSchema = itemFieldsSchema.extend({
   id: idSchema,
   shopId: idSchema,
   stockQty: z.int(),
+  /** An item with sales can be archived but not deleted. */
+  hasSales: z.boolean(),
+  deleted: z.boolean(),
   updatedAt: timestampSchema,
   revision: z.int(),
 });
@@ -74,6 +77,8 @@ export function createItem(edit: ItemEdit, shop: { id: string; defaultVatRate: V
     basePriceCents,
     shopId: shop.id,
     stockQty: 0,
+    hasSales: false,
+    deleted: false,
     revision: 0,
   };
 }

@@ -5,7 +5,7 @@ import type { Item } from './item';
 /** A shorter number in a query is a vintage, an age or a volume. */
 const BARCODE_FRAGMENT = /^\d{5,}$/;
 const WORD_JOINERS = /['‘’`´‐‑–—-]/g;
-const WORD_SEPARATORS = /[\s.,;:!?()[\]"«»“”/&+·°]+/;
+const WORD_SEPARATORS = /[\s.,;:!?()[\]"«»“”/&+·°@_]+/;
 const SYNONYMS = new Map([
   ['saint', 'st'],
   ['st', 'saint'],
@@ -19,8 +19,8 @@ const SYNONYMS = new Map([
 export interface SearchKey {
   /** Every searchable word, each preceded by a space. */
   words: string;
-  /** The normalized barcode, or an empty string. */
-  barcode: string;
+  /** The normalized barcode or phone number, or an empty string. */
+  digits: string;
 }
 
 export interface Searchable {
@@ -34,15 +34,24 @@ function splitWords(foldedText: string, joinerReplacement: string): string[] {
     .filter((word) => word !== '');
 }
 
+/** Splits `text` into words without accents, case or punctuation. */
+export function toSearchWords(text: string): string[] {
+  return splitWords(foldText(text), ' ');
+}
+
+/** Returns the `words` of a search key: those of `text`, their hyphenated forms joined, and their synonyms. */
+export function buildSearchWords(text: string): string {
+  const foldedText = foldText(text);
+  const separateWords = splitWords(foldedText, ' ');
+  const synonyms = separateWords.flatMap((word) => SYNONYMS.get(word) ?? []);
+  return ` ${[...new Set([...separateWords, ...splitWords(foldedText, ''), ...synonyms])].join(' ')}`;
+}
+
 export function buildSearchKey(item: Pick<Item, 'name' | 'producer' | 'vintage' | 'barcode'>): SearchKey {
   const vintage = item.vintage === null ? '' : String(item.vintage);
-  const text = foldText(`${item.name} ${item.producer ?? ''} ${vintage} ${vintage.slice(2)}`);
-  const separateWords = splitWords(text, ' ');
-  const synonyms = separateWords.flatMap((word) => SYNONYMS.get(word) ?? []);
-  const words = new Set([...separateWords, ...splitWords(text, ''), ...synonyms]);
   return {
-    words: ` ${[...words].join(' ')}`,
-    barcode: item.barcode === null ? '' : normalizeBarcode(item.barcode),
+    words: buildSearchWords(`${item.name} ${item.producer ?? ''} ${vintage} ${vintage.slice(2)}`),
+    digits: item.barcode === null ? '' : normalizeBarcode(item.barcode),
   };
 }
 
@@ -52,13 +61,13 @@ export function filterByQuery<Entry extends Searchable>(
   query: string,
 ): readonly Entry[] {
   let matches = entries;
-  for (const word of splitWords(foldText(query), ' ')) {
+  for (const word of toSearchWords(query)) {
     const prefix = ` ${word}`;
     const isBarcodeFragment = BARCODE_FRAGMENT.test(word);
     matches = matches.filter(
       (entry) =>
         entry.searchKey.words.includes(prefix) ||
-        (isBarcodeFragment && entry.searchKey.barcode.includes(word)),
+        (isBarcodeFragment && entry.searchKey.digits.includes(word)),
     );
   }
   return matches;
@@ -69,5 +78,5 @@ export function filterByBarcode<Entry extends Searchable>(
   barcode: string,
 ): Entry[] {
   const normalizedBarcode = normalizeBarcode(barcode);
-  return entries.filter((entry) => entry.searchKey.barcode === normalizedBarcode);
+  return entries.filter((entry) => entry.searchKey.digits === normalizedBarcode);
 }

@@ -15,6 +15,9 @@ export type FieldErrorCode =
   | 'invalid_count'
   | 'invalid_quantity'
   | 'invalid_percent'
+  | 'invalid_phone'
+  | 'invalid_points_rate'
+  | 'invalid_point_value'
   | 'discount_limit';
 
 export function withError(code: FieldErrorCode): { error: FieldErrorCode } {

@@ -1,6 +1,6 @@
 import { escape } from 'html-escaper';
 
-/** Markup that is safe to embed. Only the `html` tag creates it. */
+/** Markup that is safe to embed. */
 export interface Html {
   readonly markup: string;
 }

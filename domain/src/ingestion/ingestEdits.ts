@@ -1,5 +1,10 @@
 import { createItem, type ItemEdit } from '../catalogue/item';
-import { anonymizeCustomer, createCustomer, type Customer, type CustomerEdit } from '../customer/customer';
+import {
+  createBlankCustomer,
+  finishCustomerEdit,
+  type Customer,
+  type CustomerEdit,
+} from '../customer/customer';
 import { MAX_CUSTOMERS, MAX_ITEMS } from '../limits';
 import { createVersioned, isReplayedEdit, mergeEdit, type Versioned } from './lastWriteWins';
 import { saveCustomer, saveItem, type IngestOutcome, type PushContext } from './pushState';
@@ -16,22 +21,32 @@ export function ingestItemEdit(context: PushContext, edit: ItemEdit): IngestOutc
   if (item === null) return { code: 'unknown_reference' };
   if (state.counters.itemCount >= MAX_ITEMS) return { code: 'limit_exceeded' };
   state.counters.itemCount += 1;
-  const stockQty = state.earlyStockQty.get(edit.id) ?? 0;
-  return saveItem(context, mergeEdit(createVersioned({ ...item, stockQty }), edit, context));
+
+  return saveItem(
+    context,
+    mergeEdit(createVersioned({ ...item, ...state.earlyStock.get(edit.id) }), edit, context),
+  );
 }
 
-/** A deletion and a withdrawal of consent apply whatever their `updatedAt`. */
-function mergeCustomerEdit(
+/** A deletion and a withdrawal of consent apply whatever their `updatedAt`. A price list that is gone is none. */
+function applyCustomerEdit(
+  context: PushContext,
   stored: Versioned<Customer>,
   edit: CustomerEdit,
-  context: PushContext,
-): Versioned<Customer> {
+): IngestOutcome {
   const { entity, history } = mergeEdit(stored, edit, context);
-  if (edit.deleted === true) return createVersioned(anonymizeCustomer(entity));
-  return {
-    entity: edit.marketingConsent === false ? { ...entity, marketingConsent: false } : entity,
-    history,
-  };
+  const customer = finishCustomerEdit(stored.entity, {
+    ...entity,
+    deleted: edit.deleted === true,
+    marketingConsent: edit.marketingConsent !== false && entity.marketingConsent,
+    priceListId:
+      entity.priceListId !== null && context.state.priceListIds.has(entity.priceListId)
+        ? entity.priceListId
+        : null,
+  });
+  if (!customer.deleted) return saveCustomer(context, { entity: customer, history });
+  context.state.counters.customerCount -= 1;
+  return saveCustomer(context, createVersioned(customer));
 }
 
 export function ingestCustomerEdit(context: PushContext, edit: CustomerEdit): IngestOutcome {
@@ -41,13 +56,13 @@ export function ingestCustomerEdit(context: PushContext, edit: CustomerEdit): In
     if (stored.entity.deleted || isReplayedEdit(stored, edit, context.sha256))
       return { revision: stored.entity.revision };
     if (context.pusher.role !== 'owner') return { code: 'forbidden' };
-    return saveCustomer(context, mergeCustomerEdit(stored, edit, context));
+    return applyCustomerEdit(context, stored, edit);
   }
 
-  const customer = createCustomer(edit, state.shop.id);
+  const customer = createBlankCustomer(edit, state.shop.id);
   if (customer === null) return { code: 'unknown_reference' };
   if (state.counters.customerCount >= MAX_CUSTOMERS) return { code: 'limit_exceeded' };
   state.counters.customerCount += 1;
   const created = createVersioned({ ...customer, ...state.earlyBalances.get(edit.id) });
-  return saveCustomer(context, mergeCustomerEdit(created, edit, context));
+  return applyCustomerEdit(context, created, edit);
 }

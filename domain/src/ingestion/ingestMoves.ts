@@ -1,28 +1,22 @@
 import type { CashMove } from '../cash/cashDrawer';
 import { toCanonicalJson } from '../ledger/hashing';
-import { computeAverageCost } from '../stock/stockLevel';
-import type { StockMove } from '../stock/stockMove';
+import { applyStockMove } from '../stock/stockLevel';
+import type { SaleStockMove, StockMove } from '../stock/stockMove';
 import { allocateRevision, saveItem, type IngestOutcome, type PushContext } from './pushState';
 
-/**
- * Adds `delta` to an item's stock, and averages in `receivedCostCents` unless it is null. The item may be unknown:
- * its own record can wait on a device for an owner while a cashier sells it.
- */
-export function applyStockDelta(
-  context: PushContext,
-  { itemId, delta }: Pick<StockMove, 'itemId' | 'delta'>,
-  receivedCostCents: number | null,
-): void {
-  const { items, earlyStockQty } = context.state;
-  const stored = items.get(itemId);
-  if (stored === undefined) {
-    earlyStockQty.set(itemId, (earlyStockQty.get(itemId) ?? 0) + delta);
+/** The item may be unknown: its own record can wait on a device for an owner while a cashier sells it. */
+export function moveStock(context: PushContext, move: StockMove | SaleStockMove): void {
+  const { items, earlyStock } = context.state;
+  const stored = items.get(move.itemId);
+  if (stored !== undefined) {
+    saveItem(context, { ...stored, entity: { ...stored.entity, ...applyStockMove(stored.entity, move) } });
     return;
   }
-  const item = stored.entity;
-  const costCents =
-    receivedCostCents === null ? item.costCents : computeAverageCost(item, delta, receivedCostCents);
-  saveItem(context, { ...stored, entity: { ...item, costCents, stockQty: item.stockQty + delta } });
+  const { stockQty = 0, hasSales = false } = earlyStock.get(move.itemId) ?? {};
+  earlyStock.set(move.itemId, {
+    stockQty: stockQty + move.delta,
+    hasSales: hasSales || move.reason === 'sale',
+  });
 }
 
 export function ingestStockMove(context: PushContext, move: StockMove): IngestOutcome {
@@ -38,7 +32,7 @@ export function ingestStockMove(context: PushContext, move: StockMove): IngestOu
   const newMove = { ...move, revision: allocateRevision(context) };
   state.stockMoves.set(move.id, newMove);
   changes.stockMoves.push(newMove);
-  applyStockDelta(context, move, move.reason === 'receipt' ? move.costCents : null);
+  moveStock(context, move);
   return { revision: newMove.revision };
 }
 

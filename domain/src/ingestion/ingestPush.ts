@@ -8,6 +8,7 @@ import {
   type SyncRecord,
 } from '../sync/records';
 import { readPartialRecord } from '../sync/rejectedRecord';
+import { ingestPointsAdjustment } from './ingestBalances';
 import { ingestCustomerEdit, ingestItemEdit } from './ingestEdits';
 import { ingestCashMove, ingestStockMove } from './ingestMoves';
 import { ingestReceiptEmail } from './ingestReceiptEmail';
@@ -41,6 +42,11 @@ function ingestRecord(context: PushContext, record: SyncRecord): IngestOutcome {
       return ingestStockMove(context, record.data);
     case 'cashMove':
       return ingestCashMove(context, record.data);
+    case 'pointsAdjustment':
+      return ingestPointsAdjustment(context, record.data);
+    case 'photo':
+      context.changes.photos.push(record.data);
+      return { revision: context.state.counters.revision };
     case 'receiptEmail':
       return ingestReceiptEmail(context, record.data);
   }
@@ -87,6 +93,8 @@ export function ingestPush(
     sales: [],
     stockMoves: [],
     cashMoves: [],
+    pointsAdjustments: [],
+    photos: [],
     receiptEmails: [],
     rejectedRecords: [],
     items: new Map(),

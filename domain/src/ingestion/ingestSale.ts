@@ -13,17 +13,16 @@ import {
 import { validateSale } from '../sale/validateSale';
 import type { Member } from '../shop/member';
 import { clampTimestamp, getBusinessDay } from '../time/businessDay';
-import { applyStockDelta } from './ingestMoves';
+import { applySaleToCustomer, getCustomerBalance } from './ingestBalances';
+import { moveStock } from './ingestMoves';
 import {
   allocateRevision,
-  saveCustomer,
+  saveItem,
   saveRegister,
   type IngestOutcome,
   type PushContext,
   type PushState,
 } from './pushState';
-
-const EMPTY_BALANCE = { points: 0, totalSpentCents: 0 };
 
 function isReplay(stored: LedgerSale, sale: PushedSale): boolean {
   const isSameDevice = sale.deviceId === undefined || sale.deviceId === stored.deviceId;
@@ -44,11 +43,6 @@ function exceedsOriginal({ sales }: PushState, sale: PushedSale): boolean {
   return isOverRefund(sale, { original, refunds });
 }
 
-function getBalance(state: PushState, customerId: string | null): typeof EMPTY_BALANCE {
-  if (customerId === null) return EMPTY_BALANCE;
-  return state.customers.get(customerId)?.entity ?? state.earlyBalances.get(customerId) ?? EMPTY_BALANCE;
-}
-
 function findAnomalies(
   { state, pusher }: PushContext,
   sale: PushedSale,
@@ -60,7 +54,7 @@ function findAnomalies(
   if (!isOwnerSale && !isRefund(sale) && sale.lines.some(exceedsCashierDiscount))
     anomalies.push('excess_discount');
   if (exceedsOriginal(state, sale)) anomalies.push('over_refund');
-  if (sale.pointsRedeemed > Math.max(0, getBalance(state, sale.customerId).points))
+  if (sale.pointsRedeemed > Math.max(0, getCustomerBalance(state, sale.customerId).points))
     anomalies.push('points_overdrawn');
   if (sale.number <= register.voidedThroughNumber) anomalies.push('voided_number');
   return anomalies;
@@ -90,16 +84,16 @@ function buildLedgerSale(
   return { ...unhashedSale, hash: computeSaleHash(counters.lastSaleHash, unhashedSale, context.sha256) };
 }
 
-function updateCustomerBalance(context: PushContext, sale: LedgerSale): void {
-  if (sale.customerId === null) return;
-  const previous = getBalance(context.state, sale.customerId);
-  const balance = {
-    points: previous.points + sale.pointsEarned - sale.pointsRedeemed,
-    totalSpentCents: previous.totalSpentCents + sale.grossCents,
-  };
-  const stored = context.state.customers.get(sale.customerId);
-  if (stored === undefined) context.state.earlyBalances.set(sale.customerId, balance);
-  else saveCustomer(context, { ...stored, entity: { ...stored.entity, ...balance } });
+/** An item that was deleted while an offline register sold it comes back, archived. */
+function markItemSold(context: PushContext, itemId: string): void {
+  const stored = context.state.items.get(itemId);
+  if (stored === undefined || stored.entity.hasSales) return;
+  const { archived, deleted } = stored.entity;
+  if (deleted) context.state.counters.itemCount += 1;
+  saveItem(context, {
+    ...stored,
+    entity: { ...stored.entity, hasSales: true, archived: archived || deleted, deleted: false },
+  });
 }
 
 export function markNumberUsed(context: PushContext, register: Register, number: number): void {
@@ -113,8 +107,9 @@ function appendToLedger(context: PushContext, sale: LedgerSale): void {
   state.sales.set(sale.id, sale);
   state.takenNumbers.add(sale.number);
   changes.sales.push(sale);
-  for (const move of sale.stockMoves) applyStockDelta(context, move, null);
-  updateCustomerBalance(context, sale);
+  for (const move of sale.stockMoves) moveStock(context, move);
+  for (const line of sale.lines) markItemSold(context, line.itemId);
+  applySaleToCustomer(context, sale);
 }
 
 export function ingestSale(context: PushContext, sale: PushedSale): IngestOutcome {

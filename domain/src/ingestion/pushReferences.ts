@@ -9,6 +9,7 @@ export interface PushReferences {
   customerIds: string[];
   stockMoveIds: string[];
   cashMoveIds: string[];
+  pointsAdjustmentIds: string[];
   receiptEmailIds: string[];
 }
 
@@ -20,6 +21,7 @@ export function collectPushReferences(records: readonly ParsedRecord[]): PushRef
     customerIds: [],
     stockMoveIds: [],
     cashMoveIds: [],
+    pointsAdjustmentIds: [],
     receiptEmailIds: [],
   };
   for (const { record } of records) {
@@ -45,6 +47,12 @@ export function collectPushReferences(records: readonly ParsedRecord[]): PushRef
         break;
       case 'cashMove':
         references.cashMoveIds.push(data.id);
+        break;
+      case 'pointsAdjustment':
+        references.pointsAdjustmentIds.push(data.id);
+        references.customerIds.push(data.customerId);
+        break;
+      case 'photo':
         break;
       case 'receiptEmail':
         references.receiptEmailIds.push(data.id);

@@ -1,7 +1,9 @@
 import type { CashMove } from '../cash/cashDrawer';
 import type { Item } from '../catalogue/item';
-import type { Customer } from '../customer/customer';
+import type { Photo } from '../catalogue/photo';
+import type { Customer, CustomerBalance } from '../customer/customer';
 import type { Sha256 } from '../ledger/hashing';
+import type { PointsAdjustment } from '../loyalty/loyalty';
 import type { ReceiptEmail } from '../receipt/receiptEmail';
 import type { Register } from '../register/register';
 import type { LedgerSale } from '../sale/sale';
@@ -22,6 +24,7 @@ export interface ShopCounters {
 }
 
 export type StoredStockMove = StockMove & { revision: number };
+export type StoredPointsAdjustment = PointsAdjustment & { revision: number };
 
 /**
  * The stored data that a push reads. Ingestion updates it in place, so each record sees the earlier ones.
@@ -38,14 +41,17 @@ export interface PushState {
   sales: Map<string, LedgerSale>;
   stockMoves: Map<string, StoredStockMove>;
   cashMoves: Map<string, CashMove>;
+  pointsAdjustments: Map<string, StoredPointsAdjustment>;
+  /** The lists that are not deleted. */
+  priceListIds: Set<string>;
   receiptEmailIds: Set<string>;
   takenNumbers: Set<number>;
   /** The ids that belong to another shop. */
   foreignIds: Pick<ReadonlySet<string>, 'has'>;
-  /** By item id, the sum of the moves that arrived before the item itself. */
-  earlyStockQty: Map<string, number>;
+  /** By item id, the effect of the moves that arrived before the item itself. */
+  earlyStock: Map<string, Pick<Item, 'stockQty' | 'hasSales'>>;
   /** By customer id, the balance of the sales that arrived before the customer. */
-  earlyBalances: Map<string, Pick<Customer, 'points' | 'totalSpentCents'>>;
+  earlyBalances: Map<string, CustomerBalance>;
 }
 
 /** What a push must store: new rows, and the latest version of each changed one. */
@@ -53,6 +59,9 @@ export interface PushChanges {
   sales: LedgerSale[];
   stockMoves: StoredStockMove[];
   cashMoves: CashMove[];
+  pointsAdjustments: StoredPointsAdjustment[];
+  /** A photo whose id is already stored is ignored. */
+  photos: Photo[];
   receiptEmails: ReceiptEmail[];
   rejectedRecords: RejectedRecord[];
   items: Map<string, Versioned<Item>>;

@@ -17,6 +17,10 @@ export function toBasisPoints(percent: number): number {
   return Math.round(percent * 100);
 }
 
+export function hasTwoDecimalsAtMost(value: number): boolean {
+  return toBasisPoints(value) / 100 === value;
+}
+
 /** Returns `cents` changed by `percent`: -10 takes a tenth off. */
 export function applyPercent(cents: number, percent: number): number {
   return scaleRounded(cents, BASIS_POINTS_PER_WHOLE + toBasisPoints(percent), BASIS_POINTS_PER_WHOLE);

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { withError } from '../common/fields';
 import { MAX_LINE_QTY } from '../limits';
-import { applyPercent, toBasisPoints } from '../money/rounding';
+import { applyPercent, hasTwoDecimalsAtMost, toBasisPoints } from '../money/rounding';
 import { computeVatCents, type VatRate } from '../money/vat';
 
 export const CASHIER_DISCOUNT_LIMIT_PCT = 20;
@@ -11,7 +11,7 @@ export const discountPctSchema = z
   .number(withError('invalid_percent'))
   .min(0)
   .max(100)
-  .refine((percent) => toBasisPoints(percent) / 100 === percent, withError('invalid_percent'));
+  .refine(hasTwoDecimalsAtMost, withError('invalid_percent'));
 
 export interface LinePrice {
   listPriceCents: number;

@@ -1,12 +1,12 @@
 import type { Language } from '../common/language';
 import { compactParts, joinParts } from '../common/text';
+import { PAYMENT_METHOD_LABELS, REFUND_REASON_LABELS } from '../common/vocabulary';
 import { formatInteger, formatMoney, formatPercent } from '../money/formatting';
 import { computeChangeCents } from '../payment/payment';
 import { isRefund, type Sale, type SaleLine } from '../sale/sale';
 import { groupVatByRate } from '../sale/saleTotals';
 import { formatDateTime } from '../time/dateFormatting';
 import type { Ticket, TicketRow } from './ticket';
-import { PAYMENT_METHOD_LABELS, REFUND_REASON_LABELS } from './vocabulary';
 
 const ENGLISH_TEXTS = {
   receipt: 'Receipt no.',
@@ -21,6 +21,9 @@ const ENGLISH_TEXTS = {
   vat: 'VAT',
   vatBase: 'on',
   change: 'Change',
+  pointsEarned: 'Points earned',
+  pointsRedeemed: 'Points used',
+  pointsBalance: 'Points balance',
 };
 
 const TEXTS: Record<Language, typeof ENGLISH_TEXTS> = {
@@ -38,6 +41,9 @@ const TEXTS: Record<Language, typeof ENGLISH_TEXTS> = {
     vat: 'TVA',
     vatBase: 'sur',
     change: 'Rendu',
+    pointsEarned: 'Points gagnés',
+    pointsRedeemed: 'Points utilisés',
+    pointsBalance: 'Solde de points',
   },
 };
 
@@ -94,6 +100,16 @@ function buildPaymentRows({ payments }: Sale, language: Language): TicketRow[] {
     : rows;
 }
 
+function buildPointsRows(
+  { pointsEarned, pointsRedeemed, receiptContext }: Sale,
+  language: Language,
+): TicketRow[] {
+  const counts = { pointsRedeemed, pointsEarned, pointsBalance: receiptContext.pointsBalance ?? 0 };
+  return (['pointsRedeemed', 'pointsEarned', 'pointsBalance'] as const)
+    .filter((name) => counts[name] !== 0)
+    .map((name) => ({ label: TEXTS[language][name], value: formatInteger(counts[name], language) }));
+}
+
 /** Uses only what is stored with `sale`, so a reprint has the original's content. */
 export function buildReceiptTicket(
   sale: Sale,
@@ -120,6 +136,7 @@ export function buildReceiptTicket(
       { rows: sale.lines.map((line) => buildLineRow(line, language)) },
       { rows: buildTotalRows(sale, language) },
       { rows: buildPaymentRows(sale, language) },
+      { rows: buildPointsRows(sale, language) },
     ],
     footerLines: compactParts([footer]),
   };

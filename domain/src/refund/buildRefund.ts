@@ -2,7 +2,7 @@ import { sumBy } from '../common/collections';
 import { negate, scaleRounded } from '../money/rounding';
 import type { SaleDraft } from '../sale/buildSale';
 import type { RefundReason, SaleLine } from '../sale/sale';
-import { getLineNetCents, sumSaleLines } from '../sale/saleTotals';
+import { sumEligibleNetCents, sumSaleLines } from '../sale/saleTotals';
 import type { SaleStockMove } from '../stock/stockMove';
 import { getRefundableQty, type RefundHistory } from './refundable';
 import { allocateRefundPayments, type RefundMethod } from './refundPayments';
@@ -32,10 +32,6 @@ function buildRefundLine(id: string, line: SaleLine, qty: number, refundableQty:
     lineTotalCents: prorateCents(line.lineTotalCents),
     vatCents: prorateCents(line.vatCents),
   };
-}
-
-function sumEligibleNetCents(lines: readonly SaleLine[]): number {
-  return sumBy(lines, (line) => (line.isLoyaltyEligible ? getLineNetCents(line) : 0));
 }
 
 /** Returns the earned points to reverse, zero or negative, by the share of the eligible net refunded so far. */

@@ -57,6 +57,8 @@ const receiptContextSchema = z.object({
   footer: shopFieldsSchema.shape.footer,
   registerName: createTextSchema(MAX_NAME_LENGTH),
   sellerName: createTextSchema(MAX_NAME_LENGTH),
+  /** The customer's points after this sale, as the register knew them. */
+  pointsBalance: z.int().optional(),
 });
 export type ReceiptContext = z.infer<typeof receiptContextSchema>;
 

@@ -35,3 +35,7 @@ export function groupVatByRate(
     return { vatRate, netCents, vatCents, grossCents: netCents + vatCents };
   });
 }
+
+export function sumEligibleNetCents(lines: readonly SaleLine[]): number {
+  return sumBy(lines, (line) => (line.isLoyaltyEligible ? getLineNetCents(line) : 0));
+}

@@ -1,5 +1,11 @@
 import { z } from 'zod';
-import { countSchema, createRequiredTextSchema, createTextSchema, idSchema } from '../common/fields';
+import {
+  countSchema,
+  createRequiredTextSchema,
+  createTextSchema,
+  emailSchema,
+  idSchema,
+} from '../common/fields';
 import { MAX_LABEL_LENGTH, MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../limits';
 import { vatRateSchema } from '../money/vat';
 import { isTimeZone } from '../time/localTime';
@@ -21,6 +27,8 @@ export type ShopIdentity = z.infer<typeof shopIdentitySchema>;
 export const shopFieldsSchema = shopIdentitySchema.extend({
   defaultVatRate: vatRateSchema,
   footer: createTextSchema(MAX_NOTE_LENGTH),
+  /** Where customers' replies to receipts, invoices and campaigns go. */
+  replyEmail: emailSchema.nullable().default(null),
   businessType: z.enum(BUSINESS_TYPES),
 });
 export type ShopFields = z.infer<typeof shopFieldsSchema>;

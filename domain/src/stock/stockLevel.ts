@@ -1,5 +1,7 @@
 import type { Item } from '../catalogue/item';
+import { sumBy } from '../common/collections';
 import { scaleRounded } from '../money/rounding';
+import type { SaleStockMove, StockMove } from './stockMove';
 
 export type StockLevel = 'untracked' | 'out' | 'low' | 'normal';
 
@@ -15,13 +17,21 @@ export function isLowInStock(item: Item): boolean {
   return level === 'low' || level === 'out';
 }
 
-/** Returns the weighted average unit cost after receiving `receivedQty` units at `receivedCostCents`. */
-export function computeAverageCost(
+/** Returns the stock and unit cost of `item` after `move`. A receipt with a cost sets the weighted average. */
+export function applyStockMove(
   item: Pick<Item, 'stockQty' | 'costCents'>,
-  receivedQty: number,
-  receivedCostCents: number,
-): number {
-  if (item.stockQty <= 0 || item.costCents === 0) return receivedCostCents;
-  const totalCostCents = item.stockQty * item.costCents + receivedQty * receivedCostCents;
-  return scaleRounded(totalCostCents, 1, item.stockQty + receivedQty);
+  move: StockMove | SaleStockMove,
+): Pick<Item, 'stockQty' | 'costCents'> {
+  const stockQty = item.stockQty + move.delta;
+  if (move.reason !== 'receipt' || move.costCents === null) return { stockQty, costCents: item.costCents };
+  if (item.stockQty <= 0 || item.costCents === 0) return { stockQty, costCents: move.costCents };
+  return {
+    stockQty,
+    costCents: scaleRounded(item.stockQty * item.costCents + move.delta * move.costCents, 1, stockQty),
+  };
+}
+
+/** Returns the value at cost of the units on hand. Negative stock counts as none. */
+export function computeStockValueCents(items: readonly Item[]): number {
+  return sumBy(items, (item) => (item.hasOpenPrice ? 0 : Math.max(0, item.stockQty) * item.costCents));
 }

@@ -25,3 +25,11 @@ export const stockMoveSchema = baseStockMoveSchema
   })
   .refine((move) => move.reason !== 'receipt' || move.delta > 0, 'delta must be positive for a receipt');
 export type StockMove = z.infer<typeof stockMoveSchema>;
+
+/** A move of either kind, as an item's history lists it. */
+export const stockHistoryEntrySchema = z.object({
+  ...stockMoveSchema.shape,
+  reason: z.enum(['sale', 'refund', 'receipt', 'adjust', 'count']),
+  saleId: idSchema.nullable(),
+});
+export type StockHistoryEntry = z.infer<typeof stockHistoryEntrySchema>;

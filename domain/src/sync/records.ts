@@ -1,11 +1,13 @@
 import { z } from 'zod';
 import { cashMoveSchema } from '../cash/cashDrawer';
 import { itemEditSchema } from '../catalogue/item';
+import { photoSchema } from '../catalogue/photo';
 import { customerEditSchema } from '../customer/customer';
+import { pointsAdjustmentSchema } from '../loyalty/loyalty';
 import { receiptEmailSchema } from '../receipt/receiptEmail';
 import { pushedSaleSchema } from '../sale/sale';
 import type { Role } from '../shop/member';
-import { stockMoveSchema } from '../stock/stockMove';
+import { stockMoveSchema, type SaleStockMove, type StockMove } from '../stock/stockMove';
 
 export const syncRecordSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('sale'), data: pushedSaleSchema }),
@@ -14,6 +16,8 @@ export const syncRecordSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('stockMove'), data: stockMoveSchema }),
   z.object({ type: z.literal('cashMove'), data: cashMoveSchema }),
   z.object({ type: z.literal('receiptEmail'), data: receiptEmailSchema }),
+  z.object({ type: z.literal('pointsAdjustment'), data: pointsAdjustmentSchema }),
+  z.object({ type: z.literal('photo'), data: photoSchema }),
 ]);
 export type SyncRecord = z.infer<typeof syncRecordSchema>;
 
@@ -47,14 +51,16 @@ export function canPushRecord(role: Role, record: SyncRecord): boolean {
     case 'stockMove':
       return record.data.reason === 'receipt';
     case 'customer':
-      return record.data.deleted !== true;
+      // A price list would let a cashier pass the discount limit.
+      return record.data.deleted !== true && !record.data.priceListId;
     case 'item':
+    case 'photo':
+    case 'pointsAdjustment':
       return false;
   }
 }
 
-/** Returns the stock changes that `record` makes. */
-export function getStockDeltas(record: SyncRecord): readonly { itemId: string; delta: number }[] {
+export function listRecordStockMoves(record: SyncRecord): readonly (StockMove | SaleStockMove)[] {
   if (record.type === 'sale') return record.data.stockMoves;
   return record.type === 'stockMove' ? [record.data] : [];
 }

@@ -1,6 +1,7 @@
 import { createCart, createCartLine, type Cart, type CartLine } from '../cart/cart';
 import { computeCartTotals } from '../cart/cartTotals';
 import type { Item } from '../catalogue/item';
+import { DEFAULT_LOYALTY_RULE } from '../loyalty/loyalty';
 import { buildPayment } from '../payment/payment';
 import { buildSale, type SaleDraft } from '../sale/buildSale';
 import { buildReceiptContext, type Sale } from '../sale/sale';
@@ -24,6 +25,7 @@ export const TEST_SHOP_FIELDS: ShopFields = {
   timeZone: 'Europe/Paris',
   defaultVatRate: 20,
   footer: '',
+  replyEmail: null,
   businessType: 'wine_shop',
 };
 
@@ -52,6 +54,8 @@ export function buildItem(overrides: Partial<Item> = {}): Item {
     sourceRef: null,
     archived: false,
     stockQty: 0,
+    hasSales: false,
+    deleted: false,
     updatedAt: TEST_TIMESTAMP,
     revision: 0,
     ...overrides,
@@ -67,12 +71,12 @@ export function buildCart(overrides: Partial<Cart> = {}): Cart {
 }
 
 /** Builds the sale of a cart. Whatever `overrides.payments` leave due is paid in exact cash. */
-export function buildSaleDraft(overrides: Partial<Cart> = {}): SaleDraft {
+export function buildSaleDraft(overrides: Partial<Cart> = {}, loyaltyRule = DEFAULT_LOYALTY_RULE): SaleDraft {
   const cart = buildCart(overrides);
   const { dueCents } = computeCartTotals(cart);
   const payments =
     dueCents > 0 ? [...cart.payments, buildPayment('cash', dueCents, dueCents)] : cart.payments;
-  return buildSale({ ...cart, payments }, createTestId);
+  return buildSale({ ...cart, payments }, loyaltyRule, createTestId);
 }
 
 export function buildNumberedSale(draft: SaleDraft = buildSaleDraft(), overrides: Partial<Sale> = {}): Sale {

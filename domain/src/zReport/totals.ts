@@ -110,6 +110,10 @@ export function listPaymentRows({
 }
 
 /** Returns the average amount of a sale, refunds excluded. */
-export function computeAverageSaleCents({ grossCents, refundsCents, salesCount }: Totals): number {
+export function computeAverageSaleCents({
+  grossCents,
+  refundsCents,
+  salesCount,
+}: Pick<Totals, 'grossCents' | 'refundsCents' | 'salesCount'>): number {
   return salesCount === 0 ? 0 : scaleRounded(grossCents - refundsCents, 1, salesCount);
 }

@@ -3,13 +3,6 @@ import { AppError } from '../services/appError';
 import { recordStockMove } from './moves';
 import type { ShopRuntime } from './shopRuntime';
 
-/** Returns the entries of `fields` that differ from `previous`. */
-export function pickChangedFields<Fields extends object>(fields: Fields, previous: Fields): Partial<Fields> {
-  return Object.fromEntries(
-    Object.entries(fields).filter(([name, value]) => value !== previous[name as keyof Fields]),
-  ) as Partial<Fields>;
-}
-
 /** Sends only `changes`, so that another device's edits to other fields are kept. */
 export async function editItem(
   { outbox, clock }: ShopRuntime,

@@ -39,7 +39,12 @@ export async function correctPayment(runtime: ShopRuntime, sale: SaleView): Prom
   await assertUnchanged(runtime, sale);
   // One number for the refund and one for the new sale.
   runtime.register.getNextNumber(2);
-  const { refund, cart } = buildPaymentCorrection(sale, runtime.createId);
+  const { byId } = runtime.catalogue.store.getState();
+  const { refund, cart } = buildPaymentCorrection(
+    sale,
+    (itemId) => byId.get(itemId)?.basePriceCents,
+    runtime.createId,
+  );
   await runtime.recordSale(refund);
   await runtime.orders.openCart(cart);
 }

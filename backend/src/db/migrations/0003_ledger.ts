@@ -88,7 +88,8 @@ const CREATE_SALE_TABLES = sql`
     unique (shop_id, ledger_sequence),
     unique (shop_id, number)
   );
-  create index on sales (shop_id, business_day, ledger_sequence);
+  create index on sales (shop_id, business_day, ledger_sequence)
+    include (gross_cents, vat_cents, margin_cents, original_sale_id);
   create index on sales (original_sale_id) where original_sale_id is not null;
   create index on sales (customer_id, ledger_sequence) where customer_id is not null;
 

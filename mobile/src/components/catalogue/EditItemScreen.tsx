@@ -1,11 +1,17 @@
-import { formatItemName, resolveCategoryName, type Item, type ItemFields } from '@muselet/domain';
+import {
+  formatItemName,
+  pickChangedFields,
+  resolveCategoryName,
+  type Item,
+  type ItemFields,
+} from '@muselet/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useLocale } from '../../context/LocaleContext';
 import { useShopRuntime } from '../../context/ShopContext';
 import { useCategories, useItem } from '../../hooks/useCatalogue';
 import { useGuardedForm } from '../../hooks/useGuardedForm';
-import { editItem, pickChangedFields } from '../../stores/itemEditing';
+import { editItem } from '../../stores/itemEditing';
 import { goBack } from '../../utils/navigation';
 import {
   Button,

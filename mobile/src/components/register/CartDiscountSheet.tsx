@@ -1,4 +1,4 @@
-import { canCashierApply, discountPctSchema, setCartDiscount, withError } from '@muselet/domain';
+import { discountPctSchema, exceedsCashierDiscount, setCartDiscount, withError } from '@muselet/domain';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { useLocale } from '../../context/LocaleContext';
@@ -16,7 +16,7 @@ export function CartDiscountSheet({ onClose }: { onClose: () => void }): ReactNo
     z
       .number()
       .refine(
-        (discountPct) => isOwner || lines.every((line) => canCashierApply(line, { discountPct })),
+        (discountPct) => isOwner || lines.every((line) => !exceedsCashierDiscount({ ...line, discountPct })),
         withError('discount_limit'),
       ),
   );

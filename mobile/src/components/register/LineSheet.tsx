@@ -1,8 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
-  canCashierApply,
+  applyLineChanges,
   computeLineAmounts,
   discountPctSchema,
+  exceedsCashierDiscount,
   formatItemName,
   lineQtySchema,
   MAX_LINE_QTY,
@@ -32,11 +33,14 @@ const lineFormSchema = z.object({
 });
 
 function createLineFormSchema(line: CartLine, isOwner: boolean): typeof lineFormSchema {
-  return lineFormSchema.refine((changes) => isOwner || canCashierApply(line, changes), {
-    ...withError('discount_limit'),
-    path: ['discountPct'],
-    when: ({ issues }) => issues.length === 0,
-  });
+  return lineFormSchema.refine(
+    (changes) => isOwner || !exceedsCashierDiscount(applyLineChanges(line, changes)),
+    {
+      ...withError('discount_limit'),
+      path: ['discountPct'],
+      when: ({ issues }) => issues.length === 0,
+    },
+  );
 }
 
 export function LineSheet({ line, onClose }: { line: CartLine; onClose: () => void }): ReactNode {

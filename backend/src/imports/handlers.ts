@@ -1,0 +1,80 @@
+import { planImport, type ImportContext, type ImportKind } from '@muselet/domain';
+import { randomUUID } from 'node:crypto';
+import { listItems } from '../catalogue/itemQueries';
+import { listCustomers } from '../customers/customerQueries';
+import { upsertRows } from '../db/bulkWrite';
+import type { Database } from '../db/database';
+import type { Handlers, ShopContext } from '../http/handlerTypes';
+import { listPriceLists } from '../priceLists/priceListQueries';
+import { computeSha256 } from '../sha256';
+import { getShopRow, runWithShopLock, toShop } from '../shops/shopQueries';
+import { applyServerRecords } from '../sync/applyRecords';
+import { readSheets } from './readSheets';
+
+async function loadImportContext(
+  db: Database,
+  { shopId, member, clock }: ShopContext,
+  kind: ImportKind,
+): Promise<ImportContext> {
+  const imports = await db
+    .selectFrom('imports')
+    .select('digest')
+    .where('shopId', '=', shopId)
+    .where('isComplete', '=', true)
+    .execute();
+  return {
+    shop: toShop(await getShopRow(db, shopId)),
+    items: kind === 'items' ? await listItems(db, shopId) : [],
+    customers: kind === 'customers' ? await listCustomers(db, shopId) : [],
+    priceLists: await listPriceLists(db, shopId),
+    memberId: member.id,
+    now: clock.now().toISOString(),
+    createId: randomUUID,
+    sha256: computeSha256,
+    importedDigests: imports.map(({ digest }) => digest),
+  };
+}
+
+export const importHandlers = {
+  async previewImport(context, request) {
+    const sheets = await readSheets(request);
+    return planImport(request, sheets, await loadImportContext(context.db, context, request.kind)).preview;
+  },
+
+  async runImport(context, request) {
+    const { db, shopId } = context;
+    const sheets = await readSheets(request);
+    return runWithShopLock(context, async (transaction) => {
+      // The plan is made under the lock, so two imports of one file cannot both create its rows.
+      const { preview, records } = planImport(
+        request,
+        sheets,
+        await loadImportContext(transaction, context, request.kind),
+      );
+      const { digest } = preview;
+      // Progress is written outside the transaction, so that any instance can report it meanwhile.
+      const reportProgress = (fraction: number): void =>
+        context.runInBackground(
+          upsertRows(db, 'imports', ['shopId', 'digest'], [{ shopId, digest, fraction }]),
+        );
+      await applyServerRecords(transaction, context, records, reportProgress);
+      await upsertRows(
+        transaction,
+        'imports',
+        ['shopId', 'digest'],
+        [{ shopId, digest, fraction: 1, isComplete: true }],
+      );
+      return preview;
+    });
+  },
+
+  async getImportProgress({ db, shopId }, { digest }) {
+    const row = await db
+      .selectFrom('imports')
+      .select('fraction')
+      .where('shopId', '=', shopId)
+      .where('digest', '=', digest)
+      .executeTakeFirst();
+    return { fraction: row?.fraction ?? 0 };
+  },
+} satisfies Partial<Handlers>;

@@ -1,0 +1,103 @@
+import { ApiError } from '../api/errors';
+import { compactParts } from '../common/text';
+import { MAX_CUSTOMERS, MAX_ITEMS } from '../limits';
+import type { SyncRecord } from '../sync/records';
+import { matchHeaders } from './headers';
+import { buildImportTable, HEADER_SEARCH_ROW_COUNT, selectSheet, type ImportTable } from './importTable';
+import {
+  MAX_IMPORT_ROWS,
+  type ImportField,
+  type ImportPreview,
+  type ImportRequest,
+  type Sheet,
+} from './importTypes';
+import { flattenLoyverseTable } from './loyverse';
+import { createCustomerRowPlanner } from './planCustomerRows';
+import { createItemRowPlanner } from './planItemRows';
+import { RowReader, type ImportContext } from './rowReader';
+
+const MAX_EXAMPLE_LENGTH = 60;
+
+export interface ImportPlan {
+  preview: ImportPreview;
+  /** What the import writes, through the same ingestion as a device's records. */
+  records: SyncRecord[];
+}
+
+function describeColumns(
+  { headers, rows }: ImportTable,
+  mapping: readonly (ImportField | null)[],
+): ImportPreview['columns'] {
+  const sampleRows = rows.slice(0, HEADER_SEARCH_ROW_COUNT);
+  return headers.map((header, column) => ({
+    header: header.slice(0, MAX_EXAMPLE_LENGTH),
+    example: (compactParts(sampleRows.map(({ cells }) => cells[column]))[0] ?? '').slice(
+      0,
+      MAX_EXAMPLE_LENGTH,
+    ),
+    field: mapping[column] ?? null,
+  }));
+}
+
+function readTable(
+  { kind, sheetName }: ImportRequest,
+  sheets: readonly Sheet[],
+): { sheet: Sheet; table: ImportTable } {
+  const sheet = sheets.find(({ name }) => name === sheetName) ?? selectSheet(kind, sheets);
+  if (sheet === undefined) throw new ApiError('empty_file', 'The file has no rows');
+  const table = buildImportTable(kind, sheet);
+  if (table.rows.length > MAX_IMPORT_ROWS)
+    throw new ApiError('too_many_rows', `The file has more than ${MAX_IMPORT_ROWS} rows`);
+  return { sheet, table: kind === 'items' ? flattenLoyverseTable(table) : table };
+}
+
+/** Decides what importing `sheets` would do, and writes nothing. */
+export function planImport(
+  request: ImportRequest,
+  sheets: readonly Sheet[],
+  context: ImportContext,
+): ImportPlan {
+  const { kind } = request;
+  const { sheet, table } = readTable(request, sheets);
+  const mapping = request.mapping ?? matchHeaders(kind, table.headers);
+  const columnByField = new Map(
+    mapping.flatMap((field, column) => (field === null ? [] : [[field, column] as const])),
+  );
+  const digest = context.sha256(JSON.stringify([kind, sheet.name, mapping, request.base64]));
+  const wasImportedBefore = context.importedDigests.includes(digest);
+  const planRow =
+    kind === 'items'
+      ? createItemRowPlanner(context, mapping, wasImportedBefore)
+      : createCustomerRowPlanner(context);
+
+  const rowPlans = table.rows.flatMap((row) => {
+    const reader = new RowReader(row, table.headers, columnByField);
+    if ([...columnByField.keys()].every((field) => reader.getText(field) === '')) return [];
+    // In a CSV row with more cells than headers, the values may have shifted into the wrong columns.
+    const hasExtraCells =
+      sheet.isDelimited && row.cells.slice(table.headers.length).some((cell) => cell !== '');
+    return hasExtraCells ? reader.refuseField('name', 'extra_cells') : planRow(reader);
+  });
+  const accepted = rowPlans.filter((plan) => 'records' in plan);
+  const newCount = accepted.filter((plan) => plan.isNew).length;
+  const unchangedCount = accepted.filter((plan) => plan.records.length === 0).length;
+
+  const [existingCount, maxCount] =
+    kind === 'items' ? [context.items.length, MAX_ITEMS] : [context.customers.length, MAX_CUSTOMERS];
+  if (existingCount + newCount > maxCount)
+    throw new ApiError('limit_exceeded', `A shop holds at most ${maxCount} ${kind}`);
+  return {
+    records: accepted.flatMap((plan) => plan.records),
+    preview: {
+      digest,
+      wasImportedBefore,
+      sheetNames: sheets.filter(({ rows }) => rows.length > 0).map(({ name }) => name),
+      sheetName: sheet.name,
+      columns: describeColumns(table, mapping),
+      newCount,
+      updatedCount: accepted.length - newCount - unchangedCount,
+      unchangedCount,
+      refusals: rowPlans.filter((plan) => 'code' in plan),
+    },
+  };
+}
