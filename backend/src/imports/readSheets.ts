@@ -1,7 +1,7 @@
 import {
   ApiError,
+  assertImportSize,
   HEADER_SEARCH_ROW_COUNT,
-  MAX_IMPORT_BYTES,
   MAX_IMPORT_COLUMNS,
   MAX_IMPORT_ROWS,
   selectSheet,
@@ -77,8 +77,7 @@ function readTextSheet(kind: ImportKind, bytes: Buffer): Sheet {
 /** Reads a CSV or XLSX file. Its content decides which, not its name. */
 export async function readSheets({ kind, base64 }: ImportRequest): Promise<Sheet[]> {
   const bytes = Buffer.from(base64, 'base64');
-  if (bytes.length > MAX_IMPORT_BYTES)
-    throw new ApiError('file_too_large', `The file is larger than ${MAX_IMPORT_BYTES} bytes`);
+  assertImportSize(bytes.length);
   if (bytes.toString('latin1', 0, ZIP_SIGNATURE.length) !== ZIP_SIGNATURE)
     return [readTextSheet(kind, bytes)];
 

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { ApiError } from '../api/errors';
 import { countSchema, hashSchema } from '../common/fields';
 
 export const MAX_IMPORT_BYTES = 10 * 1024 * 1024;
@@ -129,3 +130,11 @@ export const importPreviewSchema = z.object({
   refusals: z.array(refusalSchema),
 });
 export type ImportPreview = z.infer<typeof importPreviewSchema>;
+
+export function assertImportSize(byteCount: number): void {
+  if (byteCount > MAX_IMPORT_BYTES)
+    throw new ApiError(
+      'file_too_large',
+      `The file must have at most ${MAX_IMPORT_BYTES} bytes, received ${byteCount}`,
+    );
+}

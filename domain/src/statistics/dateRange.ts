@@ -42,5 +42,8 @@ export function getPreviousRange(range: DateRange, unit: RangeUnit | null): Date
     unit === null
       ? addDays(date, -countRangeDays(range))
       : dayjs(date).subtract(1, unit).format('YYYY-MM-DD');
-  return { from: shiftDate(range.from), to: shiftDate(range.to) };
+  // A whole month is compared with the whole month before, whatever their lengths.
+  const dayAfter = addDays(range.to, 1);
+  const isWholeUnit = unit !== null && getUnitStart(dayAfter, unit) === dayAfter;
+  return { from: shiftDate(range.from), to: isWholeUnit ? addDays(range.from, -1) : shiftDate(range.to) };
 }

@@ -1,6 +1,9 @@
 import { z } from 'zod';
-import { idSchema, priceCentsSchema, timestampSchema } from '../common/fields';
+import { countSchema, idSchema, priceCentsSchema, timestampSchema } from '../common/fields';
 import { MAX_STOCK_DELTA } from '../limits';
+
+/** A quantity that is counted or typed. */
+export const stockQtySchema = countSchema.max(MAX_STOCK_DELTA);
 
 const baseStockMoveSchema = z.object({
   id: idSchema,

@@ -8,6 +8,8 @@ const DATE_PATTERNS = {
   weekday: 'dddd D MMMM',
   medium: 'D MMM YYYY',
   numeric: 'DD/MM/YYYY',
+  short: 'D MMM',
+  shortMonth: 'MMM YY',
   month: 'MMMM YYYY',
 };
 

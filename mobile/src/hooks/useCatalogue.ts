@@ -22,3 +22,8 @@ export function useAllItems(): CatalogueItem[] {
   const { byId, listings } = useFocusedStore(useShopRuntime().catalogue.store);
   return listings.flatMap(({ id }) => byId.get(id) ?? []);
 }
+
+/** The items on sale that have a stock and a fixed price. */
+export function useStockedItems(): CatalogueItem[] {
+  return useAllItems().filter((item) => !item.archived && !item.hasOpenPrice);
+}

@@ -54,9 +54,11 @@ export function usePagedQuery<Page extends { nextCursor: number | null }>(
 
 /** Returns `api.request` for a route that changes data. Once it succeeds, the device syncs and visible queries refetch. */
 export function useRouteMutation(): Api['request'] {
-  const { api, sync } = useShopRuntime();
+  const { api, sync, outbox } = useShopRuntime();
   const queryClient = useQueryClient();
   return async (name, input) => {
+    // The request may refer to a record that is still in the outbox.
+    if (outbox.store.getState().entries.some(({ syncState }) => syncState === 'local')) await sync.syncNow();
     const output = await api.request(name, input);
     await sync.syncNow();
     await queryClient.invalidateQueries();

@@ -9,6 +9,14 @@ export type AppErrorCode =
   | 'max_items'
   | 'payment_in_progress'
   | 'sale_changed'
+  | 'max_customers'
+  | 'discount_limit'
+  | 'points_unavailable'
+  | 'camera_denied'
+  | 'passkey_cancelled'
+  | 'passkey_unsupported'
+  | 'passkey_missing'
+  | 'passkey_exists'
   | 'print_failed';
 
 /** An expected failure on the device. The screen shows the translation of `code`. */

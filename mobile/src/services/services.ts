@@ -1,4 +1,4 @@
-import type { Api, Ticket } from '@muselet/domain';
+import { CONTENT_TYPES, type Api, type Photo, type Ticket } from '@muselet/domain';
 import type { ComponentType, RefAttributes } from 'react';
 import type { TextInput, TextInputProps } from 'react-native';
 
@@ -43,7 +43,40 @@ export interface Printer {
   print(ticket: Ticket): Promise<boolean>;
 }
 
+export interface Download {
+  /** The path and query, relative to the API's address. */
+  path: string;
+  headers: Record<string, string>;
+  fileName: string;
+  fileType: keyof typeof CONTENT_TYPES;
+  onProgress: (receivedBytes: number) => void;
+  signal: AbortSignal;
+}
+
+export interface PickedFile {
+  name: string;
+  base64: string;
+}
+
+export type PhotoSource = 'camera' | 'library';
+
+export interface PhotoStorage {
+  /** Returns the URI of each stored photo, by id. */
+  listUris(shopId: string): Promise<Map<string, string>>;
+  /** Returns the URI of the stored photo. */
+  write(shopId: string, photo: Photo): Promise<string>;
+  remove(shopId: string, ids: readonly string[]): Promise<void>;
+}
+
+/** Takes and returns WebAuthn JSON. A prompt that is cancelled or unsupported rejects with an `AppError`. */
+export interface Passkeys {
+  create(options: object): Promise<object>;
+  get(options: object): Promise<object>;
+}
+
 export interface FileSharing {
+  /** Rejects with an `ApiError` if the download fails. */
+  shareDownload(download: Download): Promise<void>;
   shareTicket(ticket: Ticket, fileName: string): Promise<void>;
 }
 
@@ -80,6 +113,7 @@ export interface CoreServices {
   cardTerminal: CardTerminal;
   storage: KeyValueStorage;
   secureStorage: SecureStorage;
+  photoStorage: PhotoStorage;
   connectivity: Connectivity;
   clock: Clock;
   createId: () => string;
@@ -91,6 +125,13 @@ export interface Services extends CoreServices {
   fileSharing: FileSharing;
   scanner: BarcodeScanner;
   haptics: Haptics;
+  passkeys: Passkeys;
+  /** Such as "iPhone 15". It names a passkey. */
+  deviceModel: string | null;
+  /** Resolves to null if the user cancels. */
+  pickSpreadsheet: () => Promise<PickedFile | null>;
+  /** Resolves to a resized JPEG in base64, or null if the user cancels. */
+  pickPhoto: (source: PhotoSource) => Promise<string | null>;
   /** Keeps the screen on until the returned function is called. */
   keepScreenAwake: () => () => void;
   DatePicker: ComponentType<DatePickerProps>;

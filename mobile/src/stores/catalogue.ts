@@ -1,9 +1,9 @@
 import {
+  applyStockMove,
   buildSearchKey,
   createItem,
   filterByBarcode,
-  getStockDeltas,
-  sumBy,
+  listRecordStockMoves,
   type Item,
   type Searchable,
   type Shop,
@@ -23,6 +23,7 @@ const LISTED_FIELDS = [
   'wineColor',
   'archived',
   'hasOpenPrice',
+  'imageUrl',
 ] as const;
 
 /** The search key is cached with the item, so that start-up does not compute it for the whole catalogue. */
@@ -44,8 +45,18 @@ function applyRecord(
     return editedItem === null ? undefined : addSearchKey(editedItem);
   }
   if (item === undefined) return undefined;
-  const delta = sumBy(getStockDeltas(record), (move) => (move.itemId === item.id ? move.delta : 0));
-  return { ...item, stockQty: item.stockQty + delta };
+  return listRecordStockMoves(record)
+    .filter(({ itemId }) => itemId === item.id)
+    .reduce((current, move) => ({ ...current, ...applyStockMove(current, move) }), {
+      ...item,
+      hasSales: item.hasSales || record.type === 'sale',
+    });
+}
+
+function getAffectedIds(record: OutboxRecord): string[] {
+  if (record.type === 'sale') return [...new Set(record.data.lines.map(({ itemId }) => itemId))];
+  if (record.type === 'stockMove') return [record.data.itemId];
+  return record.type === 'item' ? [record.data.id] : [];
 }
 
 export function createCatalogue(storage: JsonStorage, outbox: Outbox, shop: Shop): Catalogue {
@@ -53,10 +64,7 @@ export function createCatalogue(storage: JsonStorage, outbox: Outbox, shop: Shop
     listedFields: LISTED_FIELDS,
     getSortKey: (item) => item.searchKey.words,
     readPull: (response) => response.items.map(addSearchKey),
-    getAffectedIds: (record) =>
-      record.type === 'item'
-        ? [record.data.id]
-        : [...new Set(getStockDeltas(record).map(({ itemId }) => itemId))],
+    getAffectedIds,
     applyRecord: (item, record) => applyRecord(item, record, shop),
   });
 }
@@ -67,4 +75,10 @@ export function findItemsByBarcode(catalogue: Catalogue, barcode: string): Catal
   return filterByBarcode(listings, barcode).flatMap(({ id, archived }) =>
     archived ? [] : (byId.get(id) ?? []),
   );
+}
+
+/** Returns null if no item has `barcode`, or if several do. */
+export function findOnlyItemByBarcode(catalogue: Catalogue, barcode: string): CatalogueItem | null {
+  const [item = null, ...otherItems] = findItemsByBarcode(catalogue, barcode);
+  return otherItems.length === 0 ? item : null;
 }

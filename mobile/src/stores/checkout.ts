@@ -2,14 +2,18 @@ import {
   buildPayment,
   buildSale,
   computeCartTotals,
+  computeRedeemablePoints,
+  findRedemptionObstacle,
   MAX_SALE_PAYMENTS,
   type Cart,
   type Payment,
   type PaymentMethod,
+  type ShopProfile,
 } from '@muselet/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { AppError } from '../services/appError';
 import type { CardTerminal, ChargeOutcome, ChargeResult } from '../services/services';
+import type { Customers } from './customers';
 import type { Orders } from './orders';
 import type { RecordSale } from './saleRecorder';
 
@@ -34,6 +38,8 @@ export interface Checkout {
 
 interface CheckoutDependencies {
   orders: Orders;
+  customers: Customers;
+  profile: StoreApi<ShopProfile>;
   recordSale: RecordSale;
   cardTerminal: CardTerminal;
   createId: () => string;
@@ -41,6 +47,8 @@ interface CheckoutDependencies {
 
 export function createCheckout({
   orders,
+  customers,
+  profile,
   recordSale,
   cardTerminal,
   createId,
@@ -60,7 +68,7 @@ export function createCheckout({
 
   async function completeIfPaid(cart: Cart): Promise<void> {
     if (computeCartTotals(cart).dueCents === 0)
-      orders.finishSale(await recordSale(buildSale(cart, createId)));
+      orders.finishSale(await recordSale(buildSale(cart, profile.getState().loyaltyRule, createId)));
   }
 
   async function settleCharge(cart: Cart, { outcome, externalRef }: ChargeResult): Promise<void> {
@@ -86,6 +94,20 @@ export function createCheckout({
     await settleCharge(pendingCart, await cardTerminal.charge(amountCents));
   }
 
+  /** Returns `cart` with the whole points that `amountCents` stands for. Throws if the customer may not spend them. */
+  function redeemPoints(cart: Cart, amountCents: number): Cart {
+    const { loyaltyRule } = profile.getState();
+    const balance = customers.store.getState().byId.get(cart.customerId ?? '')?.points ?? null;
+    const pointsRedeemed = computeRedeemablePoints(amountCents, balance ?? 0, loyaltyRule);
+    if (
+      findRedemptionObstacle(cart, amountCents, balance, loyaltyRule) !== null ||
+      pointsRedeemed * loyaltyRule.centsPerPoint !== amountCents
+    ) {
+      throw new AppError('points_unavailable');
+    }
+    return { ...cart, pointsRedeemed };
+  }
+
   return {
     store,
     takePayment: (method, offeredCents) =>
@@ -97,7 +119,10 @@ export function createCheckout({
         if (!isFinal && cart.payments.length + 1 >= MAX_SALE_PAYMENTS) throw new AppError('max_payments');
         if (method === 'card') return chargeCard(cart, payment.amountCents);
 
-        const paidCart = { ...cart, payments: [...cart.payments, payment] };
+        const paidCart = {
+          ...(method === 'points' ? redeemPoints(cart, payment.amountCents) : cart),
+          payments: [...cart.payments, payment],
+        };
         return isFinal ? completeIfPaid(paidCart) : orders.commitCart(paidCart);
       }),
     async reportChargeOutcome(outcome) {
@@ -106,11 +131,10 @@ export function createCheckout({
     },
     completeSale: () => runAction(completeIfPaid),
     removePayments: (removed) =>
-      runAction((cart) =>
-        orders.commitCart({
-          ...cart,
-          payments: cart.payments.filter((payment) => !removed.includes(payment)),
-        }),
-      ),
+      runAction((cart) => {
+        const payments = cart.payments.filter((payment) => !removed.includes(payment));
+        const pointsRedeemed = payments.some(({ method }) => method === 'points') ? cart.pointsRedeemed : 0;
+        return orders.commitCart({ ...cart, payments, pointsRedeemed });
+      }),
   };
 }

@@ -15,6 +15,8 @@ export interface CollectionState<Entity, Listing> {
 export interface CollectionRules<Entity, ListedField extends keyof Entity> {
   /** The fields by which lists are sorted, filtered or searched. */
   listedFields: readonly ListedField[];
+  /** How many entities share one stored value. */
+  shardSize?: number;
   getSortKey(entity: Entity): string;
   readPull(response: PullResponse): Entity[];
   getAffectedIds(record: OutboxRecord): string[];
@@ -79,7 +81,7 @@ export function createEntityCollection<
   }
 
   async function loadFromStorage(): Promise<void> {
-    cache = await loadEntityCache<Entity>(storage);
+    cache = await loadEntityCache<Entity>(storage, rules.shardSize);
     refreshEntities([...cache.entitiesById.keys(), ...listAffectedIds(outbox.store.getState().entries)]);
     store.setState({ isLoaded: true });
     outbox.store.subscribe(({ changedEntries }) => refreshEntities(listAffectedIds(changedEntries)));

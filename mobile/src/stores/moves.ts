@@ -1,4 +1,10 @@
-import { stockMoveSchema, type CashMove, type CashMoveFields, type StockMove } from '@muselet/domain';
+import {
+  stockMoveSchema,
+  type CashMove,
+  type CashMoveFields,
+  type PointsAdjustment,
+  type StockMove,
+} from '@muselet/domain';
 import type { ShopRuntime } from './shopRuntime';
 
 function createMoveHeader({
@@ -21,4 +27,14 @@ export function buildStockMove(runtime: ShopRuntime, fields: StockMoveFields): S
 
 export function recordStockMove(runtime: ShopRuntime, fields: StockMoveFields): Promise<void> {
   return runtime.outbox.append({ type: 'stockMove', data: buildStockMove(runtime, fields) });
+}
+
+export function recordPointsAdjustment(
+  runtime: ShopRuntime,
+  fields: Pick<PointsAdjustment, 'customerId' | 'delta' | 'reason'>,
+): Promise<void> {
+  return runtime.outbox.append({
+    type: 'pointsAdjustment',
+    data: { ...createMoveHeader(runtime), ...fields },
+  });
 }

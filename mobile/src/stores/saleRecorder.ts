@@ -1,4 +1,5 @@
 import {
+  addSaleToBalance,
   buildReceiptContext,
   validateSale,
   type Sale,
@@ -9,6 +10,7 @@ import pLimit from 'p-limit';
 import type { StoreApi } from 'zustand/vanilla';
 import type { Outbox } from '../services/sync/outbox';
 import type { ServerClock } from '../services/sync/serverClock';
+import type { Customers } from './customers';
 import type { DeviceRegister } from './deviceRegister';
 
 /** Numbers a sale or a refund and stores it in the outbox with one write. */
@@ -18,6 +20,7 @@ interface RecorderDependencies {
   outbox: Outbox;
   register: DeviceRegister;
   profile: StoreApi<ShopProfile>;
+  customers: Customers;
   clock: ServerClock;
   deviceId: string;
 }
@@ -26,6 +29,7 @@ export function createSaleRecorder({
   outbox,
   register,
   profile,
+  customers,
   clock,
   deviceId,
 }: RecorderDependencies): RecordSale {
@@ -36,17 +40,17 @@ export function createSaleRecorder({
       const errorCode = validateSale(draft);
       if (errorCode !== null) throw new Error(`Sale ${draft.id} is invalid: ${errorCode}`);
       const { shop, member } = profile.getState();
+      const customer = customers.store.getState().byId.get(draft.customerId ?? '');
       const sale: Sale = {
         ...draft,
         number: register.getNextNumber(),
         createdAt: clock.getTimestamp(),
         deviceId,
         memberId: member.id,
-        receiptContext: buildReceiptContext(
-          shop,
-          register.store.getState().assignment?.name ?? '',
-          member.name,
-        ),
+        receiptContext: {
+          ...buildReceiptContext(shop, register.store.getState().assignment?.name ?? '', member.name),
+          ...(customer && { pointsBalance: addSaleToBalance(customer, draft).points }),
+        },
       };
       await outbox.append({ type: 'sale', data: sale });
       return sale;

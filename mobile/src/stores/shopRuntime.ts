@@ -1,28 +1,31 @@
 import {
-  hasErrorCode,
+  DEFAULT_LOYALTY_RULE,
   shopProfileSchema,
   type Api,
   type Membership,
+  type PriceList,
   type ShopProfile,
 } from '@muselet/domain';
 import type { StoreApi } from 'zustand/vanilla';
-import { ignoreError } from '../services/appError';
 import type { CoreServices } from '../services/services';
 import { createJsonStorage, type JsonStorage } from '../services/storage/jsonStorage';
 import { loadPersistedStore, type PersistedStore } from '../services/storage/persistedStore';
 import { createLedgerArchive, type LedgerArchive } from '../services/sync/ledgerArchive';
 import { loadOutbox, type Outbox } from '../services/sync/outbox';
 import { loadPuller, type Puller } from '../services/sync/puller';
-import { pushOutbox } from '../services/sync/pushOutbox';
 import { loadServerClock, type ServerClock } from '../services/sync/serverClock';
 import { createSyncScheduler, type SyncScheduler } from '../services/sync/syncScheduler';
 import { createCatalogue, type Catalogue } from './catalogue';
 import { createCheckout, type Checkout } from './checkout';
+import { createCustomers, type Customers } from './customers';
 import { loadDeviceRegister, type DeviceRegister } from './deviceRegister';
 import { loadOrders, type Orders } from './orders';
+import { createPhotos, type Photos } from './photos';
+import { createCartPricing, createPriceLists, type PriceLists } from './priceLists';
 import { createSaleRecorder, type RecordSale } from './saleRecorder';
 import { loadServerSnapshots, type ServerSnapshots } from './serverSnapshots';
 import type { Session } from './session';
+import { runSyncCycle } from './shopSync';
 import { createTileLayout, type TileLayout } from './tileLayout';
 
 /** Everything that the device holds for one shop. Switching shop creates another, so nothing is shared. */
@@ -32,6 +35,7 @@ export interface ShopRuntime {
   api: Api;
   clock: ServerClock;
   createId: () => string;
+  shopStorage: JsonStorage;
   /** Everything but the outbox, the carts and the receipt numbers. It is erased when the member is removed. */
   cacheStorage: JsonStorage;
   profile: PersistedStore<ShopProfile>;
@@ -39,6 +43,10 @@ export interface ShopRuntime {
   archive: LedgerArchive;
   register: DeviceRegister;
   catalogue: Catalogue;
+  photos: Photos;
+  customers: Customers;
+  priceLists: PriceLists;
+  cartPricing: StoreApi<{ priceList: PriceList | null }>;
   snapshots: ServerSnapshots;
   tileLayout: StoreApi<TileLayout>;
   orders: Orders;
@@ -48,30 +56,13 @@ export interface ShopRuntime {
   sync: SyncScheduler;
 }
 
-async function runSyncCycle(runtime: ShopRuntime): Promise<void> {
-  const { profile, register, puller, orders, archive, outbox, snapshots } = runtime;
-  let hasMore = true;
-  while (hasMore) {
-    // A pull only follows a push that was answered. Otherwise it could return stock that already includes a
-    // record still marked local, and that record would be counted twice.
-    await pushOutbox({ ...runtime, role: profile.getState().member.role });
-    await register.reserveNumbersIfLow();
-    ({ hasMore } = await puller.pullPage());
-  }
-  const { revision } = puller.cursor.getState();
-  // A paid cart must leave storage before its sale leaves the outbox, or a restart would restore it as unpaid.
-  await orders.flush();
-  await archive.compactOutbox(outbox, revision);
-  await snapshots.refreshStale(profile.getState().shop.zCounter).catch(ignoreError);
-}
-
 /** Reads the shop from storage. Needs no network. */
 export async function loadShopRuntime(
   services: CoreServices,
   session: Session,
   { shop, member }: Membership,
 ): Promise<ShopRuntime> {
-  const { createId, cardTerminal, connectivity } = services;
+  const { createId, cardTerminal, connectivity, photoStorage } = services;
   const { deviceId } = session;
   const api: Api = { request: (name, input) => session.api.request(name, input, { shopId: shop.id }) };
   const deviceStorage = createJsonStorage(services.storage);
@@ -87,19 +78,25 @@ export async function loadShopRuntime(
       member,
       memberNames: {},
       earliestOpenDay: null,
+      loyaltyRule: DEFAULT_LOYALTY_RULE,
     }),
   ]);
   if (profile.getState().member.id !== member.id) profile.setState({ member });
 
   const catalogue = createCatalogue(cacheStorage.createScope('items'), outbox, shop);
+  const customers = createCustomers(cacheStorage.createScope('customers'), outbox, shop.id);
+  const priceLists = createPriceLists(cacheStorage.createScope('price-lists'), outbox);
   const [register, orders, snapshots, puller] = await Promise.all([
     loadDeviceRegister({ api, storage: shopStorage, outbox, deviceId, createId }),
     loadOrders({ storage: shopStorage.createScope('orders'), outbox, clock, createId }),
     loadServerSnapshots(api, cacheStorage, clock),
-    loadPuller({ api, storage: cacheStorage, clock, profile, targets: [catalogue] }),
+    loadPuller({ api, storage: cacheStorage, clock, profile, targets: [catalogue, customers, priceLists] }),
     catalogue.load(),
+    priceLists.load(),
   ]);
-  const recordSale = createSaleRecorder({ outbox, register, profile, clock, deviceId });
+  // Customers otherwise load after the Register is shown.
+  if (orders.store.getState().cart.customerId !== null) await customers.load();
+  const recordSale = createSaleRecorder({ outbox, register, profile, customers, clock, deviceId });
 
   const runtime: ShopRuntime = {
     deviceId,
@@ -116,39 +113,14 @@ export async function loadShopRuntime(
     orders,
     recordSale,
     puller,
+    shopStorage,
+    customers,
+    priceLists,
+    photos: createPhotos({ api, photoStorage, createId, shopId: shop.id, outbox, catalogue }),
+    cartPricing: createCartPricing({ orders, customers, priceLists }),
     tileLayout: createTileLayout(catalogue, snapshots, orders),
-    checkout: createCheckout({ orders, recordSale, cardTerminal, createId }),
+    checkout: createCheckout({ orders, customers, profile, recordSale, cardTerminal, createId }),
     sync: createSyncScheduler(() => runSyncCycle(runtime), connectivity, clock),
   };
   return runtime;
-}
-
-/** Keeps `runtime` in sync until the returned function is called, or its member is removed from the shop. */
-export function startShopSync(
-  { outbox, orders, sync, cacheStorage }: ShopRuntime,
-  session: Session,
-): () => void {
-  async function leaveShop(): Promise<void> {
-    await session.refreshMemberships();
-    stop();
-    await cacheStorage.remove(await cacheStorage.listKeys());
-  }
-
-  const unsubscribers = [
-    sync.start(),
-    outbox.store.subscribe(({ entries }, previous) => {
-      if (entries.length > previous.entries.length) void sync.syncNow();
-    }),
-    orders.store.subscribe(({ parkedCarts }, previous) => {
-      if (parkedCarts.length !== previous.parkedCarts.length) void sync.syncNow();
-    }),
-    sync.store.subscribe(({ error }) => {
-      if (hasErrorCode(error, 'not_a_member')) leaveShop().catch(ignoreError);
-    }),
-  ];
-
-  function stop(): void {
-    for (const unsubscribe of unsubscribers) unsubscribe();
-  }
-  return stop;
 }

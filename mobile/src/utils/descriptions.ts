@@ -4,6 +4,7 @@ import {
   joinParts,
   type Item,
   type ItemType,
+  type PriceList,
   type UnitMargin,
 } from '@muselet/domain';
 import type { TFunction } from 'i18next';
@@ -57,4 +58,8 @@ export function describeStockCounts(items: readonly Item[], t: TFunction): strin
     t('common.itemCount', { count: activeItems.length }),
     lowCount > 0 && t('items.lowCount', { count: lowCount }),
   ]);
+}
+
+export function describePriceList({ name, defaultPercent }: PriceList, { format }: Locale): string {
+  return joinParts([name, defaultPercent !== 0 && format.signedPercent(defaultPercent)], ' ');
 }

@@ -27,6 +27,7 @@ export interface Formatters {
   integer: (value: number) => string;
   signedInteger: (value: number) => string;
   percent: (percent: number) => string;
+  signedPercent: (percent: number) => string;
   volume: (volumeMl: number) => string;
   date: (date: string, style: DateStyle) => string;
   /** A date that starts a line. */
@@ -50,6 +51,7 @@ export function createFormatters(language: Language): Formatters {
     integer: (value) => formatInteger(value, language),
     signedInteger: (value) => `${value > 0 ? '+' : ''}${formatInteger(value, language)}`,
     percent: (percent) => formatPercent(percent, language),
+    signedPercent: (percent) => `${percent > 0 ? '+' : ''}${formatPercent(percent, language)}`,
     volume: (volumeMl) =>
       volumeMl >= 1000
         ? formatMeasure(volumeMl / 1000, 'L', language)

@@ -11,6 +11,7 @@ import { useLocale } from '../../context/LocaleContext';
 import { useShopRuntime } from '../../context/ShopContext';
 import { useCategories, useItem } from '../../hooks/useCatalogue';
 import { useGuardedForm } from '../../hooks/useGuardedForm';
+import { useRouteMutation } from '../../hooks/useShopQuery';
 import { editItem } from '../../stores/itemEditing';
 import { goBack } from '../../utils/navigation';
 import {
@@ -20,6 +21,7 @@ import {
   ListRow,
   NotFoundState,
   Notice,
+  requestConfirmation,
   Screen,
   ScrollBody,
   showToast,
@@ -31,6 +33,7 @@ function EditItemForm({ item }: { item: Item }): ReactNode {
   const { t, format } = useLocale();
   const runtime = useShopRuntime();
   const categories = useCategories();
+  const mutate = useRouteMutation();
   // Changes are measured against the item as it was opened, not as another device has edited it since.
   const [openedItem] = useState(item);
   const form = useGuardedForm(itemFormSchema, toItemFormValues(openedItem, format));
@@ -47,6 +50,19 @@ function EditItemForm({ item }: { item: Item }): ReactNode {
     goBack();
   }
 
+  async function deleteItem(): Promise<void> {
+    const request = {
+      title: t('items.deleteTitle', { name: item.name }),
+      message: t('items.deleteMessage'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    };
+    if (!(await requestConfirmation(request))) return;
+    await mutate('deleteItem', { id: item.id });
+    form.liftGuard();
+    goBack();
+  }
+
   const toggleArchived = form.handleSubmit(({ fields }) =>
     saveItem(
       { ...fields, archived: !openedItem.archived },
@@ -58,6 +74,17 @@ function EditItemForm({ item }: { item: Item }): ReactNode {
     <>
       <ScrollBody>
         {item.archived && <Notice tone="warning" icon="archive" message={t('items.archivedNotice')} />}
+        <ListCard>
+          {!item.hasOpenPrice && (
+            <ListRow
+              icon="cube-outline"
+              title={t('stock.onHand')}
+              value={format.integer(item.stockQty)}
+              hasChevron
+              onPress={() => router.navigate(`/stock-items/${item.id}`)}
+            />
+          )}
+        </ListCard>
         <ItemFormFields form={form} isNew={false} />
         <ListCard>
           <ListRow
@@ -72,6 +99,13 @@ function EditItemForm({ item }: { item: Item }): ReactNode {
             title={openedItem.archived ? t('items.restore') : t('items.archive')}
             subtitle={openedItem.archived ? undefined : t('items.archiveHint')}
             onPress={toggleArchived}
+          />
+          <ListRow
+            icon="trash-outline"
+            tone={item.hasSales ? 'neutral' : 'danger'}
+            title={t('common.delete')}
+            subtitle={item.hasSales ? t('errors.item_has_sales') : undefined}
+            onPress={item.hasSales ? undefined : deleteItem}
           />
         </ListCard>
       </ScrollBody>

@@ -9,6 +9,7 @@ import { describeMargin } from '../../utils/descriptions';
 import { ScanButton } from '../scanner/ScanButton';
 import { Caption, Card, Chip, Column, FormChoice, FormSwitch, FormTextField, Notice, Row } from '../ui';
 import type { ItemFormApi } from './itemFormSchema';
+import { PhotoField } from './PhotoField';
 
 const MAX_SUGGESTED_CATEGORIES = 10;
 
@@ -71,7 +72,10 @@ export function ItemFormFields({ form, isNew }: { form: ItemFormApi; isNew: bool
   return (
     <>
       <Card gap="md">
-        <FormTextField control={control} name="name" kind="name" label={t('common.name')} />
+        <Row gap="md" align="flex-start">
+          <PhotoField form={form} />
+          <FormTextField control={control} name="name" kind="name" label={t('common.name')} isFlexible />
+        </Row>
         {!hasOpenPrice && (
           <>
             <Row gap="md" align="flex-start">

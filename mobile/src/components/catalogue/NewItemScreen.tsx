@@ -11,6 +11,7 @@ import { goBack } from '../../utils/navigation';
 import { Button, Footer, Screen, ScrollBody, showToast } from '../ui';
 import { ItemFormFields } from './ItemFormFields';
 import { itemFormSchema, toItemFormValues, type ItemFormOutput } from './itemFormSchema';
+import { ProductBaseSearch } from './ProductBaseSearch';
 
 type NewItemParameters = {
   barcode?: string;
@@ -54,6 +55,7 @@ export function NewItemScreen(): ReactNode {
   return (
     <Screen section="catalogue" title={original ? t('items.newVintage') : t('items.new')}>
       <ScrollBody>
+        {original === undefined && <ProductBaseSearch form={form} />}
         <ItemFormFields form={form} isNew />
       </ScrollBody>
       <Footer>

@@ -1,7 +1,6 @@
 import {
-  countSchema,
   itemFieldsSchema,
-  MAX_STOCK_DELTA,
+  stockQtySchema,
   stripBarcodeSeparators,
   withError,
   type ItemFields,
@@ -22,7 +21,7 @@ export const itemFormSchema = itemFieldsSchema
     costCents: createAmountField(shape.costCents, 0),
     basePriceCents: createAmountField(shape.basePriceCents.nullable(), null),
     reorderLevel: createWholeNumberField(shape.reorderLevel, 0),
-    openingStockQty: createWholeNumberField(countSchema.max(MAX_STOCK_DELTA), 0),
+    openingStockQty: createWholeNumberField(stockQtySchema, 0),
   })
   // `when` reports a missing price together with the errors of the other fields.
   .refine((item) => item.hasOpenPrice || item.basePriceCents !== null, {

@@ -17,6 +17,13 @@ export function EmptyCatalogue(): ReactNode {
         {isOwner && (
           <Button label={t('items.create')} icon="add" onPress={() => router.navigate('/items/new')} />
         )}
+        {isOwner && (
+          <Button
+            label={t('imports.open')}
+            variant="plain"
+            onPress={() => router.navigate('/import/items')}
+          />
+        )}
       </EmptyState>
     </AfterDownload>
   );

@@ -10,7 +10,7 @@ export function ScanButton({
   variant = 'white',
 }: {
   onScan: (barcode: string) => void;
-  variant?: 'white' | 'plain';
+  variant?: 'white' | 'tinted' | 'plain';
 }): ReactNode {
   const { t } = useLocale();
   const { haptics } = useServices();

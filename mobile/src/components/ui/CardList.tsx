@@ -28,6 +28,8 @@ interface CardListProps<Item extends object> extends Pick<ContentProps, 'width'>
   pager?: Pager;
   /** Identifies the filter. The list returns to its top when it changes. */
   scrollKey?: string;
+  /** Replaces the list when it has no rows. */
+  emptyState?: ReactNode;
 }
 
 /** Returns `rows` for a `CardList`, with the items that share a title gathered under it. */
@@ -60,10 +62,12 @@ export function CardList<Item extends object>({
   pager,
   width,
   scrollKey,
+  emptyState,
 }: CardListProps<Item>): ReactNode {
   const paddingBottom = useBottomInset() + SPACING.lg;
   const listRef = useScrollReset<Item | string>(scrollKey);
   const isItemAt = (index: number): boolean => typeof rows[index] === 'object';
+  if (rows.length === 0 && emptyState !== undefined) return emptyState;
   return (
     <Centered width={width} isFlexible>
       <FlashList
@@ -95,14 +99,14 @@ export function CardList<Item extends object>({
         maintainVisibleContentPosition={FREE_SCROLL_POSITION}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        contentContainerStyle={{ paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm, paddingBottom }}
+        contentContainerStyle={{ paddingHorizontal: SPACING.lg, paddingTop: SPACING.md, paddingBottom }}
       />
     </Centered>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { gap: SPACING.md, paddingTop: SPACING.xs, paddingBottom: SPACING.md },
+  header: { gap: SPACING.md, paddingBottom: SPACING.md },
   row: { borderWidth: 1, borderTopWidth: 0, borderColor: COLORS.fill, backgroundColor: COLORS.card },
   firstRow: { borderTopWidth: 1, borderTopLeftRadius: RADIUS.md, borderTopRightRadius: RADIUS.md },
   lastRow: {

@@ -12,16 +12,24 @@ interface ChipProps {
   label: string;
   onPress: () => void;
   isSelected?: boolean;
+  role?: 'radio' | 'checkbox';
   trailingIcon?: IconName;
   isFlexible?: boolean;
 }
 
-export function Chip({ label, onPress, isSelected = false, trailingIcon, isFlexible }: ChipProps): ReactNode {
+export function Chip({
+  label,
+  onPress,
+  isSelected = false,
+  role = 'radio',
+  trailingIcon,
+  isFlexible,
+}: ChipProps): ReactNode {
   const { main } = useAccent();
   const color = isSelected ? COLORS.onColor : COLORS.text;
   return (
     <Touchable
-      role="radio"
+      role={role}
       aria-label={label}
       aria-checked={isSelected}
       onPress={onPress}
@@ -108,7 +116,6 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.sm,
-    paddingBottom: SPACING.xs,
   },
   choices: { rowGap: 0 },
 });

@@ -30,6 +30,8 @@ export interface ListRowProps {
   trailing?: ReactNode;
   onPress?: Action;
   hasChevron?: boolean;
+  /** Makes the row a radio button. */
+  isSelected?: boolean;
 }
 
 export function ListRow({
@@ -43,8 +45,10 @@ export function ListRow({
   trailing,
   onPress,
   hasChevron,
+  isSelected,
 }: ListRowProps): ReactNode {
   const { run, isPending } = useAction(() => onPress?.());
+  const { main } = useAccent();
   const content = (
     <>
       {icon === undefined ? leading : <IconTile icon={icon} tone={tone} />}
@@ -69,11 +73,23 @@ export function ListRow({
       ) : (
         hasChevron && <Icon name="chevron-forward" size={18} />
       )}
+      {isSelected !== undefined && (
+        <Icon
+          name={isSelected ? 'radio-button-on' : 'radio-button-off'}
+          size={22}
+          color={isSelected ? main : undefined}
+        />
+      )}
     </>
   );
   if (onPress === undefined) return <View style={styles.row}>{content}</View>;
   return (
-    <Touchable onPress={run} style={styles.row}>
+    <Touchable
+      role={isSelected === undefined ? 'button' : 'radio'}
+      aria-checked={isSelected}
+      onPress={run}
+      style={styles.row}
+    >
       {content}
     </Touchable>
   );
@@ -81,7 +97,7 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: {
-    minHeight: 60,
+    minHeight: 52,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,

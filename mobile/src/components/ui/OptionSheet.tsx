@@ -1,12 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { COLORS, CONTROL_HEIGHT, SPACING } from '../../constants/theme';
-import { useAccent } from '../../context/SectionContext';
-import { AppText } from './AppText';
-import type { ChoiceProps } from './Chip';
-import { Icon } from './Icon';
+import { ListCard } from './Card';
+import type { ChoiceProps, Option } from './Chip';
+import { ListRow } from './ListRow';
 import { Sheet } from './Sheet';
-import { Touchable } from './Touchable';
 
 /** A choice among many options. It closes when one is chosen. */
 export function OptionSheet<Value>({
@@ -16,46 +12,23 @@ export function OptionSheet<Value>({
   onChange,
   onClose,
 }: ChoiceProps<Value> & { onClose: () => void }): ReactNode {
-  const { main } = useAccent();
+  function chooseOption(option: Option<Value>): void {
+    onClose();
+    onChange(option.value);
+  }
+
   return (
     <Sheet title={label} onClose={onClose}>
-      <View role="radiogroup" aria-label={label}>
-        {options.map((option) => {
-          const isSelected = option.value === value;
-          return (
-            <Touchable
-              key={String(option.value)}
-              role="radio"
-              aria-checked={isSelected}
-              style={styles.option}
-              onPress={() => {
-                onClose();
-                onChange(option.value);
-              }}
-            >
-              <Icon
-                name={isSelected ? 'radio-button-on' : 'radio-button-off'}
-                size={22}
-                color={isSelected ? main : undefined}
-              />
-              <AppText variant={isSelected ? 'bodyStrong' : 'body'} isFlexible>
-                {option.label}
-              </AppText>
-            </Touchable>
-          );
-        })}
-      </View>
+      <ListCard>
+        {options.map((option) => (
+          <ListRow
+            key={String(option.value)}
+            title={option.label}
+            isSelected={option.value === value}
+            onPress={() => chooseOption(option)}
+          />
+        ))}
+      </ListCard>
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  option: {
-    minHeight: CONTROL_HEIGHT,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    borderTopWidth: 1,
-    borderTopColor: COLORS.fill,
-  },
-});

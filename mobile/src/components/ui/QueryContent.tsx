@@ -1,6 +1,12 @@
 import type { ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { COLORS } from '../../constants/theme';
+import { useLocale } from '../../context/LocaleContext';
 import { useShopRuntime } from '../../context/ShopContext';
+import { describeError } from '../../utils/descriptions';
+import { Button } from './Button';
 import { ErrorState } from './EmptyState';
+import { Notice } from './Notice';
 import { Skeleton, type SkeletonKind } from './Skeleton';
 
 interface QueryContentProps<Data> {
@@ -15,4 +21,26 @@ export function QueryContent<Data>({ query, skeleton, children }: QueryContentPr
   if (query.data !== undefined) return children(query.data);
   if (query.error === null) return <Skeleton kind={skeleton} />;
   return <ErrorState error={query.error} onRetry={() => sync.syncNow().then(() => query.refetch())} />;
+}
+
+/** The state of a `query` that fills only part of a screen. `emptyMessage` is shown once the query has data. */
+export function InlineQueryStatus({
+  query,
+  emptyMessage,
+}: Pick<QueryContentProps<unknown>, 'query'> & { emptyMessage: string | false }): ReactNode {
+  const { t } = useLocale();
+  if (query.data !== undefined) return emptyMessage && <Notice tone="neutral" message={emptyMessage} />;
+  if (query.error === null)
+    return <ActivityIndicator aria-label={t('common.loading')} color={COLORS.textSecondary} />;
+  return (
+    <Notice tone="warning" message={describeError(query.error, t)}>
+      <Button
+        label={t('common.retry')}
+        variant="white"
+        tone="warning"
+        isCompact
+        onPress={() => query.refetch()}
+      />
+    </Notice>
+  );
 }

@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, type TextInput, type TextInputProps } from 'react-native';
 import { COLORS, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
@@ -13,8 +13,8 @@ interface SearchFieldProps extends Pick<TextInputProps, 'inputMode' | 'autoFocus
   placeholder: string;
   query: string;
   onChange: (query: string) => void;
-  /** Receives the text when Enter is pressed. The field then keeps the focus, as a hardware scanner needs. */
-  onSubmit?: (query: string) => void;
+  /** Receives the text on Enter, and returns true to clear it. The field keeps the focus, as a scanner needs. */
+  onSubmit?: (query: string) => boolean;
   ref?: Ref<TextInput>;
 }
 
@@ -27,6 +27,15 @@ export function SearchField({
   ...inputProps
 }: SearchFieldProps): ReactNode {
   const { t } = useLocale();
+  // In an overlay, `query` comes back one commit late, which would move the caret. The field echoes its text itself.
+  const [typed, setTyped] = useState({ text: query, query });
+  if (typed.query !== query) setTyped({ text: query, query });
+
+  function changeText(text: string): void {
+    setTyped({ text, query });
+    onChange(text);
+  }
+
   return (
     <Row isFlexible style={styles.frame}>
       <Icon name="search-outline" />
@@ -34,9 +43,11 @@ export function SearchField({
         role="searchbox"
         aria-label={placeholder}
         placeholder={placeholder}
-        value={query}
-        onChangeText={onChange}
-        onSubmitEditing={({ nativeEvent }) => onSubmit?.(nativeEvent.text)}
+        value={typed.text}
+        onChangeText={changeText}
+        onSubmitEditing={({ nativeEvent }) => {
+          if (onSubmit?.(nativeEvent.text)) changeText('');
+        }}
         blurOnSubmit={onSubmit === undefined}
         enterKeyHint="search"
         autoCapitalize="none"

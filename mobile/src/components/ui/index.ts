@@ -1,5 +1,6 @@
 export * from './AmountRow';
 export * from './AppText';
+export * from './Avatar';
 export * from './Badge';
 export * from './Banner';
 export * from './BaseInput';
@@ -24,6 +25,7 @@ export * from './ProgressBar';
 export * from './PromptSheet';
 export * from './QueryContent';
 export * from './Screen';
+export * from './ScreenOverlay';
 export * from './SearchField';
 export * from './SelectField';
 export * from './Sheet';

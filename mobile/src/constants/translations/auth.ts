@@ -11,6 +11,7 @@ export const en = {
   sendNewCode: 'Send a new code',
   codeResent: 'A new code is on its way',
   changeEmail: 'Use another address',
+  usePasskey: 'Use a passkey',
 };
 
 export const fr: typeof en = {
@@ -27,4 +28,5 @@ export const fr: typeof en = {
   sendNewCode: 'Recevoir un nouveau code',
   codeResent: 'Un nouveau code a été envoyé',
   changeEmail: 'Changer d’adresse',
+  usePasskey: 'Utiliser une clé d’accès',
 };

@@ -69,6 +69,7 @@ export const en = {
   vat: 'VAT',
   vatAt: 'VAT {{rate}}',
   yesterday: 'Yesterday',
+  add: 'Add',
 };
 
 export const fr: typeof en = {
@@ -140,4 +141,5 @@ export const fr: typeof en = {
   vat: 'TVA',
   vatAt: 'TVA {{rate}}',
   yesterday: 'Hier',
+  add: 'Ajouter',
 };

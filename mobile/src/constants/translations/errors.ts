@@ -28,6 +28,33 @@ export const en = {
   unexpected: 'Something went wrong. Try again.',
   already_a_member: 'This person is already a member of the shop.',
   last_owner: 'A shop needs at least one owner. Make someone else an owner first.',
+  invalid_range: 'Choose a period of at most ten years.',
+  unreadable_file:
+    'This file cannot be read. Save it as CSV or Excel (.xlsx), without a password, and try again.',
+  empty_file: 'This file has no rows.',
+  file_too_large:
+    'This file is too large. The limit is 10 MB, or 100 MB once unzipped. Save it as CSV or split it.',
+  too_many_rows: 'This file has more than 50,000 rows. Split it into several files.',
+  passkey_refused: 'This passkey was not accepted. Sign in with an emailed code.',
+  passkey_cancelled: 'The passkey was not used. An emailed code always works.',
+  passkey_unsupported: 'Passkeys are not available on this device. An emailed code always works.',
+  passkey_missing: 'This device has no Muselet passkey. Sign in with a code, then add one from Menu.',
+  passkey_exists: 'This device already has a passkey for your account.',
+  item_has_sales: 'An item with sales cannot be deleted. Archive it instead.',
+  price_list_in_use: 'Customers are still on this price list. Move them to another first.',
+  name_taken: 'This name is already in use.',
+  limit_exceeded:
+    'This would pass a limit: 50,000 items, 100,000 customers, or 20,000 fixed prices in a list.',
+  shop_details_missing:
+    'An invoice needs the shop’s address and VAT number. An owner can add them in Shop settings.',
+  campaign_not_draft: 'This campaign has already been sent.',
+  no_recipients: 'Nobody would receive this campaign. Customers need an email and must have agreed to it.',
+  mail_failed: 'The email could not be sent. Check the address and try again.',
+  max_customers: 'The customer list is full: it holds at most 100,000.',
+  discount_limit:
+    'A line is more than 20 % below its list price. Change it, or ask an owner to take payment.',
+  points_unavailable: 'These points can no longer be used. Check the customer’s balance.',
+  camera_denied: 'Muselet is not allowed to use the camera. Allow it in Settings, or choose a photo.',
 };
 
 export const fr: typeof en = {
@@ -62,4 +89,34 @@ export const fr: typeof en = {
   unexpected: 'Une erreur est survenue. Réessayez.',
   already_a_member: 'Cette personne fait déjà partie de l’équipe.',
   last_owner: 'Il faut au moins un gérant. Nommez d’abord un autre gérant.',
+  invalid_range: 'Choisissez une période de dix ans au plus.',
+  unreadable_file:
+    'Ce fichier est illisible. Enregistrez-le en CSV ou en Excel (.xlsx), sans mot de passe, puis réessayez.',
+  empty_file: 'Ce fichier ne contient aucune ligne.',
+  file_too_large:
+    'Ce fichier est trop volumineux : 10 Mo au plus, ou 100 Mo une fois décompressé. Enregistrez-le en CSV ou scindez-le.',
+  too_many_rows: 'Ce fichier dépasse 50 000 lignes. Scindez-le en plusieurs fichiers.',
+  passkey_refused: 'Cette clé d’accès a été refusée. Connectez-vous avec un code reçu par e-mail.',
+  passkey_cancelled: 'La clé d’accès n’a pas été utilisée. Le code par e-mail reste disponible.',
+  passkey_unsupported:
+    'Les clés d’accès sont indisponibles sur cet appareil. Le code par e-mail reste disponible.',
+  passkey_missing:
+    'Cet appareil n’a pas de clé d’accès Muselet. Connectez-vous avec un code, puis ajoutez-en une depuis le menu.',
+  passkey_exists: 'Cet appareil a déjà une clé d’accès pour votre compte.',
+  item_has_sales: 'Un article déjà vendu ne peut pas être supprimé. Archivez-le.',
+  price_list_in_use: 'Des clients ont encore ce tarif. Attribuez-leur d’abord un autre tarif.',
+  name_taken: 'Ce nom est déjà utilisé.',
+  limit_exceeded:
+    'Une limite serait dépassée : 50 000 articles, 100 000 clients ou 20 000 prix fixes par tarif.',
+  shop_details_missing:
+    'Une facture exige l’adresse et le n° de TVA de la boutique. Un gérant peut les ajouter dans les réglages.',
+  campaign_not_draft: 'Cette campagne a déjà été envoyée.',
+  no_recipients: 'Personne ne recevrait cette campagne. Il faut des clients avec un e-mail et leur accord.',
+  mail_failed: 'L’e-mail n’a pas pu être envoyé. Vérifiez l’adresse, puis réessayez.',
+  max_customers: 'Le fichier clients est plein : il est limité à 100 000 fiches.',
+  discount_limit:
+    'Une ligne est à plus de 20 % sous son prix de vente. Modifiez-la ou faites encaisser par un gérant.',
+  points_unavailable: 'Ces points ne sont plus utilisables. Vérifiez le solde du client.',
+  camera_denied:
+    'Muselet n’a pas accès à l’appareil photo. Autorisez-le dans les Réglages ou choisissez une photo.',
 };

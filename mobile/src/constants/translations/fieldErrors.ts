@@ -12,6 +12,9 @@ export const en = {
   invalid_quantity: 'Enter a quantity from 1 to 999',
   invalid_percent: 'Enter a percentage from 0 to 100',
   discount_limit: 'More than 20 % off the list price needs an owner',
+  invalid_phone: 'Enter a number such as 06 12 34 56 78',
+  invalid_points_rate: 'Enter a number from 0 to 100, such as 1 or 0.5',
+  invalid_point_value: 'Enter a value from 0.01 to 100',
 };
 
 export const fr: typeof en = {
@@ -28,4 +31,7 @@ export const fr: typeof en = {
   invalid_quantity: 'Saisissez une quantité de 1 à 999',
   invalid_percent: 'Saisissez un pourcentage de 0 à 100',
   discount_limit: 'Au-delà de 20 % sous le prix de vente, il faut un gérant',
+  invalid_phone: 'Saisissez un numéro du type 06 12 34 56 78',
+  invalid_points_rate: 'Saisissez un nombre de 0 à 100, par exemple 1 ou 0,5',
+  invalid_point_value: 'Saisissez une valeur de 0,01 à 100',
 };

@@ -1,3 +1,5 @@
+import { ITEM_TYPE_LABELS, WINE_COLOR_LABELS } from '@muselet/domain';
+
 export const en = {
   searchPlaceholder: 'Name, producer or barcode',
   out: 'Out',
@@ -23,19 +25,7 @@ export const en = {
   openPriceHint: 'The price is entered at each sale, and no stock is kept.',
   details: 'Details',
   type: 'Type',
-  types: {
-    wine: 'Wine',
-    beer: 'Beer',
-    spirit: 'Spirit',
-    other: 'Other',
-  },
   color: 'Colour',
-  colors: {
-    red: 'Red',
-    white: 'White',
-    rose: 'Rosé',
-    sparkling: 'Sparkling',
-  },
   producer: 'Producer',
   vintage: 'Vintage',
   volume: 'Volume',
@@ -54,6 +44,18 @@ export const en = {
   archivedNotice: 'This item is archived. It does not appear in the Register.',
   restore: 'Restore',
   restored: '{{name}} is back on sale',
+  types: ITEM_TYPE_LABELS.en,
+  colors: WINE_COLOR_LABELS.en,
+  photo: 'Photo',
+  takePhoto: 'Take a photo',
+  choosePhoto: 'Choose from the library',
+  removePhoto: 'Remove the photo',
+  deleteTitle: 'Delete {{name}}?',
+  deleteMessage: 'It leaves the catalogue and the stock on every device. This cannot be undone.',
+  categories: 'Categories',
+  noCategoriesTitle: 'No categories yet',
+  noCategoriesMessage: 'Type a category on an item and it appears here.',
+  mergeHint: 'Using the name of another category merges the two.',
 };
 
 export const fr: typeof en = {
@@ -81,19 +83,7 @@ export const fr: typeof en = {
   openPriceHint: 'Le prix est saisi à chaque vente, sans suivi de stock.',
   details: 'Détails',
   type: 'Type',
-  types: {
-    wine: 'Vin',
-    beer: 'Bière',
-    spirit: 'Spiritueux',
-    other: 'Autre',
-  },
   color: 'Couleur',
-  colors: {
-    red: 'Rouge',
-    white: 'Blanc',
-    rose: 'Rosé',
-    sparkling: 'Bulles',
-  },
   producer: 'Producteur',
   vintage: 'Millésime',
   volume: 'Contenance',
@@ -112,4 +102,17 @@ export const fr: typeof en = {
   archivedNotice: 'Cet article est archivé. Il n’apparaît pas en caisse.',
   restore: 'Remettre en vente',
   restored: '{{name}} est de nouveau en vente',
+  types: ITEM_TYPE_LABELS.fr,
+  colors: WINE_COLOR_LABELS.fr,
+  photo: 'Photo',
+  takePhoto: 'Prendre une photo',
+  choosePhoto: 'Choisir dans la photothèque',
+  removePhoto: 'Retirer la photo',
+  deleteTitle: 'Supprimer {{name}} ?',
+  deleteMessage:
+    'L’article quittera le catalogue et le stock sur tous les appareils. Cette action est définitive.',
+  categories: 'Catégories',
+  noCategoriesTitle: 'Pas encore de catégorie',
+  noCategoriesMessage: 'Saisissez une catégorie sur un article : elle apparaîtra ici.',
+  mergeHint: 'Reprendre le nom d’une autre catégorie fusionne les deux.',
 };

@@ -36,6 +36,21 @@ export const en = {
   cancelledOnTerminal: 'I cancelled it on the terminal',
   cancelPayment: 'Cancel payment',
   keepPayment: 'Keep payment',
+  earns: 'earns {{count, integer}} more',
+  obstacleLabels: {
+    no_customer: 'No customer',
+    already_used: 'Used',
+    no_points: 'None',
+    below_minimum: 'Min. {{minimum}}',
+    amount_too_small: 'Too small',
+  },
+  obstacles: {
+    no_customer: 'Attach a customer to the sale to pay with points.',
+    already_used: 'Points have already been used on this sale.',
+    no_points: 'This customer has no points.',
+    below_minimum: 'Points can be used from {{minimum}}. This customer has {{balance}}.',
+    amount_too_small: 'The amount due is worth less than one point.',
+  },
 };
 
 export const fr: typeof en = {
@@ -77,4 +92,19 @@ export const fr: typeof en = {
   cancelledOnTerminal: 'J’ai annulé sur le TPE',
   cancelPayment: 'Annuler le règlement',
   keepPayment: 'Garder le règlement',
+  earns: 'en gagne {{count, integer}}',
+  obstacleLabels: {
+    no_customer: 'Sans client',
+    already_used: 'Utilisés',
+    no_points: 'Aucun',
+    below_minimum: 'Min. {{minimum}}',
+    amount_too_small: 'Trop faible',
+  },
+  obstacles: {
+    no_customer: 'Associez un client à la vente pour régler en points.',
+    already_used: 'Des points ont déjà été utilisés sur cette vente.',
+    no_points: 'Ce client n’a pas de points.',
+    below_minimum: 'Les points sont utilisables à partir de {{minimum}}. Ce client en a {{balance}}.',
+    amount_too_small: 'Le reste à payer vaut moins d’un point.',
+  },
 };

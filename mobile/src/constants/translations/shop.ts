@@ -25,6 +25,8 @@ export const en = {
   footer: 'Ticket footer',
   footerHint: 'Printed at the bottom of every receipt.',
   defaultFooter: 'Thank you, and see you soon!',
+  replyEmail: 'Reply address',
+  replyEmailHint: 'Where customers’ replies to your emails go. By default, to an owner.',
 };
 
 export const fr: typeof en = {
@@ -54,4 +56,6 @@ export const fr: typeof en = {
   footer: 'Pied de ticket',
   footerHint: 'Imprimé au bas de chaque ticket.',
   defaultFooter: 'Merci de votre visite et à bientôt !',
+  replyEmail: 'Adresse de réponse',
+  replyEmailHint: 'Reçoit les réponses de vos clients à vos e-mails. Par défaut, celle d’un gérant.',
 };

@@ -4,6 +4,7 @@ import {
   getPathParameterNames,
   ROUTES,
   type Api,
+  type ApiErrorCode,
   type Credentials,
   type RouteDefinition,
   type RouteInput,
@@ -31,6 +32,22 @@ function buildRequest(route: RouteDefinition, input: Record<string, unknown>): A
     timeout: route.timeoutMs ?? DEFAULT_TIMEOUT_MS,
     ...(route.method === 'GET' ? { params: fields } : { data: fields }),
   };
+}
+
+/** Returns the path and query of a GET route, for a download. */
+export function buildRequestPath<Name extends RouteName>(name: Name, input: RouteInput<Name>): string {
+  return axios.getUri(buildRequest(ROUTES[name], input));
+}
+
+/** A failed download has a status and no readable body. `status` is 0 if there was no response. */
+export function createDownloadError(status: number): ApiError {
+  const codesByStatus: Partial<Record<number, ApiErrorCode>> = {
+    0: 'unreachable',
+    401: 'unauthorized',
+    403: 'forbidden',
+    404: 'not_found',
+  };
+  return new ApiError(codesByStatus[status] ?? 'internal_error', `The download failed with status ${status}`);
 }
 
 export function createHttpApi(baseUrl: string): Api {

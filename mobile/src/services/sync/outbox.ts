@@ -44,6 +44,8 @@ export interface Outbox {
   unreadableCount: number;
   /** Stores `record` with one write, then adds it to memory. */
   append(record: OutboxRecord): Promise<void>;
+  /** Stores each of `records`, then adds them to memory together. After a failed write, the earlier ones are kept. */
+  appendAll(records: readonly OutboxRecord[]): Promise<void>;
   /** `results` are in the order of `entries`. */
   applyResults(entries: readonly OutboxEntry[], results: readonly PushResult[]): Promise<void>;
   acknowledgeRejected(): Promise<void>;
@@ -62,6 +64,19 @@ export async function readEntries(storage: JsonStorage, keys: readonly string[])
 /** Returns true if server data as of `revision` does not include the effect of `entry` yet. */
 export function isAheadOfRevision(entry: OutboxEntry, revision: number): boolean {
   return entry.syncState === 'local' || (entry.revision !== null && entry.revision > revision);
+}
+
+function createEntry(sequence: number, record: OutboxRecord): OutboxEntry {
+  const isOwnerOnly = !canPushRecord('cashier', record);
+  return {
+    sequence,
+    record,
+    syncState: 'local',
+    isOwnerOnly,
+    revision: null,
+    rejectionCode: null,
+    isAcknowledged: false,
+  };
 }
 
 function applyResult(entry: OutboxEntry, result: PushResult | undefined): OutboxEntry {
@@ -89,6 +104,22 @@ export async function loadOutbox(storage: JsonStorage, lastArchivedSequence: num
     }));
   }
 
+  function appendAll(records: readonly OutboxRecord[]): Promise<void> {
+    return runSerially(async () => {
+      const changedEntries: OutboxEntry[] = [];
+      try {
+        for (const record of records) {
+          lastSequence += 1;
+          const entry = createEntry(lastSequence, record);
+          await storage.write(String(entry.sequence), entry);
+          changedEntries.push(entry);
+        }
+      } finally {
+        store.setState(({ entries }) => ({ entries: [...entries, ...changedEntries], changedEntries }));
+      }
+    });
+  }
+
   function updateRejected(changes: Partial<OutboxEntry>): Promise<void> {
     return runSerially(() => {
       const rejectedEntries = store.getState().entries.filter((entry) => entry.syncState === 'error');
@@ -99,22 +130,8 @@ export async function loadOutbox(storage: JsonStorage, lastArchivedSequence: num
   return {
     store,
     unreadableCount: keys.length - initialEntries.length,
-    append: (record) =>
-      runSerially(async () => {
-        lastSequence += 1;
-        const isOwnerOnly = !canPushRecord('cashier', record);
-        const entry: OutboxEntry = {
-          sequence: lastSequence,
-          record,
-          syncState: 'local',
-          isOwnerOnly,
-          revision: null,
-          rejectionCode: null,
-          isAcknowledged: false,
-        };
-        await storage.write(String(entry.sequence), entry);
-        store.setState(({ entries }) => ({ entries: [...entries, entry], changedEntries: [entry] }));
-      }),
+    append: (record) => appendAll([record]),
+    appendAll,
     applyResults: (entries, results) =>
       replaceEntries(entries.map((entry, index) => applyResult(entry, results[index]))),
     acknowledgeRejected: () => updateRejected({ isAcknowledged: true }),

@@ -1,0 +1,81 @@
+import { computeStockValueCents, getStockLevel, sumBy, type Item } from '@muselet/domain';
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useLocale } from '../../context/LocaleContext';
+import { useIsOwner } from '../../context/ShopContext';
+import { useAllItems } from '../../hooks/useCatalogue';
+import { describeStockCounts } from '../../utils/descriptions';
+import { ItemBrowser, ItemSearch } from '../catalogue/ItemBrowser';
+import { ItemRow } from '../items/ItemRow';
+import { Badge, Button, FigureCard, Footer, Row, Screen } from '../ui';
+
+function StockFigures({ items }: { items: readonly Item[] }): ReactNode {
+  const { t, format } = useLocale();
+  return (
+    <Row isWrapping>
+      <FigureCard
+        label={t('stock.onHand')}
+        value={format.integer(sumBy(items, (item) => Math.max(0, item.stockQty)))}
+      />
+      <FigureCard label={t('stock.valueAtCost')} value={format.money(computeStockValueCents(items))} />
+    </Row>
+  );
+}
+
+export function StockLevelBadge({ item }: { item: Item }): ReactNode {
+  const { t } = useLocale();
+  const level = getStockLevel(item);
+  if (level === 'out') return <Badge tone="danger" label={t('items.out')} />;
+  return level === 'low' && <Badge tone="warning" label={t('items.states.low')} />;
+}
+
+export function StockScreen({ isTab }: { isTab?: boolean }): ReactNode {
+  const { t, format } = useLocale();
+  const isOwner = useIsOwner();
+  const items = useAllItems().filter((item) => !item.hasOpenPrice);
+  const [query, setQuery] = useState('');
+  return (
+    <Screen
+      section="catalogue"
+      title={t('shell.tabs.stock')}
+      subtitle={describeStockCounts(items, t)}
+      isTab={isTab}
+      search={items.length > 0 && <ItemSearch query={query} onChange={setQuery} />}
+    >
+      <ItemBrowser
+        items={items}
+        query={query}
+        renderHeader={(visibleItems) => <StockFigures items={visibleItems} />}
+        renderRow={(item) => (
+          <ItemRow
+            item={item}
+            value={format.integer(item.stockQty)}
+            trailing={<StockLevelBadge item={item} />}
+            onPress={() => router.navigate(`/stock-items/${item.id}`)}
+          />
+        )}
+      />
+      {items.length > 0 && (
+        <Footer>
+          <Row>
+            {isOwner && (
+              <Button
+                label={t('stock.count')}
+                icon="clipboard-outline"
+                variant="tinted"
+                isFlexible
+                onPress={() => router.navigate('/stock-count')}
+              />
+            )}
+            <Button
+              label={t('stock.delivery')}
+              icon="download-outline"
+              isFlexible
+              onPress={() => router.navigate('/delivery')}
+            />
+          </Row>
+        </Footer>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,93 @@
+export const en = {
+  title: 'Statistics',
+  presets: {
+    day: 'Today',
+    week: 'Week',
+    month: 'Month',
+    year: 'Year',
+  },
+  lastMonth: 'Last month',
+  ends: {
+    from: 'From {{date}}',
+    to: 'To {{date}}',
+  },
+  endTitles: {
+    from: 'First day',
+    to: 'Last day',
+  },
+  revenue: 'Revenue incl. VAT',
+  sales: 'Sales',
+  averageBasket: 'Average basket',
+  comparedWith: 'Compared with {{range}}',
+  chartTitles: {
+    day: 'Revenue per day',
+    week: 'Revenue per week',
+    month: 'Revenue per month',
+  },
+  topItems: 'Top items',
+  metrics: {
+    grossCents: 'Revenue',
+    qty: 'Quantity',
+    marginCents: 'Margin',
+  },
+  categoryMargins: 'Margin per category',
+  noCategory: 'No category',
+  byMethod: 'Takings by payment method',
+  emptyTitle: 'No sales in this period',
+  emptyMessage: 'Choose other dates, or make your first sale.',
+  exportTitle: 'Accounting export',
+  exportHints: {
+    journal: 'Every line sold, with its receipt and Z',
+    vat: 'Net, VAT and gross for each rate',
+    payments: 'Every payment, with its method',
+  },
+  exportFile: 'Export the spreadsheet',
+  downloaded: '{{size}} kB downloaded',
+};
+
+export const fr: typeof en = {
+  title: 'Statistiques',
+  presets: {
+    day: 'Jour',
+    week: 'Semaine',
+    month: 'Mois',
+    year: 'Année',
+  },
+  lastMonth: 'Mois dernier',
+  ends: {
+    from: 'Du {{date}}',
+    to: 'Au {{date}}',
+  },
+  endTitles: {
+    from: 'Premier jour',
+    to: 'Dernier jour',
+  },
+  revenue: 'CA TTC',
+  sales: 'Ventes',
+  averageBasket: 'Panier moyen',
+  comparedWith: 'Comparaison : {{range}}',
+  chartTitles: {
+    day: 'Chiffre d’affaires par jour',
+    week: 'Chiffre d’affaires par semaine',
+    month: 'Chiffre d’affaires par mois',
+  },
+  topItems: 'Meilleurs articles',
+  metrics: {
+    grossCents: 'CA',
+    qty: 'Quantité',
+    marginCents: 'Marge',
+  },
+  categoryMargins: 'Marge par catégorie',
+  noCategory: 'Sans catégorie',
+  byMethod: 'Encaissements par mode de règlement',
+  emptyTitle: 'Aucune vente sur cette période',
+  emptyMessage: 'Choisissez d’autres dates ou faites votre première vente.',
+  exportTitle: 'Export comptable',
+  exportHints: {
+    journal: 'Chaque ligne vendue, avec son ticket et son Z',
+    vat: 'HT, TVA et TTC pour chaque taux',
+    payments: 'Chaque règlement, avec son mode',
+  },
+  exportFile: 'Exporter le fichier Excel',
+  downloaded: '{{size}} ko téléchargés',
+};

@@ -1,0 +1,57 @@
+import { hasErrorCode } from '@muselet/domain';
+import { ignoreError } from '../services/appError';
+import { pushOutbox } from '../services/sync/pushOutbox';
+import type { Session } from './session';
+import type { ShopRuntime } from './shopRuntime';
+
+export async function runSyncCycle(runtime: ShopRuntime): Promise<void> {
+  const { profile, register, puller, orders, archive, outbox, snapshots, photos } = runtime;
+  let hasMore = true;
+  while (hasMore) {
+    // A pull only follows a push that was answered. Otherwise it could return stock that already includes a
+    // record still marked local, and that record would be counted twice.
+    await pushOutbox({ ...runtime, role: profile.getState().member.role });
+    await register.reserveNumbersIfLow();
+    ({ hasMore } = await puller.pullPage());
+  }
+  const { revision } = puller.cursor.getState();
+  // A paid cart must leave storage before its sale leaves the outbox, or a restart would restore it as unpaid.
+  await orders.flush();
+  await archive.compactOutbox(outbox, revision);
+  await snapshots.refreshStale(profile.getState().shop.zCounter).catch(ignoreError);
+  photos.downloadMissing().catch(ignoreError);
+}
+
+/** Keeps `runtime` in sync until the returned function is called, or its member is removed from the shop. */
+export function startShopSync(
+  { outbox, orders, sync, cacheStorage, customers, photos }: ShopRuntime,
+  session: Session,
+): () => void {
+  async function leaveShop(): Promise<void> {
+    await session.refreshMemberships();
+    stop();
+    await cacheStorage.remove(await cacheStorage.listKeys());
+    await photos.clear();
+  }
+
+  // The Register is already on screen. A failure here is reported by the first pull, which loads them too.
+  customers.load().catch(ignoreError);
+
+  const unsubscribers = [
+    sync.start(),
+    outbox.store.subscribe(({ entries }, previous) => {
+      if (entries.length > previous.entries.length) void sync.syncNow();
+    }),
+    orders.store.subscribe(({ parkedCarts }, previous) => {
+      if (parkedCarts.length !== previous.parkedCarts.length) void sync.syncNow();
+    }),
+    sync.store.subscribe(({ error }) => {
+      if (hasErrorCode(error, 'not_a_member')) leaveShop().catch(ignoreError);
+    }),
+  ];
+
+  function stop(): void {
+    for (const unsubscribe of unsubscribers) unsubscribe();
+  }
+  return stop;
+}
