@@ -11,7 +11,27 @@ import { getActiveMembership } from '../../stores/session';
 
 export const unstable_settings = { anchor: '(tabs)' };
 
-const OWNER_ROUTES = ['items/new', 'items/[id]', 'shop-settings', 'close-day', 'registers', 'verify'];
+const OWNER_ROUTES = [
+  'items/new',
+  'items/[id]',
+  'shop-settings',
+  'close-day',
+  'registers',
+  'verify',
+  'stock-levels',
+  'stock-count',
+  'categories',
+  'import/[kind]',
+  'price-lists/index',
+  'price-lists/[id]',
+  'loyalty',
+  'campaigns/index',
+  'campaigns/new',
+  'campaigns/[id]',
+  'statistics',
+  'export',
+  'staff',
+];
 
 function ShopStack(): ReactNode {
   const isOwner = useIsOwner();

@@ -9,6 +9,7 @@ import { useSession } from '../../context/SessionContext';
 import { isServerUnavailable } from '../../services/sync/syncScheduler';
 import { describeError } from '../../utils/descriptions';
 import { AppText, Button, Column, FieldError, showToast } from '../ui';
+import { PasskeyButton } from './PasskeyButton';
 
 /** Leaves room for the spaces and words around a pasted code. */
 const MAX_PASTE_LENGTH = 200;
@@ -101,6 +102,7 @@ export function CodeStep({ email, onResend, onChangeEmail }: CodeStepProps): Rea
           isCompact={!isRefused}
           onPress={resendCode}
         />
+        <PasskeyButton onError={setError} />
         <Button label={t('auth.changeEmail')} variant="plain" isCompact onPress={onChangeEmail} />
       </Column>
     </>

@@ -11,6 +11,7 @@ import { useAction } from '../../hooks/useAction';
 import { isServerUnavailable } from '../../services/sync/syncScheduler';
 import { describeError } from '../../utils/descriptions';
 import { AppText, Button, FieldError, FormTextField, Notice } from '../ui';
+import { PasskeyButton } from './PasskeyButton';
 
 const emailFormSchema = z.object({ email: emailSchema });
 
@@ -54,6 +55,7 @@ export function EmailStep({ initialEmail, onSubmit }: EmailStepProps): ReactNode
         isBusy={submit.isPending}
         onPress={submit.run}
       />
+      <PasskeyButton onError={setError} />
     </>
   );
 }

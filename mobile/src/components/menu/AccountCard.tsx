@@ -1,4 +1,5 @@
 import { joinParts, languageSchema } from '@muselet/domain';
+import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useLocale } from '../../context/LocaleContext';
@@ -56,6 +57,18 @@ export function AccountCard(): ReactNode {
           trailing={<Caption>{LANGUAGE_NAMES[language]}</Caption>}
           hasChevron
           onPress={() => setIsChoosingLanguage(true)}
+        />
+        <ListRow
+          icon="finger-print"
+          title={t('account.securityTitle')}
+          hasChevron
+          onPress={() => router.navigate('/security')}
+        />
+        <ListRow
+          icon="information-circle-outline"
+          title={t('account.aboutTitle')}
+          hasChevron
+          onPress={() => router.navigate('/about')}
         />
         <ListRow icon="log-out-outline" tone="danger" title={t('menu.signOut')} onPress={signOut} />
       </ListCard>

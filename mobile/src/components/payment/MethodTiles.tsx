@@ -5,33 +5,47 @@ import { PAYMENT_METHOD_STYLES } from '../../constants/paymentMethods';
 import { COLORS, RADIUS } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
 import { useAccent } from '../../context/SectionContext';
-import { AppText, Icon, Row, Touchable } from '../ui';
+import { AppText, Icon, Row, showToast, Touchable } from '../ui';
+import type { PointsOffer } from './usePointsOffer';
 
 interface MethodTilesProps {
   selectedMethod: PaymentMethod | null;
   onSelect: (method: PaymentMethod) => void;
+  pointsObstacle: PointsOffer['obstacle'];
 }
 
-export function MethodTiles({ selectedMethod, onSelect }: MethodTilesProps): ReactNode {
+export function MethodTiles({ selectedMethod, onSelect, pointsObstacle }: MethodTilesProps): ReactNode {
   const { t } = useLocale();
   const { main, tint } = useAccent();
   return (
     <Row role="radiogroup" aria-label={t('payment.method')} style={styles.tiles}>
-      {PAYMENT_METHODS.filter((method) => method !== 'points').map((method) => {
+      {PAYMENT_METHODS.map((method) => {
         const isSelected = method === selectedMethod;
+        const obstacle = method === 'points' ? pointsObstacle : null;
         const color = isSelected ? main : COLORS.textMuted;
         return (
           <Touchable
             key={method}
             role="radio"
             aria-checked={isSelected}
-            onPress={() => onSelect(method)}
-            style={[styles.tile, isSelected && { borderWidth: 2, borderColor: main, backgroundColor: tint }]}
+            onPress={() =>
+              obstacle ? showToast({ tone: 'warning', message: obstacle.message }) : onSelect(method)
+            }
+            style={[
+              styles.tile,
+              obstacle && styles.unavailable,
+              isSelected && { borderWidth: 2, borderColor: main, backgroundColor: tint },
+            ]}
           >
-            <Icon name={PAYMENT_METHOD_STYLES[method].icon} size={22} color={color} />
+            <Icon name={PAYMENT_METHOD_STYLES[method].icon} size={obstacle ? 16 : 22} color={color} />
             <AppText variant="smallStrong" color={color} numberOfLines={1} maxFontSizeMultiplier={1}>
               {t(`common.methods.${method}`)}
             </AppText>
+            {obstacle && (
+              <AppText color={color} numberOfLines={1} maxFontSizeMultiplier={1} style={styles.reason}>
+                {obstacle.label}
+              </AppText>
+            )}
           </Touchable>
         );
       })}
@@ -41,6 +55,8 @@ export function MethodTiles({ selectedMethod, onSelect }: MethodTilesProps): Rea
 
 const styles = StyleSheet.create({
   tiles: { gap: 6 },
+  unavailable: { gap: 0, backgroundColor: COLORS.fill },
+  reason: { fontSize: 10, lineHeight: 13, letterSpacing: -0.3 },
   tile: {
     flex: 1,
     height: 62,

@@ -11,6 +11,7 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { COLORS, SPACING } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
+import { SectionContext } from '../../context/SectionContext';
 import { useShopRuntime } from '../../context/ShopContext';
 import {
   AppText,
@@ -28,6 +29,7 @@ import {
 import { Keypad } from './Keypad';
 import { MethodTiles } from './MethodTiles';
 import { TakenPayments } from './TakenPayments';
+import { usePointsOffer } from './usePointsOffer';
 
 /** A bar's bill is often shared between two, three or four cards. */
 const SPLIT_SHARE_COUNTS = [2, 3, 4];
@@ -121,7 +123,9 @@ export function TenderForm({ cart, totals }: { cart: Cart; totals: CartTotals })
   const { dueCents, grossCents } = totals;
   const method = chosenMethod ?? (chosenCents === null ? null : 'cash');
   const takesCash = (method ?? 'cash') === 'cash';
-  const offeredCents = Math.min(chosenCents ?? dueCents, takesCash ? Infinity : dueCents);
+  const points = usePointsOffer(cart, dueCents);
+  const cappedCents = Math.min(chosenCents ?? dueCents, takesCash ? Infinity : dueCents);
+  const offeredCents = method === 'points' ? points.getRedeemableCents(cappedCents) : cappedCents;
   const quickAmounts = takesCash
     ? suggestCashAmounts(dueCents).map((cents) => ({ cents, label: format.shortMoney(cents) }))
     : SPLIT_SHARE_COUNTS.map((count) => ({ cents: scaleRounded(dueCents, 1, count), label: `1/${count}` }));
@@ -134,6 +138,11 @@ export function TenderForm({ cart, totals }: { cart: Cart; totals: CartTotals })
   return (
     <>
       <ScrollBody width="narrow">
+        {points.summary !== null && (
+          <SectionContext value="customers">
+            <Notice icon="star" message={points.summary} />
+          </SectionContext>
+        )}
         <TakenPayments payments={cart.payments} />
         {chargeFailure !== null && <Notice tone="danger" message={t(`payment.failures.${chargeFailure}`)} />}
         {dueCents === 0 ? (
@@ -148,7 +157,11 @@ export function TenderForm({ cart, totals }: { cart: Cart; totals: CartTotals })
             {takesCash && grossCents > CASH_CAP_CENTS && (
               <Notice tone="warning" message={t('payment.cashCap')} />
             )}
-            <MethodTiles selectedMethod={method} onSelect={setChosenMethod} />
+            <MethodTiles
+              selectedMethod={method}
+              onSelect={setChosenMethod}
+              pointsObstacle={points.obstacle}
+            />
             <OfferedAmount method={method} offeredCents={offeredCents} dueCents={dueCents} />
             <Row>
               {[{ cents: dueCents, label: t('payment.exact') }, ...quickAmounts].map(({ cents, label }) => (
@@ -156,7 +169,7 @@ export function TenderForm({ cart, totals }: { cart: Cart; totals: CartTotals })
                   key={label}
                   label={label}
                   isFlexible
-                  isSelected={method !== null && cents === offeredCents}
+                  isSelected={method !== null && cents === cappedCents}
                   onPress={() => chooseAmount(cents, false)}
                 />
               ))}

@@ -2,7 +2,7 @@ import { computeLineAmounts, formatItemName, MAX_LINE_QTY, type CartLine } from 
 import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { COLORS, MIN_TOUCH_SIZE, SPACING } from '../../constants/theme';
+import { COLORS, MIN_TOUCH_SIZE, SECTION_ACCENTS, SPACING } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
 import { useRegisterActions } from '../../context/RegisterActionsContext';
 import { useShopRuntime } from '../../context/ShopContext';
@@ -15,6 +15,8 @@ export function CartLineRow({ line }: { line: CartLine }): ReactNode {
   const { openSheet, saveLine, removeLine } = useRegisterActions();
   const stockQty = useItem(line.itemId)?.stockQty ?? Infinity;
   const name = formatItemName(line);
+  const hasCustomerPrice =
+    !line.hasOpenPrice && !line.isPriceEdited && line.listPriceCents !== line.basePriceCents;
   const editLine = (): void => openSheet({ kind: 'line', line });
   return (
     <View style={styles.row}>
@@ -28,10 +30,12 @@ export function CartLineRow({ line }: { line: CartLine }): ReactNode {
             <AppText variant="amountStrong">{format.money(computeLineAmounts(line).lineTotalCents)}</AppText>
           </Row>
           <Row gap="xs" isWrapping style={styles.prices}>
-            {line.unitPriceCents !== line.listPriceCents && (
-              <Caption style={styles.replacedPrice}>{format.money(line.listPriceCents)}</Caption>
+            {!line.hasOpenPrice && line.unitPriceCents !== line.basePriceCents && (
+              <Caption style={styles.replacedPrice}>{format.money(line.basePriceCents)}</Caption>
             )}
-            <Caption color={COLORS.textMuted}>{format.money(line.unitPriceCents)}</Caption>
+            <Caption color={hasCustomerPrice ? SECTION_ACCENTS.customers.main : COLORS.textMuted}>
+              {format.money(line.unitPriceCents)}
+            </Caption>
             {line.discountPct > 0 && <Badge tone="accent" label={format.percent(-line.discountPct)} />}
             {!line.hasOpenPrice && line.qty > stockQty && (
               <Badge tone="warning" label={t('register.inStock', { qty: format.integer(stockQty) })} />

@@ -3,8 +3,11 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { COLORS, MIN_TOUCH_SIZE, SPACING } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
+import { useRegisterActions } from '../../context/RegisterActionsContext';
+import { SectionContext } from '../../context/SectionContext';
 import { useShopRuntime } from '../../context/ShopContext';
-import { AppText, Column, EmptyState, Row } from '../ui';
+import { AppText, Button, Column, EmptyState, Row } from '../ui';
+import { CartCustomer } from './CartCustomer';
 import { CartLines } from './CartLines';
 import { CartSummary, CartTools } from './CartSummary';
 import { CompletedSaleCard } from './CompletedSaleCard';
@@ -19,6 +22,22 @@ function EmptyCart(): ReactNode {
       title={t('register.emptyCartTitle')}
       message={t('register.emptyCartMessage')}
     />
+  );
+}
+
+function AttachCustomerButton(): ReactNode {
+  const { t } = useLocale();
+  const { openSheet } = useRegisterActions();
+  return (
+    <SectionContext value="customers">
+      <Button
+        label={t('customers.customer')}
+        icon="person-add-outline"
+        variant="tinted"
+        isCompact
+        onPress={() => openSheet({ kind: 'customer' })}
+      />
+    </SectionContext>
   );
 }
 
@@ -42,6 +61,7 @@ export function CartPanel(): ReactNode {
         </AppText>
         {lineCount > 0 && <CartTools />}
       </Row>
+      <CartCustomer fallback={<AttachCustomerButton />} />
       {lineCount === 0 ? (
         <CompletedSaleCard fallback={<EmptyCart />} />
       ) : (

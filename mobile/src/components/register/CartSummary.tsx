@@ -1,10 +1,10 @@
 import { joinParts } from '@muselet/domain';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { useLocale } from '../../context/LocaleContext';
 import { useRegisterActions } from '../../context/RegisterActionsContext';
 import { useCart } from '../../hooks/useCart';
-import { AmountRow, AppText, Button, Column, IconButton, Row } from '../ui';
+import { VatSummaryRows } from '../sales/VatSummaryRows';
+import { AppText, Button, Column, IconButton, Row } from '../ui';
 
 /** The buttons that act on every line. */
 export function CartTools(): ReactNode {
@@ -32,16 +32,7 @@ export function CartSummary(): ReactNode {
   const total = format.money(totals.grossCents);
   return (
     <Column gap="sm">
-      <View>
-        <AmountRow label={t('common.net')} value={format.money(totals.netCents)} />
-        {totals.vatRows.map(({ vatRate, vatCents }) => (
-          <AmountRow
-            key={vatRate}
-            label={t('common.vatAt', { rate: format.percent(vatRate) })}
-            value={format.money(vatCents)}
-          />
-        ))}
-      </View>
+      <VatSummaryRows vatRows={totals.vatRows} />
       <Row>
         <AppText variant="button" isFlexible>
           {joinParts([cart.name ?? t('common.total'), t('common.itemCount', { count: totals.unitCount })])}

@@ -105,6 +105,6 @@ export function ItemGrid({ query }: { query: string }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  tiles: { paddingHorizontal: SPACING.md, paddingBottom: DOCK_CLEARANCE },
+  tiles: { paddingHorizontal: SPACING.md, paddingTop: SPACING.xs, paddingBottom: DOCK_CLEARANCE },
   resultCount: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md, paddingBottom: SPACING.xs },
 });

@@ -1,4 +1,4 @@
-import { getCartItemQty } from '@muselet/domain';
+import { getCartItemQty, resolveUnitPrice } from '@muselet/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -19,6 +19,7 @@ export function ItemTile({ itemId }: { itemId: string }): ReactNode {
   const { t, format } = useLocale();
   const { addItem, editItem } = useRegisterActions();
   const item = useItem(itemId);
+  const { priceList } = useStore(useShopRuntime().cartPricing);
   const qty = useStore(useShopRuntime().orders.store, ({ cart }) => getCartItemQty(cart, itemId));
 
   if (item === undefined) return null;
@@ -34,7 +35,7 @@ export function ItemTile({ itemId }: { itemId: string }): ReactNode {
         </Caption>
         <Row gap="xs" justify="space-between" isWrapping style={styles.priceRow}>
           <AppText variant="amountStrong">
-            {item.hasOpenPrice ? t('items.openPrice') : format.money(item.basePriceCents)}
+            {item.hasOpenPrice ? t('items.openPrice') : format.money(resolveUnitPrice(item, priceList))}
           </AppText>
           <StockBadge item={item} />
         </Row>

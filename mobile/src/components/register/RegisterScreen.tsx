@@ -1,14 +1,16 @@
-import { findTrailingBarcode, isPaymentStarted, joinParts } from '@muselet/domain';
+import { isPaymentStarted, joinParts } from '@muselet/domain';
 import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { useCallback, useDeferredValue, useState, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useLocale } from '../../context/LocaleContext';
 import { useRegisterActions } from '../../context/RegisterActionsContext';
 import { useServices } from '../../context/ServicesContext';
 import { useShop, useShopRuntime } from '../../context/ShopContext';
 import { useIsTablet } from '../../hooks/useIsTablet';
-import { Button, Column, IconButton, Screen, SearchField } from '../ui';
+import { BarcodeSearchField } from '../scanner/BarcodeSearchField';
+import { Button, Column, IconButton, Screen } from '../ui';
+import { CartCustomer } from './CartCustomer';
 import { CartDock } from './CartDock';
 import { CartPanel } from './CartPanel';
 import { ItemGrid } from './ItemGrid';
@@ -64,42 +66,36 @@ export function RegisterScreen(): ReactNode {
   const [query, setQuery] = useState('');
   useRegisterFocus();
 
-  /** A hardware scanner types the digits, then Enter. */
-  function submitQuery(text: string): void {
-    const barcode = findTrailingBarcode(text);
-    if (barcode === null) {
-      Keyboard.dismiss();
-      return;
-    }
-    setQuery('');
-    addBarcode(barcode);
-  }
-
   return (
     <Screen
       section="register"
       title={t('shell.tabs.index')}
       subtitle={joinParts([useShop().name, registerName])}
       isTab
-      actions={<ParkedButton />}
-      search={
+      actions={
         <>
-          <SearchField
-            placeholder={t('items.searchPlaceholder')}
-            query={query}
-            onChange={setQuery}
-            onSubmit={submitQuery}
-          />
-          <IconButton
-            icon="barcode-outline"
-            variant="white"
-            label={t('scanner.title')}
-            onPress={() => openSheet({ kind: 'scanner' })}
-          />
+          <ParkedButton />
+          {!isTablet && (
+            <IconButton
+              icon="person-add-outline"
+              variant="header"
+              label={t('customers.customer')}
+              onPress={() => openSheet({ kind: 'customer' })}
+            />
+          )}
         </>
+      }
+      search={
+        <BarcodeSearchField
+          query={query}
+          onChange={setQuery}
+          onBarcode={addBarcode}
+          onOpenCamera={() => openSheet({ kind: 'scanner' })}
+        />
       }
     >
       <RegisterAlerts />
+      {!isTablet && <CartCustomer isStrip />}
       <View style={styles.body}>
         <Column isFlexible>
           <ItemGrid query={useDeferredValue(query)} />

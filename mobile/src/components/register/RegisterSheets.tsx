@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { useLocale } from '../../context/LocaleContext';
 import { useRegisterActions } from '../../context/RegisterActionsContext';
 import { createAmountField } from '../../utils/formFields';
+import { CustomerPicker } from '../customers/CustomerPicker';
 import { RegisterSetupSheet } from '../registers/RegisterSetupSheet';
 import { BarcodeMatchSheet } from '../scanner/BarcodeMatchSheet';
 import { ScannerOverlay } from '../scanner/ScannerOverlay';
@@ -38,6 +39,8 @@ function RegisterSheetView({ sheet, isCovered }: { sheet: RegisterSheet; isCover
       return <LineSheet line={sheet.line} onClose={onClose} />;
     case 'discount':
       return <CartDiscountSheet onClose={onClose} />;
+    case 'customer':
+      return <CustomerPicker onClose={onClose} />;
     case 'park':
       return <ParkSheet onClose={onClose} />;
     case 'parked':

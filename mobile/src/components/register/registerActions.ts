@@ -1,6 +1,7 @@
 import {
   applyLineChanges,
   createCart,
+  exceedsCashierDiscount,
   getCartItemQty,
   removeCartLine,
   updateCartLine,
@@ -13,15 +14,16 @@ import { router } from 'expo-router';
 import type { TFunction } from 'i18next';
 import { Keyboard } from 'react-native';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { AppError } from '../../services/appError';
 import type { Haptics } from '../../services/services';
 import { addLineToCart, createPricedLine } from '../../stores/cartEditing';
-import { findItemsByBarcode } from '../../stores/catalogue';
+import { findOnlyItemByBarcode } from '../../stores/catalogue';
 import type { ShopRuntime } from '../../stores/shopRuntime';
 import { describeError } from '../../utils/descriptions';
 import { hideToast, showToast } from '../ui';
 
 export type RegisterSheet =
-  | { kind: 'cart' | 'discount' | 'park' | 'parked' | 'setup' | 'scanner' }
+  | { kind: 'cart' | 'customer' | 'discount' | 'park' | 'parked' | 'setup' | 'scanner' }
   | { kind: 'line'; line: CartLine }
   | { kind: 'openPrice'; item: Item }
   | { kind: 'barcode'; barcode: string };
@@ -93,9 +95,9 @@ export function createRegisterActions(runtime: ShopRuntime, haptics: Haptics, t:
     closeSheet: (sheet) =>
       sheets.setState((openSheets) => openSheets.filter((other) => other !== sheet), true),
     addBarcode(barcode) {
-      const [item, ...otherItems] = findItemsByBarcode(catalogue, barcode);
-      if (item !== undefined && otherItems.length === 0) addItem(item);
-      else openSheet({ kind: 'barcode', barcode });
+      const item = findOnlyItemByBarcode(catalogue, barcode);
+      if (item === null) openSheet({ kind: 'barcode', barcode });
+      else addItem(item);
     },
     editItem(item) {
       const line = getCart().lines.find(({ itemId }) => itemId === item.id);
@@ -122,6 +124,9 @@ export function createRegisterActions(runtime: ShopRuntime, haptics: Haptics, t:
         openSheet({ kind: 'setup' });
         return;
       }
+      // Detaching a customer can leave an edited price further below the list price than a cashier may go.
+      if (runtime.profile.getState().member.role !== 'owner' && getCart().lines.some(exceedsCashierDiscount))
+        throw new AppError('discount_limit');
       // Throws, with the reason, if the device has no receipt number left.
       register.getNextNumber();
       closeAllSheets();

@@ -1,9 +1,10 @@
-import { buildReceiptTicket, emailSchema, type Sale } from '@muselet/domain';
+import { buildReceiptTicket, type Sale } from '@muselet/domain';
 import { useState, type ReactNode } from 'react';
 import { useLocale } from '../../context/LocaleContext';
 import { useServices } from '../../context/ServicesContext';
 import { useShopRuntime } from '../../context/ShopContext';
-import { Button, PromptSheet, Row, showToast } from '../ui';
+import { Button, Row, showToast } from '../ui';
+import { CustomerEmailSheet } from './CustomerEmailSheet';
 
 interface ReceiptButtonsProps {
   sale: Sale;
@@ -52,11 +53,9 @@ export function ReceiptButtons({ sale, isFirstIssue }: ReceiptButtonsProps): Rea
         onPress={() => setIsAskingEmail(true)}
       />
       {isAskingEmail && (
-        <PromptSheet
+        <CustomerEmailSheet
           title={t('sales.emailTitle')}
-          field={{ label: t('sales.customerEmail'), kind: 'email' }}
-          schema={emailSchema}
-          submitLabel={t('common.send')}
+          customerId={sale.customerId}
           onSubmit={emailReceipt}
           onClose={() => setIsAskingEmail(false)}
         />

@@ -3,9 +3,11 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useLocale } from '../../context/LocaleContext';
 import { useShopRuntime } from '../../context/ShopContext';
+import { useCustomer } from '../../hooks/useCustomers';
 import { useSale } from '../../hooks/useSale';
 import { canCorrectPayment, canRefund, correctPayment } from '../../stores/refunds';
 import type { SaleView } from '../../stores/saleHistory';
+import { SaleInvoiceLink } from '../invoices/SaleInvoiceLink';
 import { useRegisterGate } from '../registers/useRegisterGate';
 import {
   Badge,
@@ -28,9 +30,18 @@ import { describeSale, describeSaleStatus, SaleRow, SyncStateBadge } from './Sal
 function SaleLinks({ sale }: { sale: SaleView }): ReactNode {
   const { t } = useLocale();
   const { originalSaleId, zNumber } = sale;
+  const customer = useCustomer(sale.customerId);
   return (
     <>
       <ListCard>
+        {customer && (
+          <ListRow
+            icon="person-outline"
+            title={customer.name}
+            hasChevron
+            onPress={() => router.push(`/customer/${customer.id}`)}
+          />
+        )}
         {originalSaleId !== null && (
           <ListRow
             icon="receipt-outline"
@@ -135,6 +146,7 @@ export function SaleDetailScreen(): ReactNode {
                 second={
                   <>
                     <ReceiptButtons sale={sale} isFirstIssue={issue === 'first'} />
+                    <SaleInvoiceLink sale={sale} />
                     <SaleLinks sale={sale} />
                   </>
                 }

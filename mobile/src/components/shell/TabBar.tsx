@@ -9,6 +9,8 @@ import { AppText, Icon, MAX_FONT_SCALE, Touchable } from '../ui';
 const TABS = {
   index: { section: 'register', icon: 'cart' },
   catalogue: { section: 'catalogue', icon: 'wine' },
+  stock: { section: 'catalogue', icon: 'cube' },
+  customers: { section: 'customers', icon: 'people' },
   'day-report': { section: 'reports', icon: 'receipt' },
   menu: { section: 'register', icon: 'menu' },
 } as const;

@@ -10,6 +10,7 @@ import { Button, Card, Column, Footer, FormChoice, FormTextField, Row, ScrollBod
 const shopFormSchema = shopFieldsSchema.extend({
   address: createOptionalTextField(shopFieldsSchema.shape.address),
   vatNumber: createOptionalTextField(shopFieldsSchema.shape.vatNumber),
+  replyEmail: createOptionalTextField(shopFieldsSchema.shape.replyEmail),
 });
 
 /** The zones of France, overseas departments included, and of its euro neighbours. */
@@ -37,6 +38,7 @@ export function ShopForm({ initialFields, submitLabel, onSubmit, onSaved }: Shop
     ...initialFields,
     address: initialFields.address ?? '',
     vatNumber: initialFields.vatNumber ?? '',
+    replyEmail: initialFields.replyEmail ?? '',
   };
   const { control, handleSubmit, liftGuard } = useGuardedForm(shopFormSchema, defaultValues);
   const timeZones = new Set([initialFields.timeZone, getDeviceTimeZone(), ...TIME_ZONES]);
@@ -111,6 +113,14 @@ export function ShopForm({ initialFields, submitLabel, onSubmit, onSaved }: Shop
             label={t('shop.footer')}
             hint={t('shop.footerHint')}
             multiline
+          />
+          <FormTextField
+            control={control}
+            name="replyEmail"
+            kind="email"
+            label={t('shop.replyEmail')}
+            hint={t('shop.replyEmailHint')}
+            placeholder={t('common.optional')}
           />
         </Card>
       </ScrollBody>

@@ -22,6 +22,7 @@ export function ShopSetupScreen(): ReactNode {
     timeZone: getDeviceTimeZone(),
     defaultVatRate: 20,
     footer: t('shop.defaultFooter'),
+    replyEmail: null,
     businessType: 'wine_shop',
   };
   return (

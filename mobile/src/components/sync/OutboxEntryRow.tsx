@@ -43,6 +43,15 @@ function useRecordSummary(
       return { icon: 'wine-outline', title: t('sync.recordTypes.item'), subtitle: data.name ?? item?.name };
     case 'customer':
       return { icon: 'person-outline', title: t('sync.recordTypes.customer'), subtitle: data.name };
+    case 'photo':
+      return { icon: 'image-outline', title: t('items.photo') };
+    case 'pointsAdjustment':
+      return {
+        icon: 'star-outline',
+        title: t('common.methods.points'),
+        subtitle: data.reason,
+        value: format.signedInteger(data.delta),
+      };
     case 'receiptEmail':
       return { icon: 'mail-outline', title: t('sync.recordTypes.receiptEmail'), subtitle: data.email };
   }

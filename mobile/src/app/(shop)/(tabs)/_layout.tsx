@@ -17,6 +17,10 @@ export default function TabsLayout(): ReactNode {
       <Tabs.Protected guard={isOwner}>
         <Tabs.Screen name="catalogue" />
       </Tabs.Protected>
+      <Tabs.Protected guard={!isOwner}>
+        <Tabs.Screen name="stock" />
+      </Tabs.Protected>
+      <Tabs.Screen name="customers" />
       <Tabs.Screen name="day-report" />
       <Tabs.Screen name="menu" />
     </Tabs>

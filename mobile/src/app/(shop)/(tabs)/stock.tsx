@@ -1,0 +1,1 @@
+export { StockTabScreen as default } from '../../../components/stock/StockTabScreen';

@@ -1,0 +1,120 @@
+import type { Campaign } from '@muselet/domain';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useLocale } from '../../context/LocaleContext';
+import { useShopRuntime } from '../../context/ShopContext';
+import { useRouteMutation, useRouteQuery } from '../../hooks/useShopQuery';
+import { goBack } from '../../utils/navigation';
+import {
+  AmountRow,
+  AppText,
+  Button,
+  Card,
+  Footer,
+  IconButton,
+  Notice,
+  ProgressBar,
+  QueryContent,
+  requestConfirmation,
+  Row,
+  Screen,
+  ScrollBody,
+} from '../ui';
+import { CampaignEditor } from './CampaignEditor';
+import { CampaignPreview } from './CampaignPreview';
+import { CampaignStatusBadge } from './CampaignsScreen';
+
+const PROGRESS_POLL_INTERVAL_MS = 1000;
+
+function CampaignProgress({ campaign }: { campaign: Campaign }): ReactNode {
+  const { t, format } = useLocale();
+  const mutate = useRouteMutation();
+  const { id, status, recipients, sentCount, skippedCount, failure } = campaign;
+  const remainingCount = recipients - sentCount - skippedCount;
+  return (
+    <>
+      <ScrollBody>
+        <Card>
+          <Row>
+            <AppText variant="button" isFlexible>
+              {t('campaigns.recipientCount', { count: recipients })}
+            </AppText>
+            <CampaignStatusBadge status={status} />
+          </Row>
+          <ProgressBar label={t(`campaigns.statuses.${status}`)} fraction={1 - remainingCount / recipients} />
+          <AmountRow label={t('campaigns.sentCount')} value={format.integer(sentCount)} />
+          {skippedCount > 0 && (
+            <AmountRow label={t('campaigns.skippedCount')} value={format.integer(skippedCount)} />
+          )}
+          {remainingCount > 0 && (
+            <AmountRow label={t('campaigns.remainingCount')} value={format.integer(remainingCount)} />
+          )}
+          {status === 'failed' && failure !== null && (
+            <Notice tone="danger" message={t(`campaigns.failures.${failure}`)} />
+          )}
+        </Card>
+        <CampaignPreview subject={campaign.subject} body={campaign.body} />
+      </ScrollBody>
+      {status === 'failed' && (
+        <Footer>
+          <Button label={t('campaigns.resume')} icon="send" onPress={() => mutate('sendCampaign', { id })} />
+        </Footer>
+      )}
+    </>
+  );
+}
+
+export function CampaignScreen(): ReactNode {
+  const { t } = useLocale();
+  const { api } = useShopRuntime();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useRouteQuery(
+    'getCampaign',
+    { id },
+    {
+      gcTime: 0,
+      refetchInterval: ({ state }) => state.data?.status === 'sending' && PROGRESS_POLL_INTERVAL_MS,
+    },
+  );
+
+  async function deleteDraft(): Promise<void> {
+    if (
+      !(await requestConfirmation({
+        title: t('campaigns.deleteTitle'),
+        message: t('campaigns.deleteMessage'),
+        confirmLabel: t('common.delete'),
+        isDestructive: true,
+      }))
+    )
+      return;
+    await api.request('deleteCampaign', { id });
+    goBack();
+  }
+
+  return (
+    <Screen
+      section="customers"
+      title={t('campaigns.campaign')}
+      actions={
+        query.data?.status === 'draft' && (
+          <IconButton
+            icon="trash-outline"
+            variant="header"
+            label={t('common.delete')}
+            onPress={deleteDraft}
+          />
+        )
+      }
+    >
+      <QueryContent query={query} skeleton="report">
+        {(campaign) =>
+          campaign.status === 'draft' ? (
+            <CampaignEditor id={id} initialFields={campaign} />
+          ) : (
+            <CampaignProgress campaign={campaign} />
+          )
+        }
+      </QueryContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,41 @@
+import {
+  computeCartPoints,
+  computeRedeemablePoints,
+  findRedemptionObstacle,
+  joinParts,
+  type Cart,
+} from '@muselet/domain';
+import { useLocale } from '../../context/LocaleContext';
+import { useCustomer, useLoyaltyRule } from '../../hooks/useCustomers';
+
+export interface PointsOffer {
+  /** Why points cannot be used, in a few words for the tile and in a sentence. Null if they can. */
+  obstacle: { label: string; message: string } | null;
+  /** What the customer has and earns. Null with no customer, or if the shop gives no points. */
+  summary: string | null;
+  /** Returns the value of the most whole points that fit in `cents`. */
+  getRedeemableCents: (cents: number) => number;
+}
+
+export function usePointsOffer(cart: Cart, dueCents: number): PointsOffer {
+  const { t, format } = useLocale();
+  const rule = useLoyaltyRule();
+  const customer = useCustomer(cart.customerId);
+  const code = findRedemptionObstacle(cart, dueCents, customer?.points ?? null, rule);
+  const balance = (customer?.points ?? 0) - cart.pointsRedeemed;
+  const earnedPoints = computeCartPoints(cart, rule);
+  const values = { minimum: format.integer(rule.minRedeem), balance: format.integer(balance) };
+  const summaryParts = [
+    customer?.name,
+    t('customers.pointCount', { count: balance }),
+    earnedPoints > 0 && t('payment.earns', { count: earnedPoints }),
+  ];
+  return {
+    obstacle: code && {
+      label: t(`payment.obstacleLabels.${code}`, values),
+      message: t(`payment.obstacles.${code}`, values),
+    },
+    summary: balance !== 0 || earnedPoints > 0 ? joinParts(summaryParts) : null,
+    getRedeemableCents: (cents) => computeRedeemablePoints(cents, balance, rule) * rule.centsPerPoint,
+  };
+}

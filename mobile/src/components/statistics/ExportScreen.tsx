@@ -1,0 +1,92 @@
+import { EXPORT_LABELS, EXPORT_TYPES, sumDayFigures, type ExportType } from '@muselet/domain';
+import { useState, type ReactNode } from 'react';
+import { useLocale } from '../../context/LocaleContext';
+import { useDownload } from '../../hooks/useDownload';
+import { useToday } from '../../hooks/useNow';
+import { useRouteQuery } from '../../hooks/useShopQuery';
+import {
+  AmountRow,
+  Button,
+  Caption,
+  Card,
+  Centered,
+  Footer,
+  InlineQueryStatus,
+  ListCard,
+  ListRow,
+  Row,
+  Screen,
+  ScrollBody,
+  type IconName,
+} from '../ui';
+import { buildPresetChoice, RangePicker } from './RangePicker';
+
+const EXPORT_ICONS: Record<ExportType, IconName> = {
+  journal: 'list-outline',
+  vat: 'calculator-outline',
+  payments: 'card-outline',
+};
+
+export function ExportScreen(): ReactNode {
+  const { t, format, language } = useLocale();
+  const today = useToday();
+  const [choice, setChoice] = useState(() => buildPresetChoice('month', today));
+  const [type, setType] = useState<ExportType>('journal');
+  const { shareFile, receivedBytes, cancel } = useDownload();
+  const { range } = choice;
+  const query = useRouteQuery('listDayFigures', range);
+  const figures = query.data?.days.length ? sumDayFigures(query.data.days) : undefined;
+  const exportFile = (): Promise<void> =>
+    shareFile(
+      'exportAccounts',
+      { type, language, ...range },
+      { nameParts: [EXPORT_LABELS[language][type], range.from, range.to], fileType: 'xlsx' },
+    );
+
+  return (
+    <Screen section="reports" title={t('statistics.exportTitle')}>
+      <Centered>
+        <RangePicker choice={choice} onChange={setChoice} />
+      </Centered>
+      <ScrollBody>
+        <ListCard>
+          {EXPORT_TYPES.map((value) => (
+            <ListRow
+              key={value}
+              icon={EXPORT_ICONS[value]}
+              title={EXPORT_LABELS[language][value]}
+              subtitle={t(`statistics.exportHints.${value}`)}
+              isSelected={value === type}
+              onPress={() => setType(value)}
+            />
+          ))}
+        </ListCard>
+        <InlineQueryStatus query={query} emptyMessage={figures === undefined && t('statistics.emptyTitle')} />
+        {figures && (
+          <Card>
+            <AmountRow label={t('statistics.sales')} value={format.integer(figures.salesCount)} />
+            <AmountRow label={t('common.net')} value={format.money(figures.netCents)} />
+            <AmountRow label={t('common.vat')} value={format.money(figures.grossCents - figures.netCents)} />
+            <AmountRow label={t('dayReport.takings')} value={format.money(figures.grossCents)} isStrong />
+          </Card>
+        )}
+      </ScrollBody>
+      <Footer>
+        {receivedBytes !== null && (
+          <Row role="status">
+            <Caption isFlexible>
+              {t('statistics.downloaded', { size: format.integer(Math.round(receivedBytes / 1000)) })}
+            </Caption>
+            <Button label={t('common.cancel')} variant="plain" isCompact onPress={cancel} />
+          </Row>
+        )}
+        <Button
+          label={t('statistics.exportFile')}
+          icon="share-outline"
+          isDisabled={figures === undefined}
+          onPress={exportFile}
+        />
+      </Footer>
+    </Screen>
+  );
+}

@@ -1,0 +1,71 @@
+import {
+  computeAverageSaleCents,
+  getPreviousRange,
+  scaleRounded,
+  sumDayFigures,
+  type DayFigures,
+  type PeriodFigures,
+} from '@muselet/domain';
+import type { ReactNode } from 'react';
+import { COLORS } from '../../constants/theme';
+import { useLocale } from '../../context/LocaleContext';
+import { useRouteQuery } from '../../hooks/useShopQuery';
+import { Caption, Column, FigureCard, Icon, Row, TwoColumns } from '../ui';
+import { describeRange, type RangeChoice } from './RangePicker';
+
+function Trend({ value, previousValue }: { value: number; previousValue: number | undefined }): ReactNode {
+  const { format } = useLocale();
+  if (previousValue === undefined || previousValue <= 0) return <Caption>–</Caption>;
+  const percent = scaleRounded(value - previousValue, 100, previousValue);
+  const color = percent < 0 ? COLORS.danger : COLORS.success;
+  return (
+    <Row gap="xs">
+      <Icon name={percent < 0 ? 'trending-down' : 'trending-up'} size={16} color={color} />
+      <Caption color={color}>{format.signedPercent(percent)}</Caption>
+    </Row>
+  );
+}
+
+/** The four headline figures, each against the previous period. */
+export function Headlines({ choice, days }: { choice: RangeChoice; days: readonly DayFigures[] }): ReactNode {
+  const { t, format } = useLocale();
+  const previousRange = getPreviousRange(choice.range, choice.unit);
+  const previousDays = useRouteQuery('listDayFigures', previousRange, { meta: { isIndependentOfSync: true } })
+    .data?.days;
+  const figures = sumDayFigures(days);
+  const previousFigures = previousDays && sumDayFigures(previousDays);
+
+  function renderFigure(
+    label: string,
+    getValue: (figures: PeriodFigures) => number,
+    formatValue = format.money,
+  ): ReactNode {
+    return (
+      <Column isFlexible>
+        <FigureCard label={label} value={formatValue(getValue(figures))}>
+          <Trend value={getValue(figures)} previousValue={previousFigures && getValue(previousFigures)} />
+        </FigureCard>
+      </Column>
+    );
+  }
+
+  return (
+    <Column gap="sm">
+      <TwoColumns
+        first={
+          <Row gap="md" align="stretch">
+            {renderFigure(t('statistics.revenue'), ({ grossCents }) => grossCents)}
+            {renderFigure(t('common.margin'), ({ marginCents }) => marginCents)}
+          </Row>
+        }
+        second={
+          <Row gap="md" align="stretch">
+            {renderFigure(t('statistics.sales'), ({ salesCount }) => salesCount, format.integer)}
+            {renderFigure(t('statistics.averageBasket'), computeAverageSaleCents)}
+          </Row>
+        }
+      />
+      <Caption>{t('statistics.comparedWith', { range: describeRange(previousRange, format) })}</Caption>
+    </Column>
+  );
+}

@@ -1,0 +1,94 @@
+import { addDays, getUnitStart, type DateRange, type RangeUnit } from '@muselet/domain';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CONTENT_MAX_WIDTHS, SPACING } from '../../constants/theme';
+import { useLocale } from '../../context/LocaleContext';
+import { useServices } from '../../context/ServicesContext';
+import { useToday } from '../../hooks/useNow';
+import type { Formatters } from '../../utils/formatters';
+import { Button, Chip, ChipBar, Row } from '../ui';
+
+const PRESET_UNITS: RangeUnit[] = ['day', 'week', 'month', 'year'];
+
+export interface RangeChoice {
+  /** Null for a custom range. */
+  unit: RangeUnit | null;
+  range: DateRange;
+}
+
+export function buildPresetChoice(unit: RangeUnit, today: string): RangeChoice {
+  return { unit, range: { from: getUnitStart(today, unit), to: today } };
+}
+
+export function describeRange({ from, to }: DateRange, format: Formatters): string {
+  return from === to
+    ? format.dateTitle(from, 'full')
+    : `${format.date(from, 'medium')} – ${format.date(to, 'medium')}`;
+}
+
+/** The presets, and the two dates. Changing either date makes the range custom. */
+export function RangePicker({
+  choice,
+  onChange,
+}: {
+  choice: RangeChoice;
+  onChange: (choice: RangeChoice) => void;
+}): ReactNode {
+  const { t, format } = useLocale();
+  const { DatePicker } = useServices();
+  const today = useToday();
+  const [pickedEnd, setPickedEnd] = useState<keyof DateRange | null>(null);
+  const lastMonthEnd = addDays(getUnitStart(today, 'month'), -1);
+
+  /** The other end follows, so the range is never reversed. */
+  function changeEnd(end: keyof DateRange, date: string): void {
+    const range = { ...choice.range, [end]: date };
+    onChange({ unit: null, range: range.from > range.to ? { from: date, to: date } : range });
+  }
+
+  return (
+    <View>
+      <ChipBar>
+        {PRESET_UNITS.map((unit) => (
+          <Chip
+            key={unit}
+            label={t(`statistics.presets.${unit}`)}
+            isSelected={choice.unit === unit && choice.range.to !== lastMonthEnd}
+            onPress={() => onChange(buildPresetChoice(unit, today))}
+          />
+        ))}
+        <Chip
+          label={t('statistics.lastMonth')}
+          isSelected={choice.unit === 'month' && choice.range.to === lastMonthEnd}
+          onPress={() => onChange(buildPresetChoice('month', lastMonthEnd))}
+        />
+      </ChipBar>
+      <Row style={styles.dates}>
+        {(['from', 'to'] as const).map((end) => (
+          <Button
+            key={end}
+            label={t(`statistics.ends.${end}`, { date: format.date(choice.range[end], 'numeric') })}
+            icon="calendar-outline"
+            variant="tinted"
+            isCompact
+            isFlexible
+            onPress={() => setPickedEnd(end)}
+          />
+        ))}
+      </Row>
+      {pickedEnd !== null && (
+        <DatePicker
+          title={t(`statistics.endTitles.${pickedEnd}`)}
+          date={choice.range[pickedEnd]}
+          maxDate={today}
+          onSelect={(date) => changeEnd(pickedEnd, date)}
+          onClose={() => setPickedEnd(null)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  dates: { maxWidth: CONTENT_MAX_WIDTHS.narrow, paddingHorizontal: SPACING.lg },
+});
