@@ -22,7 +22,7 @@ export function createDevServices(): Services {
     .parse(process.env.EXPO_PUBLIC_FAKE_CARD_OUTCOME);
   return {
     ...createNativeServices(resolveApiUrl()),
-    ...(Platform.OS === 'web' && createBrowserServices()),
+    ...(Platform.OS === 'web' && createBrowserServices(resolveApiUrl())),
     ...(fakeCardOutcome !== undefined && { cardTerminal: createFakeCardTerminal(fakeCardOutcome) }),
   };
 }

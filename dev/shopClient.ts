@@ -3,8 +3,11 @@ import {
   getRangesAbove,
   MAX_PUSH_RECORDS,
   stockMoveSchema,
+  type Campaign,
   type CashMoveFields,
   type Credentials,
+  type Customer,
+  type CustomerFields,
   type DeviceStatus,
   type Item,
   type Member,
@@ -28,6 +31,7 @@ import { ignoreError } from '@muselet/mobile/src/services/appError';
 import type { PullResponse } from '@muselet/mobile/src/services/sync/puller';
 import type { StockMoveFields } from '@muselet/mobile/src/stores/moves';
 import { randomBytes, randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { Backend } from './localBackend';
 
 export async function signInByCode(
@@ -202,6 +206,24 @@ export class ShopClient {
 
   async findItem(id: string): Promise<Item | undefined> {
     return (await this.pullAll()).items.find((item) => item.id === id);
+  }
+
+  async addCustomer(fields: Partial<CustomerFields> = {}): Promise<string> {
+    const id = randomUUID();
+    await this.pushAll([
+      { type: 'customer', data: { name: 'Bistrot du Quai', ...fields, id, updatedAt: this.getTimestamp() } },
+    ]);
+    return id;
+  }
+
+  async findCustomer(id: string): Promise<Customer | undefined> {
+    return (await this.pullAll()).customers.find((customer) => customer.id === id);
+  }
+
+  /** Resolves once the campaign is no longer being sent. */
+  async waitForCampaign(id: string): Promise<Campaign> {
+    const campaign = await this.request('getCampaign', { id });
+    return campaign.status === 'sending' ? sleep(50).then(() => this.waitForCampaign(id)) : campaign;
   }
 
   /** Returns a close request for the current Day report, which acknowledges nothing. */

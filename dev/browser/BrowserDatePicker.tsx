@@ -1,6 +1,5 @@
 import { dateSchema } from '@muselet/domain';
-import { Button } from '@muselet/mobile/src/components/ui/Button';
-import { Sheet } from '@muselet/mobile/src/components/ui/Sheet';
+import { Button, Sheet } from '@muselet/mobile/src/components/ui';
 import { COLORS, FONTS, RADIUS, SPACING } from '@muselet/mobile/src/constants/theme';
 import { useLocale } from '@muselet/mobile/src/context/LocaleContext';
 import type { DatePickerProps } from '@muselet/mobile/src/services/services';

@@ -2,9 +2,11 @@ import type { Services } from '@muselet/mobile/src/services/services';
 import { BackHandler, TextInput } from 'react-native';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserConnectivity } from './connectivity';
-import { browserFileSharing, browserPrinter } from './documents';
+import { browserPrinter, createBrowserFileSharing } from './documents';
+import { browserPasskeys } from './passkeys';
+import { pickBrowserPhoto, pickBrowserSpreadsheet } from './pickers';
 import { browserScanner } from './scanner';
-import { browserSecureStorage, createIndexedDbStorage } from './storage';
+import { browserPhotoStorage, browserSecureStorage, createIndexedDbStorage } from './storage';
 
 /** In the preview, Escape stands for Android's back button. */
 function emulateBackButton(): void {
@@ -20,14 +22,18 @@ function emulateBackButton(): void {
   });
 }
 
-export function createBrowserServices(): Partial<Services> {
+export function createBrowserServices(apiUrl: string): Partial<Services> {
   emulateBackButton();
   return {
     storage: createIndexedDbStorage(),
     secureStorage: browserSecureStorage,
     connectivity: browserConnectivity,
     printer: browserPrinter,
-    fileSharing: browserFileSharing,
+    fileSharing: createBrowserFileSharing(apiUrl),
+    photoStorage: browserPhotoStorage,
+    passkeys: browserPasskeys,
+    pickSpreadsheet: pickBrowserSpreadsheet,
+    pickPhoto: pickBrowserPhoto,
     scanner: browserScanner,
     DatePicker: BrowserDatePicker,
     SheetTextInput: TextInput,

@@ -1,5 +1,7 @@
 import { renderTicketHtml } from '@muselet/domain';
+import { createDownloadError } from '@muselet/mobile/src/services/api/httpApi';
 import type { FileSharing, Printer } from '@muselet/mobile/src/services/services';
+import axios, { type AxiosError } from 'axios';
 
 /** Opens the browser's print dialog, which can also save a PDF. */
 function printHtml(markup: string): void {
@@ -20,6 +22,23 @@ export const browserPrinter: Printer = {
   },
 };
 
-export const browserFileSharing: FileSharing = {
-  shareTicket: (ticket) => Promise.resolve(printHtml(renderTicketHtml(ticket))),
-};
+/** The browser's download stands for the share sheet. */
+export function createBrowserFileSharing(apiUrl: string): FileSharing {
+  return {
+    shareTicket: (ticket) => Promise.resolve(printHtml(renderTicketHtml(ticket))),
+    async shareDownload({ path, headers, fileName, onProgress, signal }) {
+      const { data } = await axios
+        .get<Blob>(apiUrl + path, {
+          headers,
+          signal,
+          responseType: 'blob',
+          onDownloadProgress: ({ loaded }) => onProgress(loaded),
+        })
+        .catch((error: AxiosError) => Promise.reject(createDownloadError(error.response?.status ?? 0)));
+      Object.assign(document.createElement('a'), {
+        href: URL.createObjectURL(data),
+        download: fileName,
+      }).click();
+    },
+  };
+}

@@ -1,5 +1,5 @@
-import type { KeyValueStorage, SecureStorage } from '@muselet/mobile/src/services/services';
-import { createStore, delMany, getMany, keys, set } from 'idb-keyval';
+import type { KeyValueStorage, PhotoStorage, SecureStorage } from '@muselet/mobile/src/services/services';
+import { createStore, delMany, entries, getMany, keys, set } from 'idb-keyval';
 
 /** AsyncStorage uses localStorage in a browser, whose 5 MB cannot hold a large shop. */
 export function createIndexedDbStorage(): KeyValueStorage {
@@ -19,4 +19,14 @@ export const browserSecureStorage: SecureStorage = {
   getItem: (key) => Promise.resolve(localStorage.getItem(key)),
   setItem: (key, value) => Promise.resolve(localStorage.setItem(key, value)),
   removeItem: (key) => Promise.resolve(localStorage.removeItem(key)),
+};
+
+export const browserPhotoStorage: PhotoStorage = {
+  listUris: async (shopId) => new Map(await entries<string, string>(createStore(shopId, 'photos'))),
+  async write(shopId, { id, base64 }) {
+    const uri = `data:image/jpeg;base64,${base64}`;
+    await set(id, uri, createStore(shopId, 'photos'));
+    return uri;
+  },
+  remove: (shopId, ids) => delMany([...ids], createStore(shopId, 'photos')),
 };

@@ -1,11 +1,13 @@
 import {
   buildPayment,
   buildRefund,
+  buildSale,
   computeCartTotals,
   suggestCashAmounts,
   sumPayments,
   type Cart,
   type Item,
+  type LoyaltyRule,
   type Payment,
   type SaleDraft,
 } from '@muselet/domain';
@@ -26,7 +28,7 @@ function buildRandomPayments(random: Random, dueCents: number): Payment[] {
   ];
 }
 
-/** Returns a paid cart with `lineCount` picks from `items`, favouring the first ones. */
+/** Returns an unpaid cart with `lineCount` picks from `items`, favouring the first ones. */
 export function buildRandomCart(
   random: Random,
   items: readonly Item[],
@@ -37,8 +39,15 @@ export function buildRandomCart(
     const qty = item.basePriceCents > 3000 ? 1 : random.pickValue([1, 1, 1, 1, 1, 2, 2, 3, 6], 1.4);
     return buildCartLine(item, { qty, discountPct: qty === 6 ? random.pickValue([0, 5, 10]) : 0 });
   });
-  const cart = buildCart({ lines });
-  return { ...cart, payments: buildRandomPayments(random, computeCartTotals(cart).dueCents) };
+  return buildCart({ lines });
+}
+
+export function payRandomly(random: Random, cart: Cart, loyaltyRule: LoyaltyRule): SaleDraft {
+  return buildSale(
+    { ...cart, payments: buildRandomPayments(random, computeCartTotals(cart).dueCents) },
+    loyaltyRule,
+    randomUUID,
+  );
 }
 
 /** Refunds one unit of the first line of `original`. */

@@ -2,24 +2,33 @@ import type { DatabaseConnection } from '@muselet/backend/db/database';
 import {
   addDays,
   addMilliseconds,
-  buildSale,
   getBusinessDay,
   groupBy,
+  setCartCustomer,
   sumBy,
   type Item,
   type Member,
+  type PriceList,
   type SaleDraft,
   type ShopFields,
   type SyncRecord,
 } from '@muselet/domain';
 import { TEST_SHOP_FIELDS } from '@muselet/domain/testing';
-import { randomUUID } from 'node:crypto';
 import { TEST_LOGINS } from '../constants';
 import { startLocalBackend, type Backend } from '../localBackend';
 import { ShopClient } from '../shopClient';
+import {
+  addDemoCampaigns,
+  addDemoCustomers,
+  buildDemoCustomers,
+  buildDemoPriceList,
+  DEMO_LOYALTY_RULE,
+  issueDemoInvoices,
+  type DemoCustomer,
+} from './demoCustomers';
 import { buildDemoItems, buildOpenPriceItems } from './demoItems';
 import { Random } from './random';
-import { buildRandomCart, buildRandomRefund } from './randomSales';
+import { buildRandomCart, buildRandomRefund, payRandomly } from './randomSales';
 
 const HISTORY_DAY_COUNT = 90;
 const MINUTE_MS = 60_000;
@@ -35,14 +44,30 @@ const DEMO_SHOP_FIELDS: Partial<ShopFields> = {
   footer: 'Merci de votre visite et à bientôt !',
 };
 
-function planDaySales(random: Random, items: readonly Item[], day: string): SaleDraft[] {
+interface DemoData {
+  items: Item[];
+  customers: DemoCustomer[];
+  priceLists: PriceList[];
+}
+
+function planSale(random: Random, { items, customers, priceLists }: DemoData): SaleDraft {
+  const customer = random.nextBoolean(0.2) ? random.pickValue(customers, 1.5) : undefined;
+  const priceList = priceLists.find(({ id }) => id === customer?.priceListId) ?? null;
+  return payRandomly(
+    random,
+    setCartCustomer(buildRandomCart(random, items), customer?.id ?? null, priceList),
+    DEMO_LOYALTY_RULE,
+  );
+}
+
+function planDaySales(random: Random, data: DemoData, day: string): SaleDraft[] {
   const seasonFactor = day.slice(5, 7) === '12' ? 1.6 : 1;
   const saleCount =
     Math.round((SALE_COUNTS_BY_WEEKDAY[new Date(day).getUTCDay()] ?? 0) * seasonFactor) +
     random.nextInteger(-3, 3);
-  return Array.from({ length: saleCount }, () =>
-    buildSale(buildRandomCart(random, items), randomUUID),
-  ).flatMap((sale) => (random.nextBoolean(0.025) ? [sale, buildRandomRefund(random, sale)] : sale));
+  return Array.from({ length: saleCount }, () => planSale(random, data)).flatMap((sale) =>
+    random.nextBoolean(0.025) ? [sale, buildRandomRefund(random, sale)] : sale,
+  );
 }
 
 interface TradingDay {
@@ -105,16 +130,23 @@ async function writeDemoShop(backend: Backend, ownerEmail: string, cashierEmail:
   const now = new Date().toISOString();
   const today = getBusinessDay(now, TEST_SHOP_FIELDS.timeZone);
   const items = buildDemoItems(random);
+  const tradeList = buildDemoPriceList('Professionnels', -10);
+  const clubList = buildDemoPriceList('Club', -5);
+  const data = {
+    items,
+    customers: buildDemoCustomers(tradeList, clubList),
+    priceLists: [tradeList, clubList],
+  };
   const pastDays = Array.from({ length: HISTORY_DAY_COUNT }, (_, index) =>
     addDays(today, index - HISTORY_DAY_COUNT),
   ).map((day): TradingDay => ({
-    drafts: planDaySales(random, items, day),
+    drafts: planDaySales(random, data, day),
     openedAt: `${day}T09:00:00.000Z`,
     durationMs: OPENING_DURATION_MS,
   }));
   const openedAt = getTodayOpening(now, TEST_SHOP_FIELDS.timeZone);
   const openDay = {
-    drafts: planDaySales(random, items, today),
+    drafts: planDaySales(random, data, today),
     openedAt,
     durationMs: Date.parse(now) - Date.parse(openedAt),
   };
@@ -128,6 +160,7 @@ async function writeDemoShop(backend: Backend, ownerEmail: string, cashierEmail:
     [...items, ...buildOpenPriceItems()],
     [...pastDays, openDay].flatMap((day) => day.drafts),
   );
+  await addDemoCustomers(owner, data.customers, data.priceLists);
   await owner.recordCashMove({ kind: 'float', amountCents: 15_000, reason: '' });
 
   for (const day of pastDays) {
@@ -141,6 +174,8 @@ async function writeDemoShop(backend: Backend, ownerEmail: string, cashierEmail:
   await owner.recordCashMove({ kind: 'out', amountCents: 1800, reason: 'Glaçons et sacs' });
   // The seed's register will never report again. Retired, it does not hold up closing the open day.
   await owner.request('retireRegister', { deviceId: owner.deviceId });
+  await issueDemoInvoices(owner, data.customers);
+  await addDemoCampaigns(owner);
 }
 
 /** Writes the demo shop through the HTTP API of a temporary backend whose clock runs through the last 90 days. */

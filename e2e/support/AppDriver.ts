@@ -93,6 +93,43 @@ export class AppDriver {
     if (!this.isTablet()) await this.tapRow(this.t('register.viewCart'));
   }
 
+  getCart() {
+    return this.page.getByRole(this.isTablet() ? 'region' : 'dialog', {
+      name: this.t('register.cart'),
+      exact: true,
+    });
+  }
+
+  async attachCustomer(name: string) {
+    await this.tapButton(this.t('customers.customer'));
+    await this.typeSearch(name);
+    await this.tapRow(name);
+  }
+
+  /** Grants the preview's stand-in camera and opens the scanner. */
+  async openCamera() {
+    await this.page.evaluate(() => sessionStorage.setItem('camera', 'granted'));
+    await this.getButton(this.t('scanner.title')).first().click();
+    await this.page.getByTestId('viewfinder').waitFor();
+  }
+
+  /** Sends one camera frame. */
+  showBarcode(barcode: string) {
+    return this.page.evaluate((detail) => window.dispatchEvent(new CustomEvent('scan', { detail })), barcode);
+  }
+
+  /** Taps a button and returns the file that it opens in the share sheet. */
+  async shareFile(buttonName: string) {
+    const [download] = await Promise.all([this.page.waitForEvent('download'), this.tapButton(buttonName)]);
+    return download;
+  }
+
+  /** Taps a button and answers the file picker that it opens. */
+  async pickFile(buttonName: string, name: string, content: string | Buffer) {
+    const [chooser] = await Promise.all([this.page.waitForEvent('filechooser'), this.tapRow(buttonName)]);
+    await chooser.setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
+  }
+
   startPayment() {
     return this.tapButton(new RegExp(`^${this.t('register.pay')}\\b`));
   }
