@@ -154,7 +154,7 @@ async function writeDemoShop(backend: Backend, ownerEmail: string, cashierEmail:
   backend.clock.setTime(`${addDays(today, -HISTORY_DAY_COUNT)}T07:00:00.000Z`);
   const owner = await ShopClient.createShop(backend, DEMO_SHOP_FIELDS, ownerEmail);
   const sellers = [owner.member, (await owner.addMember('cashier', cashierEmail)).member];
-  await owner.reserveNumbers('Ancienne tablette');
+  await owner.reserveNumbers('Tablette');
   await addStockedItems(
     owner,
     [...items, ...buildOpenPriceItems()],

@@ -41,7 +41,7 @@ export function CategoriesScreen(): ReactNode {
             <ListRow
               title={name}
               subtitle={t('common.itemCount', { count: itemsByCategory.get(name)?.length ?? 0 })}
-              trailing={<Icon name="pencil-outline" />}
+              trailing={<Icon name="create-outline" />}
               onPress={() => setRenamedCategory(name)}
             />
           )}

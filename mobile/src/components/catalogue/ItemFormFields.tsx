@@ -1,13 +1,23 @@
 import { computeUnitMargin, foldText, ITEM_TYPES, parseAmountCents, WINE_COLORS } from '@muselet/domain';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 import { useLocale } from '../../context/LocaleContext';
 import { useCategories } from '../../hooks/useCatalogue';
 import { useVatRateOptions } from '../../hooks/useVatRateOptions';
 import { describeMargin } from '../../utils/descriptions';
 import { ScanButton } from '../scanner/ScanButton';
-import { Caption, Card, Chip, Column, FormChoice, FormSwitch, FormTextField, Notice, Row } from '../ui';
+import {
+  Caption,
+  Card,
+  Chip,
+  ChipGroup,
+  Column,
+  FormChoice,
+  FormSwitch,
+  FormTextField,
+  Notice,
+  Row,
+} from '../ui';
 import type { ItemFormApi } from './itemFormSchema';
 import { PhotoField } from './PhotoField';
 
@@ -49,7 +59,7 @@ function CategoryField({ form: { control, setValue } }: { form: ItemFormApi }): 
   return (
     <Column gap="xs">
       <FormTextField control={control} name="category" label={t('items.category')} />
-      <Row isWrapping style={styles.suggestions}>
+      <ChipGroup>
         {suggestions.slice(0, MAX_SUGGESTED_CATEGORIES).map((name) => (
           <Chip
             key={name}
@@ -58,7 +68,7 @@ function CategoryField({ form: { control, setValue } }: { form: ItemFormApi }): 
             onPress={() => setValue('category', name, { shouldDirty: true })}
           />
         ))}
-      </Row>
+      </ChipGroup>
     </Column>
   );
 }
@@ -188,5 +198,3 @@ export function ItemFormFields({ form, isNew }: { form: ItemFormApi; isNew: bool
     </>
   );
 }
-
-const styles = StyleSheet.create({ suggestions: { rowGap: 0 } });

@@ -99,7 +99,7 @@ function ProductSearchOverlay({
   return (
     <ScreenOverlay
       section="catalogue"
-      title={t('products.search')}
+      title={t('products.title')}
       onClose={onClose}
       search={
         <>

@@ -128,7 +128,7 @@ function OwnerActions({ customer }: { customer: Customer }): ReactNode {
         onPress={confirmDeletion}
       />
       <IconButton
-        icon="pencil-outline"
+        icon="create-outline"
         variant="header"
         label={t('customers.edit')}
         onPress={() => router.navigate(`/customer-form?id=${customer.id}`)}

@@ -16,7 +16,7 @@ function CustomerRow({ customerId, onPress }: { customerId: string; onPress: () 
     <ListRow
       leading={<Avatar name={customer.name} />}
       title={customer.name}
-      subtitle={joinParts([priceList?.name, customer.phone ?? customer.email])}
+      subtitle={joinParts([customer.phone ?? customer.email, priceList?.name])}
       trailing={
         customer.points !== 0 && (
           <Badge tone="accent" label={t('customers.shortPoints', { count: customer.points })} />

@@ -7,7 +7,6 @@ import {
 } from '@muselet/domain';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 import { useLocale } from '../../context/LocaleContext';
 import { useShop } from '../../context/ShopContext';
 import { useCategories } from '../../hooks/useCatalogue';
@@ -21,6 +20,7 @@ import {
   Caption,
   Card,
   Chip,
+  ChipGroup,
   Footer,
   FormTextField,
   Notice,
@@ -128,7 +128,7 @@ export function LoyaltyScreen(): ReactNode {
           <Caption>
             {categories.length === 0 ? t('items.noCategoriesMessage') : t('loyalty.excludedHint')}
           </Caption>
-          <Row isWrapping style={styles.categories}>
+          <ChipGroup>
             {categories.map((category) => (
               <Chip
                 key={category}
@@ -139,7 +139,7 @@ export function LoyaltyScreen(): ReactNode {
                 onPress={() => toggleCategory(category)}
               />
             ))}
-          </Row>
+          </ChipGroup>
         </Card>
       </ScrollBody>
       <Footer>
@@ -148,5 +148,3 @@ export function LoyaltyScreen(): ReactNode {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ categories: { rowGap: 0 } });

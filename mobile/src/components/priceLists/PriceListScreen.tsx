@@ -170,7 +170,7 @@ export function PriceListScreen(): ReactNode {
         <>
           <DeletePriceListButton priceList={priceList} />
           <IconButton
-            icon="pencil-outline"
+            icon="create-outline"
             variant="header"
             label={t('priceLists.edit')}
             onPress={() => setIsEditingRule(true)}

@@ -32,7 +32,7 @@ export function CompletedSaleCard({
               {t('register.salePaid', { number: sale.number })}
             </AppText>
           </Row>
-          <Row align="baseline" isWrapping style={styles.amount}>
+          <Row align="baseline" isWrapping>
             <AppText color={COLORS.textMuted}>
               {changeCents > 0 ? t('payment.change') : t('common.total')}
             </AppText>
@@ -56,6 +56,5 @@ export function CompletedSaleCard({
 
 const styles = StyleSheet.create({
   floating: { borderRadius: RADIUS.lg, boxShadow: SHADOWS.floating },
-  amount: { rowGap: 0 },
   close: { margin: -SPACING.md },
 });

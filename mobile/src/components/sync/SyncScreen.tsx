@@ -57,8 +57,7 @@ export function SyncScreen(): ReactNode {
             <Notice
               tone={problem ? 'warning' : 'neutral'}
               icon="sync"
-              title={lastSync}
-              message={problem || undefined}
+              message={joinParts([lastSync, problem], '\n')}
             />
           }
           rows={insertGroupTitles([...rejectedEntries, ...waitingEntries], ({ syncState }) =>

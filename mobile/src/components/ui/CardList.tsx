@@ -14,6 +14,7 @@ export const FREE_SCROLL_POSITION = { disabled: true };
 
 interface Pager {
   hasNextPage: boolean;
+  isFetchingNextPage: boolean;
   isFetchNextPageError: boolean;
   fetchNextPage: (options: { cancelRefetch: boolean }) => Promise<unknown>;
 }
@@ -50,7 +51,9 @@ function PagerFooter({ pager }: { pager: Pager }): ReactNode {
         onPress={() => pager.fetchNextPage({ cancelRefetch: false })}
       />
     );
-  return pager.hasNextPage && <ActivityIndicator aria-label={t('common.loading')} style={styles.spinner} />;
+  return (
+    pager.isFetchingNextPage && <ActivityIndicator aria-label={t('common.loading')} style={styles.spinner} />
+  );
 }
 
 /** A virtualized list whose rows look like one card, or one card for each title. */

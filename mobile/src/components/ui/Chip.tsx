@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 import { COLORS, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../constants/theme';
 import { useAccent } from '../../context/SectionContext';
 import { AppText } from './AppText';
@@ -68,6 +68,11 @@ export function ChipBar({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
+/** Chips that wrap onto several lines. */
+export function ChipGroup(props: ViewProps): ReactNode {
+  return <View style={styles.group} {...props} />;
+}
+
 export interface Option<Value> {
   value: Value;
   label: string;
@@ -85,7 +90,7 @@ export interface ChoiceProps<Value> {
 export function ChipChoice<Value>({ label, options, value, onChange, error }: ChoiceProps<Value>): ReactNode {
   return (
     <Field label={label} error={error}>
-      <Row isWrapping role="radiogroup" aria-label={label} style={styles.choices}>
+      <ChipGroup role="radiogroup" aria-label={label}>
         {options.map((option) => (
           <Chip
             key={String(option.value)}
@@ -94,7 +99,7 @@ export function ChipChoice<Value>({ label, options, value, onChange, error }: Ch
             onPress={() => onChange(option.value)}
           />
         ))}
-      </Row>
+      </ChipGroup>
     </Field>
   );
 }
@@ -117,5 +122,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.sm,
   },
-  choices: { rowGap: 0 },
+  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
 });

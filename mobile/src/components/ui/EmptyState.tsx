@@ -1,3 +1,4 @@
+import { hasErrorCode } from '@muselet/domain';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { BOTTLE_DESIGNS } from '../../constants/bottles';
@@ -5,7 +6,6 @@ import { COLORS, RADIUS, SPACING, type Tone } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
 import { useAccent } from '../../context/SectionContext';
 import type { Action } from '../../hooks/useAction';
-import { isServerUnavailable } from '../../services/sync/syncScheduler';
 import { describeError } from '../../utils/descriptions';
 import { goBack } from '../../utils/navigation';
 import { AppText } from './AppText';
@@ -87,7 +87,7 @@ export function NotFoundState(): ReactNode {
 
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry: Action }): ReactNode {
   const { t } = useLocale();
-  const isOffline = isServerUnavailable(error);
+  const isOffline = hasErrorCode(error, 'unreachable');
   return (
     <EmptyState
       icon={isOffline ? 'cloud-offline-outline' : 'alert-circle-outline'}

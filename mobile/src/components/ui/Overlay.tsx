@@ -6,6 +6,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { SectionContext } from '../../context/SectionContext';
 import { useRequiredContext } from '../../context/useRequiredContext';
 import { Column } from './Layout';
+import { hideToast } from './toast';
 
 /** The ids of a host's open overlays, bottom first. Screen readers see only the top one. */
 const OverlayIdsContext = createContext<StoreApi<readonly string[]> | null>(null);
@@ -42,6 +43,7 @@ export function Overlay({ label, onRequestClose, children }: OverlayProps): Reac
 
   useEffect(() => {
     Keyboard.dismiss();
+    hideToast();
     overlayIds.setState((ids) => [...ids, id], true);
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       requestClose();

@@ -3,10 +3,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line, Path } from 'react-native-svg';
 import { COLORS, RADIUS } from '../../constants/theme';
+import { useAccent } from '../../context/SectionContext';
 import { AmountRow } from './AmountRow';
 import { AppText, Caption } from './AppText';
 import { Badge } from './Badge';
 import { Column } from './Layout';
+import { ScrollBody } from './Screen';
 
 const TOOTH_COUNT = 22;
 const TORN_EDGE_PATH = `M0 0${'l1 1l1 -1'.repeat(TOOTH_COUNT)}`;
@@ -33,8 +35,14 @@ function TicketLine({ label, value = '', detail, emphasis }: TicketRow): ReactNo
   );
 }
 
-/** Draws `ticket` as a paper slip. `footer` replaces its footer lines. */
-export function TicketView({ ticket, footer }: { ticket: Ticket; footer?: ReactNode }): ReactNode {
+interface TicketViewProps {
+  ticket: Ticket;
+  /** Replaces the ticket's footer lines. */
+  footer?: ReactNode;
+}
+
+/** Draws `ticket` as a paper slip. */
+export function TicketView({ ticket, footer }: TicketViewProps): ReactNode {
   return (
     <View>
       <Column gap="md" style={styles.paper}>
@@ -79,6 +87,18 @@ export function TicketView({ ticket, footer }: { ticket: Ticket; footer?: ReactN
   );
 }
 
+/** A screen's body that holds one ticket, as if it came out of the header. */
+export function TicketBody(props: TicketViewProps): ReactNode {
+  return (
+    <View style={styles.desk}>
+      <View style={[styles.band, { backgroundColor: useAccent().main }]} />
+      <ScrollBody width="narrow">
+        <TicketView {...props} />
+      </ScrollBody>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   paper: {
     padding: 20,
@@ -90,5 +110,7 @@ const styles = StyleSheet.create({
     backgroundColor: COLORS.card,
   },
   rows: { gap: 2 },
+  desk: { flex: 1, backgroundColor: COLORS.fill },
+  band: { position: 'absolute', width: '100%', height: 56 },
   heading: { textTransform: 'uppercase', letterSpacing: 0.5 },
 });

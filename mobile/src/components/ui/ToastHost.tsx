@@ -16,14 +16,14 @@ import { Button } from './Button';
 import { Icon } from './Icon';
 import { Row } from './Layout';
 import { ICONS_BY_TONE } from './Notice';
-import type { ToastContent } from './toast';
+import { hideToast, type ToastContent } from './toast';
 
 /** Clears the tab bar and the cart pill. */
 const BOTTOM_OFFSET = 144;
 
 function ToastMessage({ message, tone = 'success', action }: ToastContent): ReactNode {
   return (
-    <Row style={[styles.toast, tone === 'danger' && styles.danger]}>
+    <Row style={[styles.toast, tone === 'danger' && styles.danger, action === undefined && styles.passive]}>
       <Icon name={ICONS_BY_TONE[tone]} color={TONE_ACCENTS[tone].tint} />
       <AppText variant="label" color={COLORS.onColor} isFlexible>
         {message}
@@ -34,7 +34,7 @@ function ToastMessage({ message, tone = 'success', action }: ToastContent): Reac
           variant="header"
           isCompact
           onPress={() => {
-            Toast.hide();
+            hideToast();
             return action.onPress();
           }}
         />
@@ -71,5 +71,7 @@ const styles = StyleSheet.create({
     backgroundColor: COLORS.text,
     boxShadow: SHADOWS.floating,
   },
+  // A message must never swallow a tap meant for the tile under it.
+  passive: { pointerEvents: 'none' },
   danger: { backgroundColor: COLORS.danger },
 });

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useLocale } from '../../context/LocaleContext';
 import { useRouteQuery } from '../../hooks/useShopQuery';
-import { QueryContent, Screen, ScrollBody, TicketView } from '../ui';
+import { QueryContent, Screen, TicketBody } from '../ui';
 import { buildPeriodTicket } from './reportTickets';
 import { TicketActions } from './TicketActions';
 
@@ -17,11 +17,7 @@ export function PeriodClosingScreen(): ReactNode {
       actions={query.data && <TicketActions ticket={buildPeriodTicket(query.data, locale)} />}
     >
       <QueryContent query={query} skeleton="report">
-        {(closing) => (
-          <ScrollBody width="narrow">
-            <TicketView ticket={buildPeriodTicket(closing, locale)} />
-          </ScrollBody>
-        )}
+        {(closing) => <TicketBody ticket={buildPeriodTicket(closing, locale)} />}
       </QueryContent>
     </Screen>
   );

@@ -3,7 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useLocale } from '../../context/LocaleContext';
 import { useRouteQuery } from '../../hooks/useShopQuery';
-import { Button, Notice, QueryContent, Screen, ScrollBody, TicketView } from '../ui';
+import { Button, Notice, QueryContent, Screen, TicketBody } from '../ui';
 import { describeLedgerFailure } from './ledgerFailure';
 import { buildZTicket, formatChecksum } from './reportTickets';
 import { TicketActions } from './TicketActions';
@@ -59,9 +59,7 @@ export function ZReportScreen(): ReactNode {
     >
       <QueryContent query={query} skeleton="report">
         {(zReport) => (
-          <ScrollBody width="narrow">
-            <TicketView ticket={buildZTicket(zReport, locale)} footer={<Seal zReport={zReport} />} />
-          </ScrollBody>
+          <TicketBody ticket={buildZTicket(zReport, locale)} footer={<Seal zReport={zReport} />} />
         )}
       </QueryContent>
     </Screen>

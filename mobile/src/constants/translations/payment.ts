@@ -36,7 +36,7 @@ export const en = {
   cancelledOnTerminal: 'I cancelled it on the terminal',
   cancelPayment: 'Cancel payment',
   keepPayment: 'Keep payment',
-  earns: 'earns {{count, integer}} more',
+  earns: '+{{count, integer}} with this sale',
   obstacleLabels: {
     no_customer: 'No customer',
     already_used: 'Used',
@@ -92,7 +92,7 @@ export const fr: typeof en = {
   cancelledOnTerminal: 'J’ai annulé sur le TPE',
   cancelPayment: 'Annuler le règlement',
   keepPayment: 'Garder le règlement',
-  earns: 'en gagne {{count, integer}}',
+  earns: '+{{count, integer}} avec cet achat',
   obstacleLabels: {
     no_customer: 'Sans client',
     already_used: 'Utilisés',

@@ -8,6 +8,7 @@ export const en = {
   introMessage: 'Search or scan a wine, beer or spirit to fill in its details.',
   credit: 'Data © Open Food Facts contributors, ODbL',
   filled: 'Filled in from Open Food Facts. Check the details and add your price.',
+  title: 'Product base',
 };
 
 export const fr: typeof en = {
@@ -20,4 +21,5 @@ export const fr: typeof en = {
   introMessage: 'Cherchez ou scannez un vin, une bière ou un spiritueux pour remplir sa fiche.',
   credit: 'Données © contributeurs d’Open Food Facts, ODbL',
   filled: 'Fiche remplie grâce à Open Food Facts. Vérifiez-la et ajoutez votre prix.',
+  title: 'Base produits',
 };

@@ -80,7 +80,7 @@ export const fr: typeof en = {
   newStock: 'Nouveau stock',
   unitCount_one: '{{count, integer}} unité',
   unitCount_other: '{{count, integer}} unités',
-  deliveryTitle: 'Réceptionner une livraison',
+  deliveryTitle: 'Réception',
   deliveryHint: 'Scannez ou touchez chaque article livré',
   receivedAs: 'Conditionnement',
   units: 'Bouteilles',
