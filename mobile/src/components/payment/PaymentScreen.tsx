@@ -1,14 +1,16 @@
 import { isPaymentStarted, joinParts } from '@muselet/domain';
 import { router, useFocusEffect } from 'expo-router';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { COLORS } from '../../constants/theme';
+import { StyleSheet, View } from 'react-native';
+import { COLORS, CONTENT_MAX_WIDTHS } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
 import { useServices } from '../../context/ServicesContext';
 import { useCart } from '../../hooks/useCart';
+import { useIsTablet } from '../../hooks/useIsTablet';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { AppText, Caption, Column, Screen } from '../ui';
 import { CardChargeSheet } from './CardChargeSheet';
+import { OrderRecap } from './OrderRecap';
 import { useRemovePayments } from './TakenPayments';
 import { TenderForm } from './TenderForm';
 
@@ -36,6 +38,7 @@ export function PaymentScreen(): ReactNode {
   const { t, format } = useLocale();
   const { haptics, keepScreenAwake } = useServices();
   const { cart, totals } = useCart();
+  const isTablet = useIsTablet();
   const removePayments = useRemovePayments();
   const isFinished = cart.lines.length === 0;
   const liftGuard = useLeaveGuard(
@@ -65,11 +68,20 @@ export function PaymentScreen(): ReactNode {
       }
       hero={<AmountDue cents={totals.dueCents} />}
     >
-      {/* The key resets the method and the typed amount after each tender. */}
-      <TenderForm key={cart.payments.length} cart={cart} totals={totals} />
+      <View style={styles.body}>
+        {isTablet && <OrderRecap cart={cart} totals={totals} />}
+        <Column isFlexible={!isTablet} style={isTablet && styles.tabletForm}>
+          {/* The key resets the method and the typed amount after each tender. */}
+          <TenderForm key={cart.payments.length} cart={cart} totals={totals} />
+        </Column>
+      </View>
       {cart.pendingChargeCents !== null && <CardChargeSheet amountCents={cart.pendingChargeCents} />}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ summary: { maxWidth: '42%' } });
+const styles = StyleSheet.create({
+  summary: { maxWidth: '42%' },
+  body: { flex: 1, flexDirection: 'row' },
+  tabletForm: { width: '56%', maxWidth: CONTENT_MAX_WIDTHS.narrow },
+});

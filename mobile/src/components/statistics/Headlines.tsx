@@ -7,7 +7,8 @@ import {
   type PeriodFigures,
 } from '@muselet/domain';
 import type { ReactNode } from 'react';
-import { COLORS } from '../../constants/theme';
+import { useWindowDimensions } from 'react-native';
+import { COLORS, CONTENT_MAX_WIDTHS } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
 import { useRouteQuery } from '../../hooks/useShopQuery';
 import { Caption, Column, FigureCard, Icon, Row, TwoColumns } from '../ui';
@@ -32,6 +33,7 @@ export function Headlines({ choice, days }: { choice: RangeChoice; days: readonl
   const previousRange = getPreviousRange(choice.range, choice.unit);
   const previousDays = useRouteQuery('listDayFigures', previousRange, { meta: { isIndependentOfSync: true } })
     .data?.days;
+  const isWide = useWindowDimensions().width >= CONTENT_MAX_WIDTHS.wide;
   const figures = sumDayFigures(days);
   const previousFigures = previousDays && sumDayFigures(previousDays);
 
@@ -42,7 +44,7 @@ export function Headlines({ choice, days }: { choice: RangeChoice; days: readonl
   ): ReactNode {
     return (
       <Column isFlexible>
-        <FigureCard label={label} value={formatValue(getValue(figures))}>
+        <FigureCard isLarge={isWide} label={label} value={formatValue(getValue(figures))}>
           <Trend value={getValue(figures)} previousValue={previousFigures && getValue(previousFigures)} />
         </FigureCard>
       </Column>

@@ -90,5 +90,5 @@ export function RangePicker({
 }
 
 const styles = StyleSheet.create({
-  dates: { maxWidth: CONTENT_MAX_WIDTHS.narrow, paddingHorizontal: SPACING.lg },
+  dates: { maxWidth: CONTENT_MAX_WIDTHS.narrow, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
 });

@@ -54,15 +54,16 @@ interface FigureCardProps {
   label: string;
   value: string;
   color?: string;
+  isLarge?: boolean;
   children?: ReactNode;
 }
 
 /** One headline figure. Several sit side by side in a wrapping row. */
-export function FigureCard({ label, value, color, children }: FigureCardProps): ReactNode {
+export function FigureCard({ label, value, color, isLarge, children }: FigureCardProps): ReactNode {
   return (
     <View style={[styles.surface, styles.figure]}>
       <Caption>{label}</Caption>
-      <AppText variant="amountStrong" color={color}>
+      <AppText variant={isLarge ? 'amountMedium' : 'amountStrong'} color={color}>
         {value}
       </AppText>
       {children}

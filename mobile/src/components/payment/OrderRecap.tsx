@@ -1,0 +1,43 @@
+import { computeLineAmounts, formatItemName, joinParts, type Cart, type CartTotals } from '@muselet/domain';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { COLORS, SPACING } from '../../constants/theme';
+import { useLocale } from '../../context/LocaleContext';
+import { ItemThumbnail } from '../items/ItemThumbnail';
+import { VatSummaryRows } from '../sales/VatSummaryRows';
+import { AmountRow, CardList, Centered, Column, ListRow, useBottomInset } from '../ui';
+
+/** Beside a tablet's keypad: what is being paid for. */
+export function OrderRecap({ cart, totals }: { cart: Cart; totals: CartTotals }): ReactNode {
+  const { t, format } = useLocale();
+  return (
+    <Column isFlexible style={[styles.panel, { paddingBottom: useBottomInset() }]}>
+      <CardList
+        rows={cart.lines}
+        getKey={(line) => line.id}
+        renderRow={(line) => (
+          <ListRow
+            leading={<ItemThumbnail itemId={line.itemId} />}
+            title={formatItemName(line)}
+            subtitle={joinParts([
+              `${line.qty} × ${format.money(line.unitPriceCents)}`,
+              line.discountPct > 0 && format.percent(-line.discountPct),
+            ])}
+            value={format.money(computeLineAmounts(line).lineTotalCents)}
+          />
+        )}
+      />
+      <Centered>
+        <View style={styles.totals}>
+          <VatSummaryRows vatRows={totals.vatRows} />
+          <AmountRow label={t('common.total')} value={format.money(totals.grossCents)} isStrong />
+        </View>
+      </Centered>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { borderRightWidth: 1, borderRightColor: COLORS.border, backgroundColor: COLORS.card },
+  totals: { padding: SPACING.lg },
+});
