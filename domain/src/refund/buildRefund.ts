@@ -1,10 +1,11 @@
 import { sumBy } from '../common/collections';
 import { negate, scaleRounded } from '../money/rounding';
+import type { LineAmounts } from '../pricing/linePricing';
 import type { SaleDraft } from '../sale/buildSale';
 import type { RefundReason, SaleLine } from '../sale/sale';
 import { sumEligibleNetCents, sumSaleLines } from '../sale/saleTotals';
 import type { SaleStockMove } from '../stock/stockMove';
-import { getRefundableQty, type RefundHistory } from './refundable';
+import { findRefundLines, getRefundableQty, type RefundHistory } from './refundable';
 import { allocateRefundPayments, type RefundMethod } from './refundPayments';
 
 export interface RefundRequest {
@@ -16,21 +17,28 @@ export interface RefundRequest {
   method: RefundMethod | null;
 }
 
-/** Prorates cumulatively, so that partial refunds add up to the exact original amounts. */
-function buildRefundLine(id: string, line: SaleLine, qty: number, refundableQty: number): SaleLine {
+/**
+ * Prorates cumulatively, so that partial refunds add up to the exact original amounts. It subtracts the amounts
+ * stored in `refunds`, which can be a cent off their share if two registers refunded concurrently.
+ */
+function buildRefundLine(id: string, line: SaleLine, qty: number, refunds: readonly SaleDraft[]): SaleLine {
+  const refundableQty = getRefundableQty(line, refunds);
   if (!Number.isInteger(qty) || qty < 1 || qty > refundableQty) {
     throw new RangeError(`qty must be an integer from 1 to ${refundableQty}, received ${qty}`);
   }
-  const refundedQty = line.qty - refundableQty;
-  const prorateCents = (cents: number): number =>
-    scaleRounded(cents, refundedQty, line.qty) - scaleRounded(cents, refundedQty + qty, line.qty);
+  const cumulativeQty = line.qty - refundableQty + qty;
+  const earlierLines = findRefundLines(line, refunds);
+  const prorateCents = (field: keyof LineAmounts): number => {
+    const cumulativeCents = scaleRounded(line[field], -cumulativeQty, line.qty);
+    return Math.min(0, cumulativeCents - sumBy(earlierLines, (earlierLine) => earlierLine[field]));
+  };
   return {
     ...line,
     id,
     originalLineId: line.id,
     qty: -qty,
-    lineTotalCents: prorateCents(line.lineTotalCents),
-    vatCents: prorateCents(line.vatCents),
+    lineTotalCents: prorateCents('lineTotalCents'),
+    vatCents: prorateCents('vatCents'),
   };
 }
 
@@ -76,7 +84,7 @@ export function buildRefund(
   const { original, refunds } = history;
   const lines = original.lines.flatMap((line) => {
     const qty = request.qtyByLineId[line.id] ?? 0;
-    return qty === 0 ? [] : buildRefundLine(createId(), line, qty, getRefundableQty(line, refunds));
+    return qty === 0 ? [] : buildRefundLine(createId(), line, qty, refunds);
   });
   const totals = sumSaleLines(lines);
   return {
