@@ -4,7 +4,8 @@ import type { Item } from './item';
 
 /** A shorter number in a query is a vintage, an age or a volume. */
 const BARCODE_FRAGMENT = /^\d{5,}$/;
-const WORD_JOINERS = /['‘’`´‐‑–—-]/g;
+const APOSTROPHES = /['‘’`´]/g;
+const WORD_JOINERS = new RegExp(`${APOSTROPHES.source}|[‐‑–—-]`, 'g');
 const WORD_SEPARATORS = /[\s.,;:!?()[\]"«»“”/&+·°@_]+/;
 const SYNONYMS = new Map([
   ['saint', 'st'],
@@ -39,12 +40,16 @@ export function toSearchWords(text: string): string[] {
   return splitWords(foldText(text), ' ');
 }
 
-/** Returns the `words` of a search key: those of `text`, their hyphenated forms joined, and their synonyms. */
+/** Returns the `words` of a search key: those of `text`, their elided and hyphenated forms joined, and their synonyms. */
 export function buildSearchWords(text: string): string {
   const foldedText = foldText(text);
   const separateWords = splitWords(foldedText, ' ');
+  const joinedWords =
+    foldedText.search(WORD_JOINERS) === -1
+      ? []
+      : [...splitWords(foldedText, ''), ...splitWords(foldedText.replace(APOSTROPHES, ''), ' ')];
   const synonyms = separateWords.flatMap((word) => SYNONYMS.get(word) ?? []);
-  return ` ${[...new Set([...separateWords, ...splitWords(foldedText, ''), ...synonyms])].join(' ')}`;
+  return ` ${[...new Set([...separateWords, ...joinedWords, ...synonyms])].join(' ')}`;
 }
 
 export function buildSearchKey(item: Pick<Item, 'name' | 'producer' | 'vintage' | 'barcode'>): SearchKey {

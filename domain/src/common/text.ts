@@ -1,4 +1,7 @@
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
+/** The letters that Unicode normalization does not decompose. */
+const LETTER_REPLACEMENTS: Record<string, string> = { œ: 'oe', æ: 'ae', ß: 'ss', ø: 'o', ł: 'l' };
+const REPLACED_LETTERS = new RegExp(`[${Object.keys(LETTER_REPLACEMENTS).join('')}]`, 'g');
 
 type OptionalText = string | number | false | null | undefined;
 
@@ -27,6 +30,5 @@ export function foldText(text: string): string {
     .toLowerCase()
     .normalize('NFD')
     .replace(COMBINING_MARKS, '')
-    .replace(/œ/g, 'oe')
-    .replace(/æ/g, 'ae');
+    .replace(REPLACED_LETTERS, (letter) => LETTER_REPLACEMENTS[letter] ?? letter);
 }
