@@ -10,6 +10,7 @@ import { MAX_LABEL_LENGTH } from '../limits';
 import {
   countRangeNumbers,
   getRangesAbove,
+  isInRanges,
   numberRangeSchema,
   subtractRanges,
   type NumberRange,
@@ -106,7 +107,12 @@ export function getRegisterStatus(
     getRangesAbove(numberRanges, register.settledThroughNumber),
     usedRanges,
   );
-  const lastNumber = Math.max(register.highestUsedNumber, register.lastSaleNumber ?? 0);
+  // A sale numbered outside the device's blocks is rejected, and implies no gap in them.
+  const reportedNumber = register.lastSaleNumber ?? 0;
+  const lastNumber = Math.max(
+    register.highestUsedNumber,
+    isInRanges(numberRanges, reportedNumber) ? reportedNumber : 0,
+  );
   return {
     deviceId,
     name,

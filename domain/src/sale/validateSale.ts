@@ -83,6 +83,7 @@ function addsUp(sale: SaleDraft): boolean {
 /** Checks `sale` against itself. Returns null if it is valid. */
 export function validateSale(sale: SaleDraft): SaleErrorCode | null {
   const isWellFormed = isRefund(sale) ? isWellFormedRefund(sale) : isWellFormedSale(sale);
-  if (!isWellFormed || !hasUniqueIds(sale.lines) || !hasUniqueIds(sale.stockMoves)) return 'malformed';
+  if (!isWellFormed || sale.lines.length === 0) return 'malformed';
+  if (!hasUniqueIds(sale.lines) || !hasUniqueIds(sale.stockMoves)) return 'malformed';
   return addsUp(sale) ? null : 'totals_mismatch';
 }
