@@ -1,5 +1,5 @@
 import type { CustomerBalance } from '../customer/customer';
-import { addSaleToBalance, type PointsAdjustment } from '../loyalty/loyalty';
+import { addSaleToBalance, pointsAdjustmentSchema, type PointsAdjustment } from '../loyalty/loyalty';
 import type { LedgerSale } from '../sale/sale';
 import {
   allocateRevision,
@@ -26,13 +26,17 @@ export function applySaleToCustomer(context: PushContext, sale: LedgerSale): voi
 
 export function ingestPointsAdjustment(context: PushContext, adjustment: PointsAdjustment): IngestOutcome {
   const { state, changes } = context;
+  const stored = state.customers.get(adjustment.customerId);
   const replayed = state.pointsAdjustments.get(adjustment.id);
   if (replayed !== undefined) {
-    // `reason` is not compared, since deleting the customer erases it.
-    const isSame = replayed.customerId === adjustment.customerId && replayed.delta === adjustment.delta;
+    // Deleting the customer erases the stored `reason`.
+    const isSame = pointsAdjustmentSchema
+      .keyof()
+      .options.every(
+        (field) => replayed[field] === adjustment[field] || (field === 'reason' && stored?.entity.deleted),
+      );
     return isSame ? { revision: replayed.revision } : { code: 'id_conflict' };
   }
-  const stored = state.customers.get(adjustment.customerId);
   if (stored === undefined || !state.members.has(adjustment.memberId)) return { code: 'unknown_reference' };
   if (stored.entity.deleted) return { revision: stored.entity.revision };
 

@@ -1,7 +1,9 @@
 import { toCanonicalJson, type Sha256 } from '../ledger/hashing';
+import { MAX_PUSH_RECORDS } from '../limits';
 import { clampTimestamp } from '../time/businessDay';
 
-const MAX_EDIT_DIGESTS = 16;
+/** Covers a full push of edits to one entity, and the edits that other devices make before its retry. */
+const MAX_EDIT_DIGESTS = MAX_PUSH_RECORDS + 50;
 const EDIT_DIGEST_LENGTH = 16;
 
 export interface EditHistory {
