@@ -23,12 +23,20 @@ export function listCashMoves(db: Database, shopId: string, zNumber: number): Pr
     .execute();
 }
 
-/** Leaves out a sale that a later push stored after all. An `id_conflict` is a different sale with the same id. */
+/**
+ * Leaves out a sale that a later push stored after all, unless its rejection used up another number.
+ * An `id_conflict` is a different sale with the same id.
+ */
 async function listRejectedSales(db: Database, shopId: string, zNumber: number): Promise<RejectedSale[]> {
   const { rows } = await sql<{ sale: RejectedSale }>`
     select sale from rejected_records
     where shop_id = ${shopId} and z_number = ${zNumber} and sale is not null and (
-      code = 'id_conflict' or (select shop_id from sales where id = (sale ->> 'saleId')::uuid) is distinct from shop_id
+      code = 'id_conflict' or (
+        select shop_id = ${shopId} and (
+          code in ('number_taken', 'number_not_reserved') or number = coalesce((sale ->> 'number')::integer, number)
+        )
+        from sales where id = (sale ->> 'saleId')::uuid
+      ) is not true
     )
     order by rejected_at, digest
   `.execute(db);
