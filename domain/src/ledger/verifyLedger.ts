@@ -1,5 +1,6 @@
 import { computeCashDrawer, computeCashVariance } from '../cash/cashDrawer';
 import { MAX_SERIAL_NUMBER } from '../limits';
+import type { LedgerSale } from '../sale/sale';
 import { validateSale } from '../sale/validateSale';
 import {
   advancePeriod,
@@ -45,14 +46,19 @@ function describeMissingSale({ ledgerSequence, saleNumber }: Cursor): LedgerFail
   return { code: 'sale_missing', ledgerSequence: ledgerSequence + 1, previousSaleNumber: saleNumber };
 }
 
+function isSaleIntact({ saleHash, sha256 }: Cursor, sale: LedgerSale): boolean {
+  // A `numeric` column can be altered to NaN or Infinity, on which canonical JSON throws.
+  const isHashable = sale.lines.every(
+    (line) => Number.isFinite(line.discountPct) && Number.isFinite(line.vatRate),
+  );
+  return isHashable && sale.hash === computeSaleHash(saleHash, sale, sha256) && validateSale(sale) === null;
+}
+
 async function checkSales(cursor: Cursor, throughSequence: number): Promise<LedgerFailure | null> {
   for await (const sales of cursor.reader.readSalePages(cursor.ledgerSequence, throughSequence)) {
     for (const sale of sales) {
       if (sale.ledgerSequence !== cursor.ledgerSequence + 1) return describeMissingSale(cursor);
-      if (
-        sale.hash !== computeSaleHash(cursor.saleHash, sale, cursor.sha256) ||
-        validateSale(sale) !== null
-      ) {
+      if (!isSaleIntact(cursor, sale)) {
         return { code: 'sale_altered', ledgerSequence: sale.ledgerSequence, saleNumber: sale.number };
       }
       cursor.ledgerSequence = sale.ledgerSequence;
