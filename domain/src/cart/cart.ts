@@ -32,7 +32,6 @@ export type CartLine = z.infer<typeof cartLineSchema>;
 export type CartLineChanges = Partial<Pick<CartLine, 'qty' | 'unitPriceCents' | 'discountPct'>>;
 
 export const cartSchema = z.object({
-  /** Becomes the id of the sale, so one cart can never be sold twice. */
   id: idSchema,
   name: z.string().nullable(),
   parkedAt: timestampSchema.nullable(),

@@ -28,8 +28,15 @@ export function parseRecords(rawRecords: readonly unknown[]): ParsedRecord[] {
   return rawRecords.map((raw) => ({ raw, record: syncRecordSchema.safeParse(raw).data ?? null }));
 }
 
+/** Any member may replay these: a cashier's device must learn that stock or points already include them. */
+function isStoredAdjustment({ state }: PushContext, { type, data }: SyncRecord): boolean {
+  if (type === 'stockMove') return state.stockMoves.has(data.id);
+  return type === 'pointsAdjustment' && state.pointsAdjustments.has(data.id);
+}
+
 function ingestRecord(context: PushContext, record: SyncRecord): IngestOutcome {
-  if (!canPushRecord(context.pusher.role, record)) return { code: 'forbidden' };
+  if (!canPushRecord(context.pusher.role, record) && !isStoredAdjustment(context, record))
+    return { code: 'forbidden' };
   if (context.state.foreignIds.has(record.data.id)) return { code: 'id_conflict' };
   switch (record.type) {
     case 'sale':
