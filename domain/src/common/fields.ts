@@ -49,8 +49,8 @@ export const idSchema = z.guid().toLowerCase();
 
 export const timestampSchema = z.iso
   .datetime({ offset: true, abort: true })
-  .regex(/^(19|2)/, { abort: true, error: 'year must be from 1900 to 2999' })
-  .overwrite((timestamp) => new Date(timestamp).toISOString());
+  .overwrite((timestamp) => new Date(timestamp).toISOString())
+  .regex(/^(19|2)/, 'year must be from 1900 to 2999');
 
 export const dateSchema = z.iso.date().regex(/^(19|2)/, 'year must be from 1900 to 2999');
 export const emailSchema = z

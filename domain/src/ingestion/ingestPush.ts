@@ -59,10 +59,20 @@ function ingestRecord(context: PushContext, record: SyncRecord): IngestOutcome {
   }
 }
 
+function serializeRejectedRecord(rawRecord: unknown, type: string, id: string | null): string {
+  const summary = { type, data: { id } };
+  try {
+    return JSON.stringify(RETAINED_RECORD_TYPES.includes(type) ? rawRecord : summary);
+  } catch {
+    // `JSON.parse` accepts any depth of nesting, but `JSON.stringify` overflows the call stack.
+    return JSON.stringify(summary);
+  }
+}
+
 function rejectRecord(context: PushContext, rawRecord: unknown, code: RejectionCode): PushResult {
   const { type, data } = readPartialRecord(rawRecord);
   const { id, number, grossCents, payments } = data;
-  const payload = JSON.stringify(RETAINED_RECORD_TYPES.includes(type) ? rawRecord : { type, data: { id } });
+  const payload = serializeRejectedRecord(rawRecord, type, id);
   const digest = context.sha256(payload);
   const deviceId = data.deviceId ?? context.deviceId;
   const sale =

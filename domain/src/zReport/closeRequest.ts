@@ -6,6 +6,8 @@ import { countUnsyncedRecords, type RegisterStatus } from '../register/register'
 import type { CloseBlocker } from './closeBlocker';
 import { buildDayReport, type DayReport, type OpenDay } from './dayReport';
 
+const MAX_ACKNOWLEDGEMENTS = 50_000;
+
 export const closeRequestSchema = z.object({
   requestId: idSchema,
   // These three repeat the Day report that the owner reviewed.
@@ -14,8 +16,8 @@ export const closeRequestSchema = z.object({
   expectedCashCents: z.int().optional(),
   /** Null if the count was skipped. */
   countedCashCents: cashAmountSchema.nullable().default(null),
-  acknowledgedDeviceIds: z.array(idSchema).default([]),
-  acknowledgedRejectionDigests: z.array(hashSchema).default([]),
+  acknowledgedDeviceIds: z.array(idSchema).max(MAX_ACKNOWLEDGEMENTS).default([]),
+  acknowledgedRejectionDigests: z.array(hashSchema).max(MAX_ACKNOWLEDGEMENTS).default([]),
 });
 export type CloseRequest = z.infer<typeof closeRequestSchema>;
 
