@@ -92,6 +92,17 @@ describe("a cashier's token", () => {
     expect(await pushNewRecord(cashier, 'customer', { priceListId: randomUUID() })).toBe('forbidden');
   });
 
+  it("can replay the owner's stored adjustment, but not change it", async () => {
+    const { pointsAdjustment } = ownRecords;
+
+    const outcomes = await pushRecords(cashier, 'pointsAdjustment', pointsAdjustment, {
+      ...pointsAdjustment,
+      delta: 99,
+    });
+
+    expect(outcomes).toEqual(['accepted', 'id_conflict']);
+  });
+
   it('can replay its creation of a customer', async () => {
     const id = randomUUID();
     await pushNewRecord(cashier, 'customer', { id });
