@@ -151,6 +151,15 @@ describe('append-only records', () => {
     expect(await pushRecords(owner, 'pointsAdjustment', data)).toEqual(['accepted']);
   });
 
+  it('set the cost from a stock receipt that arrived before its item', async () => {
+    const item = buildItem({ costCents: 0 });
+    await pushRecords(owner, 'stockMove', { ...buildData('stockMove'), itemId: item.id });
+
+    await owner.addItems([item]);
+
+    expect(await owner.findItem(item.id)).toMatchObject({ stockQty: 6, costCents: 700 });
+  });
+
   it('set the weighted average cost on each stock receipt', async () => {
     const secondReceipt = { ...buildData('stockMove'), delta: 12, costCents: 1000 };
 
