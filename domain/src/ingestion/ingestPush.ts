@@ -28,8 +28,15 @@ export function parseRecords(rawRecords: readonly unknown[]): ParsedRecord[] {
   return rawRecords.map((raw) => ({ raw, record: syncRecordSchema.safeParse(raw).data ?? null }));
 }
 
+/** Any member may replay these: a cashier's device must learn that stock or points already include them. */
+function isStoredAdjustment({ state }: PushContext, { type, data }: SyncRecord): boolean {
+  if (type === 'stockMove') return state.stockMoves.has(data.id);
+  return type === 'pointsAdjustment' && state.pointsAdjustments.has(data.id);
+}
+
 function ingestRecord(context: PushContext, record: SyncRecord): IngestOutcome {
-  if (!canPushRecord(context.pusher.role, record)) return { code: 'forbidden' };
+  if (!canPushRecord(context.pusher.role, record) && !isStoredAdjustment(context, record))
+    return { code: 'forbidden' };
   if (context.state.foreignIds.has(record.data.id)) return { code: 'id_conflict' };
   switch (record.type) {
     case 'sale':
@@ -52,10 +59,20 @@ function ingestRecord(context: PushContext, record: SyncRecord): IngestOutcome {
   }
 }
 
+function serializeRejectedRecord(rawRecord: unknown, type: string, id: string | null): string {
+  const summary = { type, data: { id } };
+  try {
+    return JSON.stringify(RETAINED_RECORD_TYPES.includes(type) ? rawRecord : summary);
+  } catch {
+    // `JSON.parse` accepts any depth of nesting, but `JSON.stringify` overflows the call stack.
+    return JSON.stringify(summary);
+  }
+}
+
 function rejectRecord(context: PushContext, rawRecord: unknown, code: RejectionCode): PushResult {
   const { type, data } = readPartialRecord(rawRecord);
   const { id, number, grossCents, payments } = data;
-  const payload = JSON.stringify(RETAINED_RECORD_TYPES.includes(type) ? rawRecord : { type, data: { id } });
+  const payload = serializeRejectedRecord(rawRecord, type, id);
   const digest = context.sha256(payload);
   const deviceId = data.deviceId ?? context.deviceId;
   const sale =
