@@ -71,10 +71,11 @@ export const importHandlers = {
   async getImportProgress({ db, shopId }, { digest }) {
     const row = await db
       .selectFrom('imports')
-      .select('fraction')
+      .select(['fraction', 'isComplete'])
       .where('shopId', '=', shopId)
       .where('digest', '=', digest)
       .executeTakeFirst();
-    return { fraction: row?.fraction ?? 0 };
+    // A progress write can arrive after the commit.
+    return { fraction: row?.isComplete ? 1 : (row?.fraction ?? 0) };
   },
 } satisfies Partial<Handlers>;

@@ -1,90 +1,50 @@
-import {
-  ApiError,
-  assertImportSize,
-  HEADER_SEARCH_ROW_COUNT,
-  MAX_IMPORT_COLUMNS,
-  MAX_IMPORT_ROWS,
-  selectSheet,
-  type Cell,
-  type ImportKind,
-  type ImportRequest,
-  type Sheet,
-  type SheetRow,
-} from '@muselet/domain';
-import chardet from 'chardet';
-import iconv from 'iconv-lite';
-import Papa from 'papaparse';
-import { readWorkbook } from './readWorkbook';
+import { ApiError, assertImportSize, type ImportRequest, type Sheet } from '@muselet/domain';
+import { fork } from 'node:child_process';
+import pLimit from 'p-limit';
+import { isWorkbook, parseSheets } from './parseSheets';
+import type { ReaderRequest, ReaderResponse } from './readerProcess';
 
-const ZIP_SIGNATURE = 'PK\x03\x04';
-/** A comma comes last, since it is also the French decimal separator. */
-const DELIMITERS = ['\t', ';', '|', ','];
-/** One row more than the limit allows, so that the limit is reported. */
-const MAX_READ_ROWS = MAX_IMPORT_ROWS + HEADER_SEARCH_ROW_COUNT + 1;
+/** Text of this size is parsed much faster than a process starts. */
+const MAX_INLINE_TEXT_BYTES = 128 * 1024;
+const READER_MODULE = new URL('readerProcess.ts', import.meta.url);
+const READER_HEAP_MB = 512;
+const READER_TIMEOUT_MS = 60_000;
+const limitReaders = pLimit(2);
 
-function toCell(value: unknown): Cell {
-  if (typeof value === 'number') return value;
-  return value instanceof Date
-    ? value.toJSON()?.slice(0, 10)
-    : String(value ?? '')
-        .normalize()
-        .replace(/\r\n?/g, '\n')
-        .trim();
-}
-
-/** Returns no row if every cell is blank. */
-function toSheetRows(values: readonly unknown[], number: number): SheetRow[] {
-  const cells = values.slice(0, MAX_IMPORT_COLUMNS).map(toCell);
-  return cells.some((cell) => cell !== '') ? [{ number, cells }] : [];
-}
-
-function parseDelimitedText(
-  text: string,
-  delimiter: string,
-  maxRowCount: number,
-): { delimiter: string; rows: SheetRow[] } {
-  const rows: SheetRow[] = [];
-  let rowNumber = 0;
-  Papa.parse<string[]>(text, {
-    delimiter,
-    fastMode: false,
-    step({ data }, parser) {
-      rowNumber += 1;
-      rows.push(...toSheetRows(data, rowNumber));
-      if (rows.length >= maxRowCount) parser.abort();
-    },
+function runReaderProcess(request: ReaderRequest): Promise<Sheet[]> {
+  return new Promise((resolve, reject) => {
+    const reader = fork(READER_MODULE, {
+      cwd: new URL('.', READER_MODULE),
+      execArgv: ['--import', 'tsx', `--max-old-space-size=${READER_HEAP_MB}`],
+      serialization: 'advanced',
+      stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
+      timeout: READER_TIMEOUT_MS,
+    });
+    reader.once('message', (response: ReaderResponse) => {
+      if ('sheets' in response) resolve(response.sheets);
+      else reject(new ApiError(response.code, response.message));
+      reader.kill();
+    });
+    // Both the timeout and an exhausted heap end the process with a signal.
+    reader.once('exit', (exitCode, signal) =>
+      reject(
+        signal === null
+          ? new Error(`The reader process exited with code ${exitCode}`)
+          : new ApiError('file_too_large', 'The file needs too much memory or time to read'),
+      ),
+    );
+    reader.on('error', reject);
+    reader.send(request);
   });
-  return { delimiter, rows };
 }
 
-/** The delimiter is the one that reveals the most known headers. A generic guess fails on `Morgon;12,50;7,20`. */
-function readTextSheet(kind: ImportKind, bytes: Buffer): Sheet {
-  const encoding = chardet.detect(bytes) ?? '';
-  const text = iconv.encodingExists(encoding) ? iconv.decode(bytes, encoding) : null;
-  if (text === null || text.includes('\0'))
-    throw new ApiError('unreadable_file', 'The file is neither CSV text nor an XLSX workbook');
-
-  const samples = DELIMITERS.filter((delimiter) => text.includes(delimiter)).map((delimiter) =>
-    parseDelimitedText(text, delimiter, HEADER_SEARCH_ROW_COUNT),
-  );
-  return {
-    name: '',
-    isDelimited: true,
-    rows: parseDelimitedText(text, selectSheet(kind, samples)?.delimiter ?? ';', MAX_READ_ROWS).rows,
-  };
-}
-
-/** Reads a CSV or XLSX file. Its content decides which, not its name. */
+/**
+ * Reads a workbook or a large CSV file in a process with its own memory and time limits. Parsing 10 MB would block
+ * every register for seconds, and a tiny workbook can declare billions of cells.
+ */
 export async function readSheets({ kind, base64 }: ImportRequest): Promise<Sheet[]> {
   const bytes = Buffer.from(base64, 'base64');
   assertImportSize(bytes.length);
-  if (bytes.toString('latin1', 0, ZIP_SIGNATURE.length) !== ZIP_SIGNATURE)
-    return [readTextSheet(kind, bytes)];
-
-  const worksheets = await readWorkbook(bytes);
-  return worksheets.map(({ sheet, data }) => ({
-    name: sheet,
-    isDelimited: false,
-    rows: data.flatMap((values, index) => toSheetRows(values, index + 1)),
-  }));
+  if (!isWorkbook(bytes) && bytes.length <= MAX_INLINE_TEXT_BYTES) return parseSheets(kind, bytes);
+  return limitReaders(() => runReaderProcess({ kind, bytes }));
 }

@@ -28,10 +28,13 @@ const MILLILITRES_BY_FORMAT = new Map([
   ['jeroboam', 3000],
 ]);
 
+/** Drops the currency and the spaces or apostrophes between thousands. `12 50` keeps its space, and is no number. */
 function toCompactText(cell: Cell): string {
   return String(cell)
-    .replace(/[\s'’]|€|euros?|eur|ttc|ht/gi, '')
-    .replace('−', '-');
+    .replace(/€|euros?|eur/gi, '')
+    .replace(/[\s'’](?=\d{3}(?!\d))|^'/g, '')
+    .trim()
+    .replace(/^[-−]\s*/, '-');
 }
 
 function parseDecimal(text: string): number | null {
@@ -48,9 +51,14 @@ export function checkCellValue<Value>(
   return result.success ? { value: result.data } : { code };
 }
 
-/** Returns the price in hundredths of a cent. */
-export function parsePriceCell(cell: Cell): CellResult<number> {
-  const text = toCompactText(String(cell).replace(/(\d)\s?€\s?(\d)/, '$1,$2'));
+/** Returns the price in hundredths of a cent. The cell may repeat its column's `taxSuffix`, but not contradict it. */
+export function parsePriceCell(cell: Cell, taxSuffix: 'HT' | 'TTC'): CellResult<number> {
+  const text = toCompactText(
+    String(cell)
+      .toUpperCase()
+      .replace(taxSuffix, '')
+      .replace(/(\d)\s?€\s?(\d)/, '$1,$2'),
+  );
   if (typeof cell === 'string' && AMBIGUOUS_NUMBER.test(text)) return { code: 'ambiguous_number' };
   const euros = parseDecimal(text);
   if (euros === null || euros < 0 || euros * 100 > MAX_UNIT_PRICE_CENTS) return { code: 'invalid_price' };
@@ -70,8 +78,8 @@ export function parseIntegerCell(cell: Cell): CellResult<number> {
 
 /** Reads `20`, `20 %`, `TVA 5,5` or the `0.2` of a cell formatted as a percentage. */
 export function parseVatCell(cell: Cell): CellResult<VatRate> {
-  const text = toCompactText(cell).replace(/^(tva|vat)/i, '');
-  const number = parseDecimal(text.replace(/%$/, '')) ?? NaN;
+  const text = String(cell).replace(/^(tva|vat)\s*/i, '');
+  const number = parseDecimal(text.replace(/\s*%$/, '')) ?? NaN;
   const percent = number < 1 && !text.endsWith('%') ? number * 100 : number;
   return checkCellValue(vatRateSchema, toBasisPoints(percent) / 100, 'invalid_vat');
 }
@@ -93,8 +101,8 @@ export function parseVolumeCell(cell: Cell, header: string): CellResult<number |
     /^[a-z\s(-]*([\d.,][\d.,\s]*)(ml|cl|l|litres?|k?g)?[.)]?$/.exec(text) ?? [];
   const size = parseDecimal(toCompactText(sizeText));
   if (size === null) return { code: 'invalid_volume' };
-  // A deli item is sold by weight and has no volume.
-  if (cellUnit?.endsWith('g')) return { value: null };
+  // A deli item has a weight or a size of 0, and no volume.
+  if (size === 0 || cellUnit?.endsWith('g')) return { value: null };
 
   const unit = cellUnit ?? /\b(ml|cl|l|litres?)\W*$/.exec(foldText(header))?.[1] ?? inferVolumeUnit(size);
   if (unit === null || (unit === 'ml' && AMBIGUOUS_NUMBER.test(sizeText.trim())))

@@ -33,7 +33,7 @@ const ITEM_HEADERS: Record<ItemImportField, string> = {
   price:
     'price incl vat|prix vente ttc|prix ttc|pv ttc|pvttc|pu ttc|tarif ttc|prix public ttc|prix public|selling price incl vat|price inc vat|prix vente|selling price|sale price|retail price|price|prix|pv|tarif|default price|prix par defaut',
   priceExcludingVat:
-    'prix vente ht|pv ht|pvht|prix ht|pu ht|tarif ht|price excl vat|selling price excl vat|price ex vat|net price',
+    'prix vente ht|prix public ht|pv ht|pvht|prix ht|pu ht|tarif ht|price excl vat|selling price excl vat|price ex vat|price ht|net price',
   cost: 'cost excl vat|prix achat ht|pa ht|paht|achat ht|cout ht|cout achat ht|prix achat|cout achat|prix revient|cost price|purchase price|cost|cout|purchase cost|pa|achat',
   costIncludingVat: 'prix achat ttc|pa ttc|achat ttc|cout ttc|cost incl vat',
   vatRate: 'vat rate|taux tva|tva|vat|tax rate|taxe|tax',
@@ -79,7 +79,10 @@ const HEADERS_BY_KIND: Record<ImportKind, Partial<Record<ImportField, string>>> 
 
 /** Drops accents, case, punctuation, units, linking words, and the [shop name] that Loyverse appends. */
 export function normalizeHeader(header: Cell): string {
-  const text = foldText(String(header).slice(0, MAX_NAME_LENGTH)).replace(/\[.*\]|\./g, '');
+  const text = foldText(String(header).slice(0, MAX_NAME_LENGTH))
+    .replace(/hors.(taxes?|tva)/, 'ht')
+    .replace(/\./g, '')
+    .replace(/\[(?!\W*(ht|ttc|(ex|in)cl vat)\b).*\]/, '');
   return (text.match(/[a-z0-9]+/g) ?? []).filter((word) => !IGNORED_WORDS.has(word)).join(' ');
 }
 

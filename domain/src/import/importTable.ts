@@ -1,5 +1,6 @@
+import { ApiError } from '../api/errors';
 import { matchHeaders } from './headers';
-import type { ImportKind, Sheet, SheetRow } from './importTypes';
+import { MAX_IMPORT_ROWS, type ImportKind, type Sheet, type SheetRow } from './importTypes';
 
 /** Title rows may come before the header. */
 export const HEADER_SEARCH_ROW_COUNT = 30;
@@ -38,6 +39,8 @@ export function selectSheet<Candidate extends Pick<Sheet, 'rows'>>(
 
 export function buildImportTable(kind: ImportKind, sheet: Sheet): ImportTable {
   const { index } = findHeaderRow(kind, sheet.rows);
+  if (sheet.rows.length - (index + 1) > MAX_IMPORT_ROWS)
+    throw new ApiError('too_many_rows', `The file has more than ${MAX_IMPORT_ROWS} rows`);
   const headerCells = sheet.rows[index]?.cells;
   if (headerCells === undefined) {
     const columnCount = sheet.rows.reduce((count, { cells }) => Math.max(count, cells.length), 0);

@@ -59,6 +59,8 @@ export interface SheetRow {
   /** The row's number in the spreadsheet, from 1. */
   number: number;
   cells: Cell[];
+  /** A stray quotation mark in CSV text can merge the following cells and rows into one cell. */
+  hasInvalidQuotes?: boolean;
 }
 
 export interface Sheet {
@@ -104,7 +106,11 @@ const refusalSchema = z.object({
     'invalid_yes_no',
     'ambiguous_number',
     'rounded_barcode',
+    'rounded_number',
+    'formula_error',
     'unknown_price_list',
+    'invalid_quotes',
+    'total_row',
     'extra_cells',
     'duplicate_row',
     'several_matches',

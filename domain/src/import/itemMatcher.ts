@@ -1,17 +1,16 @@
 import { normalizeBarcode } from '../catalogue/barcode';
 import type { Item, ItemFields } from '../catalogue/item';
 import { toSearchWords } from '../catalogue/search';
-import { addToGroup, indexById } from '../common/collections';
-import { joinParts } from '../common/text';
 import type { ImportField } from './importTypes';
-import { RowReader } from './rowReader';
+import { KeyIndex } from './keyIndex';
+import type { RowReader } from './rowReader';
 
 const IDENTITY_COLUMNS = { producer: 'producer', vintage: 'vintage', volumeMl: 'volume' } as const;
 
 export interface ItemMatcher {
   /** Returns the items that a row may stand for: by id, else by barcode and vintage, else by name and description. */
   findMatches(reader: RowReader, fields: Partial<ItemFields>): Item[];
-  addItem(item: Item): void;
+  saveItem(item: Item): void;
 }
 
 function toKey(value: string | number | null | undefined): string {
@@ -33,36 +32,29 @@ export function createItemMatcher(
   );
   const getIdentityKey = (fields: Partial<ItemFields>): string =>
     [fields.name, ...identityFields.map((field) => fields[field])].map(toKey).join('|');
-  const getBarcodeKey = (barcode: string, vintage: number | null | undefined): string =>
-    joinParts([normalizeBarcode(barcode), identityFields.includes('vintage') && vintage]);
-
-  const itemsById = indexById(items);
-  const itemsByIdentity = new Map<string, Item[]>();
-  const itemsByBarcode = new Map<string, Item[]>();
-  const itemsWithoutBarcode = new Map<string, Item[]>();
-
-  function addItem(item: Item): void {
-    const identityKey = getIdentityKey(item);
-    addToGroup(itemsByIdentity, identityKey, item);
-    if (item.barcode === null) addToGroup(itemsWithoutBarcode, identityKey, item);
-    else addToGroup(itemsByBarcode, getBarcodeKey(item.barcode, item.vintage), item);
-  }
-  items.forEach(addItem);
+  const getBarcodeKey = ({ barcode, vintage }: Partial<ItemFields>): string =>
+    `#${normalizeBarcode(barcode ?? '')}|${identityFields.includes('vintage') ? toKey(vintage) : ''}`;
+  const index = new KeyIndex(items, (item) => {
+    const [identityKey, barcodeKey] = [getIdentityKey(item), getBarcodeKey(item)];
+    return [identityKey, barcodeKey, identityKey + barcodeKey];
+  });
 
   return {
-    addItem,
+    saveItem: (item) => index.saveEntry(item),
     findMatches(reader, fields) {
-      const itemWithId = itemsById.get(reader.getText('id'));
+      const itemWithId = index.findById(reader.getText('id'));
       if (itemWithId !== undefined) return [itemWithId];
       const identityKey = getIdentityKey(fields);
-      if (!fields.barcode) return itemsByIdentity.get(identityKey) ?? [];
+      if (!fields.barcode) return index.findByKey(identityKey);
+      const exactMatches = index.findByKey(identityKey + getBarcodeKey(fields));
+      if (exactMatches.length > 0) return exactMatches;
 
-      const sameBarcode = itemsByBarcode.get(getBarcodeKey(fields.barcode, fields.vintage));
-      if (sameBarcode === undefined) return itemsWithoutBarcode.get(identityKey) ?? [];
-      const sameIdentity = sameBarcode.filter((item) => getIdentityKey(item) === identityKey);
-      if (sameIdentity.length > 0) return sameIdentity;
       // Vintages can share a barcode and differ only by the year in their names.
-      return sameBarcode.filter((item) => !hasDifferentYears(item.name, fields.name ?? ''));
+      const sameBarcode = index
+        .findByKey(getBarcodeKey(fields))
+        .filter((item) => !hasDifferentYears(item.name, fields.name ?? ''));
+      if (sameBarcode.length > 0) return sameBarcode;
+      return index.findByKey(identityKey + getBarcodeKey({ ...fields, barcode: null }));
     },
   };
 }

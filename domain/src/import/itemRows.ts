@@ -9,12 +9,20 @@ import {
   parseVolumeCell,
   PRICE_UNITS_PER_CENT,
 } from './cellNumbers';
-import { createTextParser, parseBarcodeCell, parseVintageCell, parseYesNoCell } from './cellValues';
+import {
+  createTextParser,
+  parseBarcodeCell,
+  parseVintageCell,
+  parseYesNoCell,
+  type CellParser,
+} from './cellValues';
 import { findItemType, findWineColor } from './itemKind';
 import { RowReader } from './rowReader';
 
 const OPEN_PRICE = /^(variable|libre|prix libre|open|open price)$/i;
 const { shape } = itemFieldsSchema;
+const parseGrossPrice: CellParser<number> = (cell) => parsePriceCell(cell, 'TTC');
+const parseNetPrice: CellParser<number> = (cell) => parsePriceCell(cell, 'HT');
 
 /** A row's values. A field whose cell is blank is absent, so that an update leaves it as it is. */
 export interface ItemRow {
@@ -41,12 +49,12 @@ export function readItemRow(reader: RowReader): ItemRow {
   };
   if ((fields.reorderLevel ?? 0) < 0) reader.refuseField('reorderLevel', 'invalid_count');
 
-  const price = hasOpenPrice ? undefined : reader.readValue('price', parsePriceCell);
+  const price = hasOpenPrice ? undefined : reader.readValue('price', parseGrossPrice);
   const priceExcludingVat =
-    hasOpenPrice || price !== undefined ? undefined : reader.readValue('priceExcludingVat', parsePriceCell);
-  const cost = reader.readValue('cost', parsePriceCell);
+    hasOpenPrice || price !== undefined ? undefined : reader.readValue('priceExcludingVat', parseNetPrice);
+  const cost = reader.readValue('cost', parseNetPrice);
   const costIncludingVat =
-    cost === undefined ? reader.readValue('costIncludingVat', parsePriceCell) : undefined;
+    cost === undefined ? reader.readValue('costIncludingVat', parseGrossPrice) : undefined;
   const statesPrice = hasOpenPrice || (price ?? priceExcludingVat) !== undefined;
   return {
     fields: omitUndefined({ ...fields, hasOpenPrice: statesPrice ? hasOpenPrice : undefined }),
@@ -76,8 +84,13 @@ export function inferItemKind(
   fields: Partial<ItemFields>,
   vatRate: VatRate,
 ): Pick<ItemFields, 'type' | 'wineColor'> {
-  const texts = [reader.getText('type'), reader.getText('category'), reader.getText('name')];
+  const labels = [reader.getText('type'), reader.getText('category')];
+  const name = reader.getText('name');
+  const labelledColor = fields.wineColor ?? findWineColor(labels);
   const type =
-    fields.type ?? (fields.wineColor ? 'wine' : (findItemType(texts) ?? (vatRate === 20 ? 'wine' : 'other')));
-  return { type, wineColor: type === 'wine' ? (fields.wineColor ?? findWineColor(texts) ?? null) : null };
+    findItemType(labels) ??
+    (labelledColor && 'wine') ??
+    findItemType([name]) ??
+    (vatRate === 20 ? 'wine' : 'other');
+  return { type, wineColor: type === 'wine' ? (labelledColor ?? findWineColor([name]) ?? null) : null };
 }

@@ -1,5 +1,5 @@
 import { groupBy } from '../common/collections';
-import { joinParts } from '../common/text';
+import { compactParts, joinParts } from '../common/text';
 import { matchHeaders, normalizeHeader } from './headers';
 import type { ImportTable } from './importTable';
 
@@ -26,17 +26,22 @@ export function flattenLoyverseTable(table: ImportTable): ImportTable {
   rowsByHandle.delete('');
 
   const rows = table.rows.map((row) => {
-    const firstCells = rowsByHandle.get(row.cells[handleColumn])?.[0]?.cells ?? [];
+    const optionValues = compactParts(
+      row.cells.filter((_cell, column) => OPTION_VALUE_HEADER.test(names[column] ?? '')),
+    );
+    // Only a variant inherits. A further row with no option lists a component of a composite item.
+    const firstCells =
+      optionValues.length === 0 ? [] : (rowsByHandle.get(row.cells[handleColumn])?.[0]?.cells ?? []);
     const cells = names.map((_name, column) => {
       const cell = row.cells[column] ?? '';
       return cell === '' && sharedColumns.includes(column) ? (firstCells[column] ?? '') : cell;
     });
-    const optionValues = cells.filter((_cell, column) => OPTION_VALUE_HEADER.test(names[column] ?? ''));
     cells[nameColumn] = joinParts([cells[nameColumn], ...optionValues], ' ');
     const rates = taxes
       .filter(({ column }) => /^[yo]$/i.test(String(cells[column])))
       .map(({ rate }) => `${rate}%`);
-    return { ...row, cells: taxes.length === 0 ? cells : [...cells, rates.join(' + ')] };
+    const vatCells = taxes.length === 0 ? [] : [rates.join(' + ')];
+    return { ...row, cells: [...cells, ...vatCells, ...row.cells.slice(names.length)] };
   });
   return { headers: taxes.length === 0 ? table.headers : [...table.headers, 'TVA'], rows };
 }

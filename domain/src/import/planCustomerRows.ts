@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { toSearchWords } from '../catalogue/search';
-import { addToGroup, indexById, omitUndefined, pickChangedFields } from '../common/collections';
+import { omitUndefined, pickChangedFields } from '../common/collections';
 import { compactParts, foldText, joinParts } from '../common/text';
 import {
   createBlankCustomer,
@@ -14,12 +14,17 @@ import { MAX_NAME_LENGTH } from '../limits';
 import type { PriceList } from '../pricing/priceList';
 import type { SyncRecord } from '../sync/records';
 import { parseIntegerCell, type CellResult } from './cellNumbers';
-import { createTextParser, parsePhoneCell, parseYesNoCell } from './cellValues';
+import {
+  createTextParser,
+  dropZeroFraction,
+  parseLegalIdCell,
+  parsePhoneCell,
+  parseYesNoCell,
+} from './cellValues';
 import type { Cell, ImportField } from './importTypes';
+import { KeyIndex } from './keyIndex';
 import { RowReader, type ImportContext, type RowPlan } from './rowReader';
 
-/** Keeps the work linear for a file in which thousands of rows share one name. */
-const MAX_COMPARED_NAMESAKES = 50;
 const { shape } = customerFieldsSchema;
 
 function readCustomerRow(reader: RowReader, priceLists: readonly PriceList[]): Partial<CustomerFields> {
@@ -38,7 +43,7 @@ function readCustomerRow(reader: RowReader, priceLists: readonly PriceList[]): P
   }
 
   const fullName = joinParts([reader.getText('firstName'), reader.getText('name')], ' ');
-  const town = joinParts([reader.getText('postalCode'), reader.getText('city')], ' ');
+  const town = joinParts([dropZeroFraction(reader.getText('postalCode')), reader.getText('city')], ' ');
   return omitUndefined({
     name: readJoined('name', shape.name, fullName),
     email: reader.readValue('email', createTextParser(shape.email)),
@@ -52,7 +57,7 @@ function readCustomerRow(reader: RowReader, priceLists: readonly PriceList[]): P
       shape.billingAddress,
       joinParts([reader.getText('billingAddress'), town], '\n'),
     ),
-    legalId: reader.readValue('legalId', createTextParser(shape.legalId)),
+    legalId: reader.readValue('legalId', parseLegalIdCell),
     vatNumber: reader.readValue('vatNumber', createTextParser(shape.vatNumber)),
   });
 }
@@ -83,31 +88,38 @@ export function createCustomerRowPlanner({
   memberId,
   createId,
 }: ImportContext): (reader: RowReader) => RowPlan {
-  const customersById = indexById(customers);
-  const customersByKey = new Map<string, Customer[]>();
+  const index = new KeyIndex<Customer>(customers, listIdentityKeys);
   const plannedIds = new Set<string>();
-  const indexCustomer = (customer: Customer): void =>
-    listIdentityKeys(customer).forEach((key) => addToGroup(customersByKey, key, customer));
-  customers.forEach(indexCustomer);
+  const unsubscribedEmails = new Set(
+    customers.filter(hasWithdrawnConsent).flatMap(({ email }) => email ?? []),
+  );
 
   function findMatches(reader: RowReader, fields: Partial<CustomerFields>): Customer[] {
-    const customerWithId = customersById.get(reader.getText('id'));
+    const customerWithId = index.findById(reader.getText('id'));
     if (customerWithId !== undefined) return [customerWithId];
     for (const key of listIdentityKeys(fields)) {
-      const matches = (customersByKey.get(key) ?? [])
-        .slice(0, MAX_COMPARED_NAMESAKES)
-        .filter((customer) => !hasConflictingContact(customer, fields));
+      const matches = index.findByKey(key).filter((customer) => !hasConflictingContact(customer, fields));
       if (matches.length > 0) return matches;
     }
     return [];
   }
 
+  /** An unsubscribe holds for the customer, and for any other customer with the same address. */
+  function isUnsubscribed(customer: Customer): boolean {
+    return (
+      hasWithdrawnConsent(customer) ||
+      (!customer.marketingConsent && unsubscribedEmails.has(customer.email ?? ''))
+    );
+  }
+
   function planUpdate(customer: Customer, fields: Partial<CustomerFields>): RowPlan {
     plannedIds.add(customer.id);
+    const { email = customer.email } = fields;
     const changes = pickChangedFields(
-      hasWithdrawnConsent(customer) ? { ...fields, marketingConsent: false } : fields,
+      isUnsubscribed({ ...customer, email }) ? { ...fields, marketingConsent: false } : fields,
       customer,
     );
+    index.saveEntry({ ...customer, ...changes });
     const edit = { ...changes, id: customer.id, updatedAt: now };
     return {
       isNew: false,
@@ -121,7 +133,7 @@ export function createCustomerRowPlanner({
     const blankCustomer = createBlankCustomer(edit, shop.id);
     if (blankCustomer === null) return reader.refuseField('name', 'required');
     plannedIds.add(edit.id);
-    indexCustomer({ ...blankCustomer, ...edit });
+    index.saveEntry({ ...blankCustomer, ...edit });
     const records: SyncRecord[] = [{ type: 'customer', data: edit }];
     if (points !== 0)
       records.push({
@@ -146,8 +158,9 @@ export function createCustomerRowPlanner({
     const keyField = fields.email ? 'email' : 'name';
     if (matches.length > 1) return reader.refuseField(keyField, 'several_matches');
     if (customer === undefined) return planCreation(reader, namedFields, points);
-    return plannedIds.has(customer.id)
-      ? reader.refuseField(keyField, 'duplicate_row')
-      : planUpdate(customer, fields);
+    if (plannedIds.has(customer.id)) return reader.refuseField(keyField, 'duplicate_row');
+    // A stored foreign number can look like a French one that has lost its leading 0.
+    const hasStoredPhone = reader.getText('phone') === customer.phone;
+    return planUpdate(customer, hasStoredPhone ? { ...fields, phone: customer.phone } : fields);
   };
 }

@@ -4,16 +4,11 @@ import { MAX_CUSTOMERS, MAX_ITEMS } from '../limits';
 import type { SyncRecord } from '../sync/records';
 import { matchHeaders } from './headers';
 import { buildImportTable, HEADER_SEARCH_ROW_COUNT, selectSheet, type ImportTable } from './importTable';
-import {
-  MAX_IMPORT_ROWS,
-  type ImportField,
-  type ImportPreview,
-  type ImportRequest,
-  type Sheet,
-} from './importTypes';
+import type { ImportField, ImportPreview, ImportRequest, Sheet } from './importTypes';
 import { flattenLoyverseTable } from './loyverse';
 import { createCustomerRowPlanner } from './planCustomerRows';
 import { createItemRowPlanner } from './planItemRows';
+import { findRowDefect } from './rowDefects';
 import { RowReader, type ImportContext } from './rowReader';
 
 const MAX_EXAMPLE_LENGTH = 60;
@@ -46,8 +41,6 @@ function readTable(
   const sheet = sheets.find(({ name }) => name === sheetName) ?? selectSheet(kind, sheets);
   if (sheet === undefined) throw new ApiError('empty_file', 'The file has no rows');
   const table = buildImportTable(kind, sheet);
-  if (table.rows.length > MAX_IMPORT_ROWS)
-    throw new ApiError('too_many_rows', `The file has more than ${MAX_IMPORT_ROWS} rows`);
   return { sheet, table: kind === 'items' ? flattenLoyverseTable(table) : table };
 }
 
@@ -70,13 +63,13 @@ export function planImport(
       ? createItemRowPlanner(context, mapping, wasImportedBefore)
       : createCustomerRowPlanner(context);
 
+  const fields = [...columnByField.keys()];
+  // In a CSV row with more cells than headers, the values may have shifted into the wrong columns.
+  const maxCellCount = sheet.isDelimited ? table.headers.length : Infinity;
   const rowPlans = table.rows.flatMap((row) => {
     const reader = new RowReader(row, table.headers, columnByField);
-    if ([...columnByField.keys()].every((field) => reader.getText(field) === '')) return [];
-    // In a CSV row with more cells than headers, the values may have shifted into the wrong columns.
-    const hasExtraCells =
-      sheet.isDelimited && row.cells.slice(table.headers.length).some((cell) => cell !== '');
-    return hasExtraCells ? reader.refuseField('name', 'extra_cells') : planRow(reader);
+    if (!row.hasInvalidQuotes && fields.every((field) => reader.getText(field) === '')) return [];
+    return findRowDefect(reader, fields, maxCellCount) ?? planRow(reader);
   });
   const accepted = rowPlans.filter((plan) => 'records' in plan);
   const newCount = accepted.filter((plan) => plan.isNew).length;

@@ -1,11 +1,24 @@
 import { createItem, type Item, type ItemFields } from '../catalogue/item';
-import { pickChangedFields } from '../common/collections';
+import { omitUndefined, pickChangedFields } from '../common/collections';
+import { foldText } from '../common/text';
 import { MAX_UNIT_PRICE_CENTS } from '../limits';
 import type { SyncRecord } from '../sync/records';
 import type { ImportField } from './importTypes';
 import { createItemMatcher } from './itemMatcher';
 import { inferItemKind, readItemRow, resolveRowPrices } from './itemRows';
 import { RowReader, type ImportContext, type RowPlan } from './rowReader';
+
+/** Returns the function that gives a category its known spelling, so that "ROSE" does not become a second "Rosé". */
+function createCategoryResolver(items: readonly Item[]): (category: string) => string {
+  const existingCategories = new Set(items.map((item) => item.category));
+  const spellings = new Map([...existingCategories].map((category) => [foldText(category), category]));
+  return (category) => {
+    if (existingCategories.has(category)) return category;
+    const spelling = spellings.get(foldText(category)) ?? category;
+    spellings.set(foldText(category), spelling);
+    return spelling;
+  };
+}
 
 /** Returns the function that plans each row of one file, in order. */
 export function createItemRowPlanner(
@@ -15,6 +28,7 @@ export function createItemRowPlanner(
 ): (reader: RowReader) => RowPlan {
   const { shop, now, memberId, createId } = context;
   const matcher = createItemMatcher(context.items, mapping);
+  const resolveCategory = createCategoryResolver(context.items);
   const plannedIds = new Set<string>();
 
   function planStockCount(item: Item, stockQty: number | undefined): SyncRecord[] {
@@ -27,7 +41,10 @@ export function createItemRowPlanner(
 
   function planUpdate(item: Item, fields: Partial<ItemFields>, stockQty: number | undefined): RowPlan {
     plannedIds.add(item.id);
-    const changes = pickChangedFields(fields, item);
+    // A colour column also describes beers and rums, but only a wine stores it.
+    const wineColor = (fields.type ?? item.type) === 'wine' ? fields.wineColor : undefined;
+    const changes = pickChangedFields<Partial<ItemFields>>(omitUndefined({ ...fields, wineColor }), item);
+    matcher.saveItem({ ...item, ...changes });
     const edits: SyncRecord[] =
       Object.keys(changes).length === 0
         ? []
@@ -62,8 +79,15 @@ export function createItemRowPlanner(
       return reader.refuseField(fields.name === undefined ? 'name' : priceField, 'required');
     }
     plannedIds.add(item.id);
-    matcher.addItem(item);
+    matcher.saveItem(item);
     return { isNew: true, records: [{ type: 'item', data: edit }, ...planStockCount(item, stockQty)] };
+  }
+
+  /** Makes a row that repeats only a refused row a duplicate too. Otherwise the next import would swap the two. */
+  function indexDuplicateRow(item: Item): void {
+    const id = createId();
+    plannedIds.add(id);
+    matcher.saveItem({ ...item, id });
   }
 
   return (reader) => {
@@ -73,11 +97,16 @@ export function createItemRowPlanner(
     const matches = matcher.findMatches(reader, row.fields);
     const [item] = matches;
     const keyField = row.fields.barcode ? 'barcode' : 'name';
+    const plannedItem = matches.find(({ id }) => plannedIds.has(id));
+    if (plannedItem !== undefined) {
+      indexDuplicateRow({ ...plannedItem, ...row.fields });
+      return reader.refuseField(keyField, 'duplicate_row');
+    }
     if (matches.length > 1) return reader.refuseField(keyField, 'several_matches');
-    if (item !== undefined && plannedIds.has(item.id)) return reader.refuseField(keyField, 'duplicate_row');
 
     const fields = {
       ...row.fields,
+      ...(row.fields.category !== undefined && { category: resolveCategory(row.fields.category) }),
       ...resolveRowPrices(row, row.fields.vatRate ?? item?.vatRate ?? shop.defaultVatRate),
     };
     if ((fields.basePriceCents ?? 0) > MAX_UNIT_PRICE_CENTS)

@@ -18,7 +18,7 @@ export class RowReader {
   refusal: Refusal | null = null;
 
   constructor(
-    private readonly row: SheetRow,
+    readonly row: SheetRow,
     private readonly headers: readonly string[],
     private readonly columnByField: ReadonlyMap<ImportField, number>,
   ) {}
