@@ -1,4 +1,11 @@
-import { HEALTH_NOTICE, html, renderCampaignBody, ROUTES, type CampaignFields } from '@muselet/domain';
+import {
+  HEALTH_NOTICE,
+  html,
+  renderCampaignBody,
+  renderCampaignText,
+  ROUTES,
+  type CampaignFields,
+} from '@muselet/domain';
 import type { ServerContext } from '../context';
 import type { MailMessage } from '../mail/mailer';
 import { renderMailLayout } from '../mail/mailLayout';
@@ -34,13 +41,14 @@ export function buildCampaignMessage(
   return {
     ...envelope,
     subject,
-    text: `${body}\n\n-- \n${HEALTH_NOTICE}.\n${reason}\n${unsubscribe}: ${unsubscribeUrl}\n`,
+    text: `${renderCampaignText(body)}\n\n-- \n${HEALTH_NOTICE}.\n${reason}\n${unsubscribe}\n${unsubscribeUrl}\n`,
     html: renderMailLayout({
       language,
       title: envelope.fromName,
       body: renderCampaignBody(body),
       footer: html`<p>${HEALTH_NOTICE}.</p>
-        <p>${reason} <a href="${unsubscribeUrl}" style="color: inherit">${unsubscribe}</a></p>`,
+        <p>${reason}</p>
+        <p><a href="${unsubscribeUrl}" style="color: inherit">${unsubscribe}</a></p>`,
     }),
     // RFC 8058 one-click unsubscription.
     headers: {

@@ -1,11 +1,16 @@
 import { sql } from 'kysely';
 import type { ServerContext } from '../context';
 import { getShopSender } from '../mail/shopMail';
-import { isPermanentSmtpFailure, isRecipientRefusal } from '../mail/smtpErrors';
+import { classifySmtpFailure } from '../mail/smtpErrors';
 import { buildCampaignMessage, buildUnsubscribeUrl } from './campaignMessage';
 
-/** With the queue's backoff, the last attempt comes about ten minutes after the first. */
-export const MAX_SEND_ATTEMPTS = 7;
+const MAX_ATTEMPTS_BY_FAILURE = {
+  // With the queue's backoff, the last attempt comes about ten minutes after the first.
+  temporary: 7,
+  // A retry goes to the back of the queue, so one refused message never holds up the other recipients.
+  message_refused: 2,
+  sender_refused: 1,
+};
 /** Longer than any SMTP exchange. An older claim belongs to a process that died. */
 export const CLAIM_TIMEOUT_MS = 3 * 60_000;
 
@@ -38,21 +43,25 @@ async function claimRecipient({ db, clock }: ServerContext, id: string): Promise
   return result.numUpdatedRows > 0n;
 }
 
-/** Releases the recipient. Rethrows `error` for a retry, or stops the campaign if retrying cannot help. */
+/** Skips a refused address. Otherwise releases the recipient, then rethrows `error` for a retry or stops the campaign. */
 async function handleSendFailure(
-  { db, log }: ServerContext,
+  context: ServerContext,
   recipient: { id: string; campaignId: string },
   attempt: number,
   error: unknown,
 ): Promise<void> {
+  const { db, log } = context;
+  const smtpFailure = classifySmtpFailure(error);
+  if (smtpFailure === 'recipient_refused') return finishRecipient(context, recipient.id, 'skipped');
+
   await db
     .updateTable('campaignRecipients')
     .set({ claimedAt: null })
     .where('id', '=', recipient.id)
     .execute();
-  if (!isPermanentSmtpFailure(error) && attempt < MAX_SEND_ATTEMPTS) throw error;
+  if (attempt < MAX_ATTEMPTS_BY_FAILURE[smtpFailure]) throw error;
   log.warn({ err: error, campaignId: recipient.campaignId }, 'A campaign failed');
-  const failure = isPermanentSmtpFailure(error) ? 'message_refused' : 'server_unreachable';
+  const failure = smtpFailure === 'temporary' ? 'server_unreachable' : 'message_refused';
   await db
     .updateTable('campaigns')
     .set({ status: 'failed', failure })
@@ -92,9 +101,7 @@ export async function sendCampaignMessage(
   try {
     await mailer.send(buildCampaignMessage(recipient, envelope));
   } catch (error) {
-    return isRecipientRefusal(error)
-      ? finishRecipient(context, id, 'skipped')
-      : handleSendFailure(context, recipient, attempt, error);
+    return handleSendFailure(context, recipient, attempt, error);
   }
   await finishRecipient(context, id, 'sent');
 }

@@ -1,7 +1,9 @@
 import { finishCustomerEdit, idSchema, mergeEdit, type Customer, type Language } from '@muselet/domain';
+import type { Selectable } from 'kysely';
 import type { ServerContext } from '../context';
 import { upsertRows } from '../db/bulkWrite';
 import type { Database } from '../db/database';
+import type { Tables } from '../db/tables';
 import type { Handlers } from '../http/handlerTypes';
 import { computeSha256 } from '../sha256';
 import { allocateShopRevision, runWithShopLock } from '../shops/shopQueries';
@@ -11,8 +13,8 @@ interface Subscription {
   shopId: string;
   shopName: string;
   language: Language;
+  customerId: string;
   email: string | null;
-  marketingConsent: boolean;
 }
 
 async function findSubscription(db: Database, token: string): Promise<Subscription | undefined> {
@@ -22,30 +24,37 @@ async function findSubscription(db: Database, token: string): Promise<Subscripti
     .innerJoin('campaigns', 'campaigns.id', 'campaignId')
     .innerJoin('customers', 'customers.id', 'customerId')
     .innerJoin('shops', 'shops.id', 'campaigns.shopId')
-    .select(['shops.id as shopId', 'shops.name as shopName', 'language', 'email', 'marketingConsent'])
+    .select(['shops.id as shopId', 'shops.name as shopName', 'language', 'customerId', 'email'])
     .where('unsubscribeToken', '=', token)
     .executeTakeFirst();
 }
 
-/** Applies to every customer of the shop with that address, since the person asked for no more mail there. */
-function withdrawConsent({ db, clock }: ServerContext, { shopId, email }: Subscription): Promise<void> {
-  return runWithShopLock({ db, shopId }, async (transaction, shop) => {
+/** Returns the recipient and every other customer of the shop with that address, if they still consent. */
+function listSubscribers(
+  db: Database,
+  { shopId, customerId, email }: Subscription,
+): Promise<Selectable<Tables['customers']>[]> {
+  return db
+    .selectFrom('customers')
+    .selectAll()
+    .where('shopId', '=', shopId)
+    .where((where) => where('id', '=', customerId).or('email', '=', email))
+    .where('marketingConsent', '=', true)
+    .execute();
+}
+
+function withdrawConsent({ db, clock }: ServerContext, subscription: Subscription): Promise<void> {
+  return runWithShopLock({ db, shopId: subscription.shopId }, async (transaction, shop) => {
     const now = clock.now().toISOString();
-    const rows = await transaction
-      .selectFrom('customers')
-      .selectAll()
-      .where('shopId', '=', shopId)
-      .where('email', '=', email)
-      .where('marketingConsent', '=', true)
-      .execute();
-    for (const { editHistory, ...customer } of rows) {
+    for (const { editHistory, ...customer } of await listSubscribers(transaction, subscription)) {
       const edit = { id: customer.id, updatedAt: now, marketingConsent: false };
       const { entity, history } = mergeEdit<Customer>({ entity: customer, history: editHistory }, edit, {
         now,
         sha256: computeSha256,
       });
       const row = {
-        ...finishCustomerEdit(customer, entity),
+        // A withdrawal applies even if another instance's clock dated the consent later than `now`.
+        ...finishCustomerEdit(customer, { ...entity, marketingConsent: false }),
         editHistory: history,
         revision: await allocateShopRevision(transaction, shop),
       };
@@ -58,7 +67,8 @@ export const unsubscribeHandlers = {
   async getUnsubscribePage({ db }, { token }) {
     const subscription = await findSubscription(db, token);
     if (subscription === undefined) return renderUnknownLinkPage();
-    return subscription.marketingConsent ? renderQuestionPage(subscription) : renderDonePage(subscription);
+    const subscribers = await listSubscribers(db, subscription);
+    return subscribers.length > 0 ? renderQuestionPage(subscription) : renderDonePage(subscription);
   },
 
   async unsubscribe(context, { token }) {

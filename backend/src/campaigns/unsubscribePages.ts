@@ -11,8 +11,8 @@ const TEXTS = {
     unknown: 'This link is not valid, or comes from a test message. To unsubscribe, reply to the email.',
   },
   fr: {
-    question: 'Ne plus recevoir nos e-mails ?',
-    explanation: 'Vous ne recevrez plus nos actualités ni nos offres. Vos points de fidélité sont conservés.',
+    question: 'Ne plus recevoir nos actualités\u00A0?',
+    explanation: 'Nous ne vous enverrons plus nos offres par e-mail. Vos points de fidélité sont conservés.',
     button: 'Me désinscrire',
     doneTitle: 'Désinscription enregistrée',
     done: 'Vous ne recevrez plus nos actualités ni nos offres. Pour vous réinscrire, demandez-le en boutique.',
@@ -21,7 +21,7 @@ const TEXTS = {
   },
 };
 
-const HEADING_STYLE = 'font: bold 22px Georgia, serif';
+const HEADING_STYLE = 'margin: 16px 0 0; font: bold 20px/1.3 Georgia, serif';
 const BUTTON_STYLE = `width: 100%; min-height: 52px; margin: 4px 0 12px; border: 0; border-radius: 12px; background: ${BRAND_COLOR}; color: #FFFFFF; font: inherit; font-weight: bold; cursor: pointer`;
 
 interface PageSubject {

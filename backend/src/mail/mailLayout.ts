@@ -17,11 +17,18 @@ export function renderMailLayout({ language, title, body, footer }: MailLayout):
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <title>${title}</title>
+        <style>
+          a {
+            color: ${BRAND_COLOR};
+          }
+        </style>
       </head>
       <body style="margin: 0; padding: 24px 16px; background: #F9FAFB; color: #1F2937">
-        <div style="max-width: 560px; margin: 0 auto; font: 16px/1.5 Helvetica, Arial, sans-serif">
+        <div
+          style="max-width: 560px; margin: 0 auto; font: 16px/1.5 Helvetica, Arial, sans-serif; word-break: break-word"
+        >
           <h1
-            style="margin: 0; padding: 20px 24px; border-radius: 12px 12px 0 0; background: ${BRAND_COLOR}; color: #FFFFFF; font: bold 24px Georgia, serif"
+            style="margin: 0; padding: 20px 24px; border-radius: 12px 12px 0 0; background: ${BRAND_COLOR}; color: #FFFFFF; font: bold 22px/1.25 Georgia, serif"
           >
             ${title}
           </h1>

@@ -5,7 +5,7 @@ import type { Database } from '../db/database';
 import { enqueueJobs } from '../jobs/jobQueue';
 import { getSaleDetail } from '../ledger/saleDetails';
 import { getShopSender } from '../mail/shopMail';
-import { isRecipientRefusal } from '../mail/smtpErrors';
+import { classifySmtpFailure } from '../mail/smtpErrors';
 
 export async function queueReceiptEmails(
   db: Database,
@@ -44,7 +44,7 @@ export async function sendReceiptEmail({ db, mailer, log }: ServerContext, id: s
       html: renderTicketHtml(ticket),
     });
   } catch (error) {
-    if (!isRecipientRefusal(error)) throw error;
+    if (classifySmtpFailure(error) !== 'recipient_refused') throw error;
     log.warn({ err: error, receiptEmailId: id }, 'The SMTP server refused the recipient of a receipt');
   }
   await db.updateTable('receiptEmails').set({ email: null }).where('id', '=', id).execute();
