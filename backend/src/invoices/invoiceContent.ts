@@ -7,11 +7,12 @@ import {
   formatMoney,
   formatPercent,
   getLineNetCents,
+  groupBy,
   groupVatByRate,
-  joinParts,
   listIdentityLines,
   PAYMENT_METHOD_LABELS,
   removePercent,
+  sumPayments,
   toLocalTime,
   type Invoice,
   type Language,
@@ -36,7 +37,7 @@ const ENGLISH_TEXTS = {
   paid: 'Paid in full on',
   refunded: 'Refunded on',
   terms:
-    'No discount for early payment. Late payment incurs interest at three times the legal rate and, for businesses, a fixed recovery fee of 40 €.',
+    'No discount for early payment. Late payment incurs interest at three times the legal rate and, for businesses, a fixed recovery fee of 40\u00A0€.',
   attachment: 'Please find this document attached:',
 };
 
@@ -59,7 +60,7 @@ const TEXTS: Record<Language, typeof ENGLISH_TEXTS> = {
     paid: 'Facture acquittée le',
     refunded: 'Remboursé le',
     terms:
-      'Pas d’escompte pour paiement anticipé. En cas de retard, pénalités de trois fois le taux d’intérêt légal et, pour les professionnels, indemnité forfaitaire de 40 € pour frais de recouvrement.',
+      'Pas d’escompte pour paiement anticipé. En cas de retard, pénalités de trois fois le taux d’intérêt légal et, pour les professionnels, indemnité forfaitaire de 40\u00A0€ pour frais de recouvrement.',
     attachment: 'Veuillez trouver ce document en pièce jointe :',
   },
 };
@@ -75,6 +76,8 @@ export interface InvoiceContent {
   lineRows: string[][];
   subtotalRows: string[][];
   totalRow: string[];
+  paymentHeading: string;
+  /** One for each payment method. */
   paymentLines: string[];
   terms: string;
   mailText: string;
@@ -129,15 +132,11 @@ export function buildInvoiceContent(invoice: Invoice, sale: Sale): InvoiceConten
       ]),
     ],
     totalRow: [texts.gross, formatAmount(sale.grossCents)],
-    paymentLines: [
-      `${isCreditNote ? texts.refunded : texts.paid} ${formatDay(sale.createdAt)}`,
-      joinParts(
-        sale.payments.map(
-          ({ method, amountCents }) =>
-            `${PAYMENT_METHOD_LABELS[language][method]} ${formatAmount(amountCents)}`,
-        ),
-      ),
-    ],
+    paymentHeading: `${isCreditNote ? texts.refunded : texts.paid} ${formatDay(sale.createdAt)}`,
+    paymentLines: [...groupBy(sale.payments, (payment) => payment.method)].map(
+      ([method, payments]) =>
+        `${PAYMENT_METHOD_LABELS[language][method]} ${formatAmount(sumPayments(payments))}`,
+    ),
     terms: isCreditNote ? '' : texts.terms,
     mailText: `${texts.attachment} ${title} (${formatAmount(sale.grossCents)}).`,
   };
