@@ -1,9 +1,13 @@
 import { z } from 'zod';
+import { parseVolumeCell } from '../import/cellNumbers';
 import { isBarcode, stripBarcodeSeparators } from './barcode';
 import { itemFieldsSchema } from './item';
 import { buildSearchKey, filterByBarcode, filterByQuery, toSearchWords, type Searchable } from './search';
 
 const MAX_PRODUCT_RESULTS = 20;
+/** Labels and the product base spell these in many ways, or leave them out: "Moët et Chandon", "Moët & Chandon". */
+const LINKING_WORDS = new Set(['et', 'and', 'de', 'du', 'des', 'd', 'le', 'la', 'les', 'l', 'the', 's']);
+const VOLUME = /\b(\d+(?:[.,]\d+)?) ?(ml|cl|l)(?![\w'’À-ÿ])/i;
 
 export const productSchema = itemFieldsSchema.pick({
   name: true,
@@ -22,30 +26,51 @@ export interface IndexedProduct extends Searchable {
   producerText: string;
 }
 
+interface ProductQuery {
+  words: string[];
+  volumeMl: number | null;
+}
+
+function listSignificantWords(text: string): string[] {
+  return toSearchWords(text)
+    .filter((word) => !LINKING_WORDS.has(word))
+    .map((word) => (word === 'st' ? 'saint' : word));
+}
+
 export function indexProduct(product: Product): IndexedProduct {
   return {
     product,
     searchKey: buildSearchKey(product),
-    nameText: toSearchWords(product.name).join(' '),
-    producerText: toSearchWords(product.producer ?? '').join(' '),
+    nameText: listSignificantWords(product.name).join(' '),
+    producerText: listSignificantWords(product.producer ?? '').join(' '),
   };
 }
 
-/** In order of weight: whole words, the whole name or brand, the same phrase, few other words, a complete record. */
+/** A volume such as `75cl` only affects the ranking, since many products have none. */
+function parseProductQuery(query: string): ProductQuery {
+  const volume = parseVolumeCell(VOLUME.exec(query)?.[0] ?? '', '');
+  return {
+    words: listSignificantWords(query.replace(VOLUME, '')),
+    volumeMl: 'value' in volume ? volume.value : null,
+  };
+}
+
+/** In order of weight: whole words, the volume, the whole name or brand, a complete record, the same phrase, brevity. */
 function scoreProduct(
   { product, searchKey, nameText, producerText }: IndexedProduct,
-  words: readonly string[],
-  phrase: string,
+  { words, volumeMl }: ProductQuery,
 ): number {
+  const phrase = words.join(' ');
   const paddedWords = `${searchKey.words} `;
   const wholeWordCount = words.filter((word) => paddedWords.includes(` ${word} `)).length;
   return (
     1000 * wholeWordCount +
-    200 * Number(nameText === phrase) +
+    400 * Number(volumeMl !== null && product.volumeMl === volumeMl) +
+    100 * Number(nameText === phrase) +
     100 * Number(producerText === phrase) +
     50 * Number(nameText.includes(phrase)) +
-    5 * Number(product.producer !== null) +
-    5 * Number(product.volumeMl !== null) -
+    80 * Number(product.producer !== null) +
+    50 * Number(product.volumeMl !== null) -
     searchKey.words.length
   );
 }
@@ -55,11 +80,10 @@ export function searchProducts(products: readonly IndexedProduct[], query: strin
   const barcode = stripBarcodeSeparators(query);
   if (isBarcode(barcode)) return filterByBarcode(products, barcode).map(({ product }) => product);
 
-  const words = toSearchWords(query);
-  if (words.length === 0) return [];
-  const phrase = words.join(' ');
-  return filterByQuery(products, query)
-    .map((entry) => ({ product: entry.product, score: scoreProduct(entry, words, phrase) }))
+  const productQuery = parseProductQuery(query);
+  if (productQuery.words.length === 0) return [];
+  return filterByQuery(products, productQuery.words.join(' '))
+    .map((entry) => ({ product: entry.product, score: scoreProduct(entry, productQuery) }))
     .sort((left, right) => right.score - left.score)
     .slice(0, MAX_PRODUCT_RESULTS)
     .map(({ product }) => product);

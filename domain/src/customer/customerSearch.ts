@@ -3,7 +3,7 @@ import { joinParts } from '../common/text';
 import type { CustomerFields } from './customer';
 import { normalizePhone } from './phone';
 
-const PHONE_QUERY = /^[\d\s().+-]{2,}$/;
+const PHONE_QUERY = /^[\s().+/-]*(\d[\s()./-]*)+$/;
 
 export function buildCustomerSearchKey({ name, company, email, phone }: CustomerFields): SearchKey {
   return {
@@ -12,12 +12,14 @@ export function buildCustomerSearchKey({ name, company, email, phone }: Customer
   };
 }
 
-/** A query made of digits and phone punctuation searches phone numbers. Any other searches names and emails. */
+/** Searches names, companies and emails. A query made of digits and phone punctuation also searches phone numbers. */
 export function filterCustomers<Entry extends Searchable>(
   entries: readonly Entry[],
   query: string,
 ): readonly Entry[] {
-  if (!PHONE_QUERY.test(query)) return filterByQuery(entries, query);
+  const wordMatches = filterByQuery(entries, query);
+  if (!PHONE_QUERY.test(query)) return wordMatches;
+  const matchedEntries = new Set(wordMatches);
   const digits = normalizePhone(query);
-  return entries.filter((entry) => entry.searchKey.digits.includes(digits));
+  return entries.filter((entry) => entry.searchKey.digits.includes(digits) || matchedEntries.has(entry));
 }
