@@ -63,6 +63,10 @@ export const en = {
     ambiguous_number:
       'This number can be read in two ways. Write it with no thousands separator, and give a volume its unit.',
     rounded_barcode: 'The spreadsheet rounded this barcode. Format the column as text and enter it again.',
+    rounded_number: 'The spreadsheet rounded this number. Format the column as text and enter it again.',
+    formula_error: 'The formula in this cell has no result. Correct it and save the file again.',
+    invalid_quotes: 'A misplaced quotation mark (") hides this row and may hide the next ones. Remove it.',
+    total_row: 'A row of totals is not imported',
     unknown_price_list: 'No price list has this name',
     extra_cells: 'This row has more cells than the header. A comma may have split a value.',
     duplicate_row: 'Repeats an earlier row of the file',
@@ -134,6 +138,11 @@ export const fr: typeof en = {
       'Ce nombre peut se lire de deux façons. Écrivez-le sans séparateur de milliers, et avec son unité pour une contenance.',
     rounded_barcode:
       'Le tableur a arrondi ce code-barres. Mettez la colonne au format texte et ressaisissez-le.',
+    rounded_number: 'Le tableur a arrondi ce numéro. Mettez la colonne au format texte et ressaisissez-le.',
+    formula_error:
+      'La formule de cette cellule n’a pas de résultat. Corrigez-la et réenregistrez le fichier.',
+    invalid_quotes: 'Un guillemet (") mal placé masque cette ligne et peut-être les suivantes. Retirez-le.',
+    total_row: 'Une ligne de total n’est pas importée',
     unknown_price_list: 'Aucun tarif ne porte ce nom',
     extra_cells: 'Cette ligne a plus de cellules que l’en-tête. Une virgule a peut-être coupé une valeur.',
     duplicate_row: 'Fait doublon avec une ligne précédente',
