@@ -23,10 +23,13 @@ export function SelectField<Value>({
   const { t } = useLocale();
   const [isWheelOpen, setIsWheelOpen] = useState(false);
   const isWheel = Platform.OS === 'ios';
+  const selectedLabel = options.find((option) => option.value === value)?.label;
 
   const picker = (
     <Picker
       aria-label={label}
+      // The native pickers ignore aria-label.
+      accessibilityLabel={label}
       mode="dropdown"
       selectedValue={String(value)}
       // The option is found by index, because a picker does not preserve the type of its values.
@@ -48,10 +51,11 @@ export function SelectField<Value>({
       {isWheel ? (
         <Touchable
           aria-label={label}
+          accessibilityValue={{ text: selectedLabel }}
           onPress={() => setIsWheelOpen(true)}
           style={[fieldStyles.frame, styles.opener]}
         >
-          <AppText isFlexible>{options.find((option) => option.value === value)?.label}</AppText>
+          <AppText isFlexible>{selectedLabel}</AppText>
           <Icon name="chevron-down" />
         </Touchable>
       ) : (
