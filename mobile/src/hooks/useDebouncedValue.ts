@@ -1,13 +1,14 @@
 import { useEffect, useState } from 'react';
 
-const DEBOUNCE_DELAY_MS = 200;
+/** Suits text that is sent to the server as it is typed. */
+const TYPING_DELAY_MS = 200;
 
-/** Follows `value` once it stops changing. For text that is sent to the server as it is typed. */
-export function useDebouncedValue<Value>(value: Value): Value {
+/** Follows `value` once it has not changed for `delayMs`. */
+export function useDebouncedValue<Value>(value: Value, delayMs = TYPING_DELAY_MS): Value {
   const [debouncedValue, setDebouncedValue] = useState(value);
   useEffect(() => {
-    const timer = setTimeout(() => setDebouncedValue(value), DEBOUNCE_DELAY_MS);
+    const timer = setTimeout(() => setDebouncedValue(value), delayMs);
     return () => clearTimeout(timer);
-  }, [value]);
+  }, [value, delayMs]);
   return debouncedValue;
 }

@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
+import { DoubleTapBlocker } from '../../components/payment/DoubleTapBlocker';
 import { OfflineBanner } from '../../components/shell/OfflineBanner';
 import { OverlayHost, ScreenBannerContext } from '../../components/ui';
 import { RegisterActionsProvider } from '../../context/RegisterActionsContext';
@@ -59,6 +60,7 @@ export default function ShopLayout(): ReactNode {
           <OverlayHost>
             <ShopStack />
           </OverlayHost>
+          <DoubleTapBlocker />
         </RegisterActionsProvider>
       </ScreenBannerContext>
     </ShopProvider>
