@@ -43,9 +43,11 @@ function LivePreview({ control }: { control: CampaignControl }): ReactNode {
 export function CampaignEditor({
   id,
   initialFields,
+  isSaved,
 }: {
   id: string;
   initialFields: CampaignFields;
+  isSaved?: boolean;
 }): ReactNode {
   const { t, format } = useLocale();
   const { api, profile } = useShopRuntime();
@@ -58,6 +60,19 @@ export function CampaignEditor({
   async function saveDraft(fields: CampaignFields): Promise<void> {
     await mutate('saveCampaign', { ...fields, id });
     showToast({ message: t('campaigns.draftSaved') });
+    liftGuard();
+    goBack();
+  }
+
+  async function deleteDraft(): Promise<void> {
+    const request = {
+      title: t('campaigns.deleteTitle'),
+      message: t('campaigns.deleteMessage'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    };
+    if (!(await requestConfirmation(request))) return;
+    await api.request('deleteCampaign', { id });
     liftGuard();
     goBack();
   }
@@ -104,6 +119,9 @@ export function CampaignEditor({
                 variant="tinted"
                 onPress={handleSubmit(sendTest)}
               />
+              {isSaved && (
+                <Button label={t('common.delete')} variant="plain" tone="danger" onPress={deleteDraft} />
+              )}
             </>
           }
         />

@@ -2,20 +2,16 @@ import type { Campaign } from '@muselet/domain';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useLocale } from '../../context/LocaleContext';
-import { useShopRuntime } from '../../context/ShopContext';
 import { useRouteMutation, useRouteQuery } from '../../hooks/useShopQuery';
-import { goBack } from '../../utils/navigation';
 import {
   AmountRow,
   AppText,
   Button,
   Card,
   Footer,
-  IconButton,
   Notice,
   ProgressBar,
   QueryContent,
-  requestConfirmation,
   Row,
   Screen,
   ScrollBody,
@@ -66,7 +62,6 @@ function CampaignProgress({ campaign }: { campaign: Campaign }): ReactNode {
 
 export function CampaignScreen(): ReactNode {
   const { t } = useLocale();
-  const { api } = useShopRuntime();
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useRouteQuery(
     'getCampaign',
@@ -77,39 +72,12 @@ export function CampaignScreen(): ReactNode {
     },
   );
 
-  async function deleteDraft(): Promise<void> {
-    if (
-      !(await requestConfirmation({
-        title: t('campaigns.deleteTitle'),
-        message: t('campaigns.deleteMessage'),
-        confirmLabel: t('common.delete'),
-        isDestructive: true,
-      }))
-    )
-      return;
-    await api.request('deleteCampaign', { id });
-    goBack();
-  }
-
   return (
-    <Screen
-      section="customers"
-      title={t('campaigns.campaign')}
-      actions={
-        query.data?.status === 'draft' && (
-          <IconButton
-            icon="trash-outline"
-            variant="header"
-            label={t('common.delete')}
-            onPress={deleteDraft}
-          />
-        )
-      }
-    >
+    <Screen section="customers" title={t('campaigns.campaign')}>
       <QueryContent query={query} skeleton="report">
         {(campaign) =>
           campaign.status === 'draft' ? (
-            <CampaignEditor id={id} initialFields={campaign} />
+            <CampaignEditor id={id} initialFields={campaign} isSaved />
           ) : (
             <CampaignProgress campaign={campaign} />
           )
