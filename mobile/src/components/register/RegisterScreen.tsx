@@ -1,6 +1,6 @@
 import { isPaymentStarted, joinParts } from '@muselet/domain';
 import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
-import { useCallback, useDeferredValue, useState, type ReactNode } from 'react';
+import { useCallback, useDeferredValue, useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useLocale } from '../../context/LocaleContext';
@@ -55,6 +55,20 @@ function useRegisterFocus(): void {
   );
 }
 
+/** The search text belongs to one cart, so the next customer starts on the whole grid. */
+function useCartQuery(): [string, (query: string) => void] {
+  const { orders } = useShopRuntime();
+  const [query, setQuery] = useState('');
+  useEffect(
+    () =>
+      orders.store.subscribe(({ cart }, previous) => {
+        if (cart.id !== previous.cart.id) setQuery('');
+      }),
+    [orders],
+  );
+  return [query, setQuery];
+}
+
 export function RegisterScreen(): ReactNode {
   const { t } = useLocale();
   const isTablet = useIsTablet();
@@ -63,7 +77,7 @@ export function RegisterScreen(): ReactNode {
     useShopRuntime().register.store,
     ({ assignment }) => assignment?.isRetired === false && assignment.name,
   );
-  const [query, setQuery] = useState('');
+  const [query, setQuery] = useCartQuery();
   useRegisterFocus();
 
   return (
