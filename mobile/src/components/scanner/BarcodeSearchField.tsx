@@ -1,6 +1,7 @@
 import { findTrailingBarcode } from '@muselet/domain';
-import type { ReactNode } from 'react';
-import { Keyboard } from 'react-native';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useRef, type ReactNode } from 'react';
+import { Keyboard, type TextInput } from 'react-native';
 import { useLocale } from '../../context/LocaleContext';
 import { IconButton, SearchField } from '../ui';
 
@@ -19,9 +20,20 @@ export function BarcodeSearchField({
   onOpenCamera,
 }: BarcodeSearchFieldProps): ReactNode {
   const { t } = useLocale();
+  const inputRef = useRef<TextInput>(null);
+  const hasScannedRef = useRef(false);
+
+  // A scanner types only into a focused field, and another screen, such as Payment, takes the focus away.
+  useFocusEffect(
+    useCallback(() => {
+      if (hasScannedRef.current) inputRef.current?.focus();
+      hasScannedRef.current = false;
+    }, []),
+  );
 
   function submitQuery(text: string): boolean {
     const barcode = findTrailingBarcode(text);
+    hasScannedRef.current = barcode !== null;
     if (barcode === null) Keyboard.dismiss();
     else onBarcode(barcode);
     return barcode !== null;
@@ -30,6 +42,7 @@ export function BarcodeSearchField({
   return (
     <>
       <SearchField
+        ref={inputRef}
         placeholder={t('items.searchPlaceholder')}
         query={query}
         onChange={onChange}
