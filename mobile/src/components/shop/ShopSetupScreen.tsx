@@ -5,7 +5,7 @@ import { useLocale } from '../../context/LocaleContext';
 import { useServices } from '../../context/ServicesContext';
 import { useSession } from '../../context/SessionContext';
 import { getDeviceTimeZone } from '../../utils/deviceTimeZone';
-import { IconButton, Screen } from '../ui';
+import { Banner, IconButton, Screen } from '../ui';
 import { ShopForm } from './ShopForm';
 
 export function ShopSetupScreen(): ReactNode {
@@ -43,6 +43,7 @@ export function ShopSetupScreen(): ReactNode {
         )
       }
     >
+      {isFirstShop && <Banner tone="neutral" icon="people-outline" message={t('shop.noMembership')} />}
       <ShopForm
         initialFields={initialFields}
         submitLabel={t('shop.create')}
