@@ -1,4 +1,5 @@
 import { computeChangeCents } from '@muselet/domain';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
@@ -6,7 +7,7 @@ import { COLORS, RADIUS, SHADOWS, SPACING } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
 import { useShopRuntime } from '../../context/ShopContext';
 import { ReceiptButtons } from '../sales/ReceiptButtons';
-import { AppText, Card, Column, Icon, IconButton, Row } from '../ui';
+import { AppText, Button, Card, Column, Icon, IconButton, Row } from '../ui';
 
 /** Shows the change of the sale just paid, with its receipt buttons, or `fallback` if there is none. */
 export function CompletedSaleCard({
@@ -50,6 +51,12 @@ export function CompletedSaleCard({
         />
       </Row>
       <ReceiptButtons key={sale.id} sale={sale} isFirstIssue />
+      <Button
+        label={t('register.openSale')}
+        variant="plain"
+        isCompact
+        onPress={() => router.navigate(`/sales/${sale.id}`)}
+      />
     </Card>
   );
 }

@@ -33,6 +33,7 @@ export const en = {
   deleteOrderTitle: 'Delete this order?',
   deleteOrderMessage: '{{name}} ({{amount}}) has not been paid. It cannot be brought back.',
   salePaid: 'Sale no. {{number}} paid',
+  openSale: 'Invoice or correct',
   dayStillOpen: '{{day}} has not been closed',
 };
 
@@ -72,5 +73,6 @@ export const fr: typeof en = {
   deleteOrderTitle: 'Supprimer cette commande ?',
   deleteOrderMessage: '{{name}} ({{amount}}) n’a pas été encaissée. Cette action est définitive.',
   salePaid: 'Vente n° {{number}} encaissée',
+  openSale: 'Facturer ou corriger',
   dayStillOpen: 'La journée du {{day}} n’est pas clôturée',
 };
