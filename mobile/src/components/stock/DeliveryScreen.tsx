@@ -1,10 +1,10 @@
 import { filterByQuery, sumBy, type Item } from '@muselet/domain';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { COLORS } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
-import { useShopRuntime } from '../../context/ShopContext';
+import { useIsOwner, useShopRuntime } from '../../context/ShopContext';
 import { useItem, useStockedItems } from '../../hooks/useCatalogue';
 import { useLoadedValue } from '../../hooks/useLoadedValue';
 import { loadStockDraft, type StockDraft } from '../../stores/stockDraft';
@@ -29,6 +29,7 @@ import { DiscardDraftButton, DraftSearch } from './DraftSearch';
 
 function DeliveryEditor({ draft }: { draft: StockDraft }): ReactNode {
   const { t, format } = useLocale();
+  const isOwner = useIsOwner();
   const items = useStockedItems();
   const { entriesByItemId } = useStore(draft.store);
   const [query, setQuery] = useState('');
@@ -94,7 +95,13 @@ function DeliveryEditor({ draft }: { draft: StockDraft }): ReactNode {
           getKey={(item) => item.id}
           renderRow={renderRow}
           scrollKey={query}
-          emptyState={<NoResults />}
+          emptyState={
+            <NoResults>
+              {isOwner && (
+                <Button label={t('items.create')} icon="add" onPress={() => router.navigate('/items/new')} />
+              )}
+            </NoResults>
+          }
         />
       )}
       {moves.length > 0 && (
