@@ -1,6 +1,7 @@
 import {
   ApiError,
   HEADER_SEARCH_ROW_COUNT,
+  MAX_IMPORT_BYTES,
   MAX_IMPORT_COLUMNS,
   MAX_IMPORT_ROWS,
   selectSheet,
@@ -9,14 +10,14 @@ import {
   type Sheet,
   type SheetRow,
 } from '@muselet/domain';
-import chardet from 'chardet';
 import iconv from 'iconv-lite';
+import { chardet } from 'jschardet';
 import Papa from 'papaparse';
 import { readWorkbook } from './readWorkbook';
 
 const ZIP_SIGNATURE = 'PK\x03\x04';
-/** The accepted encodings, strictest first. On a short file, chardet's own ranking can put ISO-8859-2 above them. */
-const ENCODINGS = ['UTF-16LE', 'UTF-16BE', 'UTF-8', 'windows-1252', 'ISO-8859-1'];
+/** What spreadsheets write in France. Among all encodings, a short file is often taken for another. */
+const ENCODINGS = ['utf-8', 'windows-1252', 'utf-16', 'utf-16le', 'utf-16be'];
 /** A comma comes last, since it is also the French decimal separator. */
 const DELIMITERS = ['\t', ';', '|', ','];
 const DELIMITER_SAMPLE_LENGTH = 65_536;
@@ -55,9 +56,8 @@ function parseDelimitedText(text: string, delimiter: string): SheetRow[] {
 }
 
 function decodeText(bytes: Buffer): string {
-  const matches = chardet.analyse(bytes);
-  const encoding = ENCODINGS.find((name) => matches.some((match) => match.name === name));
-  if (encoding === undefined) throw new Error(`its encoding is not one of ${ENCODINGS.join(', ')}`);
+  const { encoding } = chardet.detect(bytes, { includeEncodings: ENCODINGS, maxBytes: MAX_IMPORT_BYTES });
+  if (encoding === null) throw new Error(`its encoding is not one of ${ENCODINGS.join(', ')}`);
   return iconv.decode(bytes, encoding);
 }
 
