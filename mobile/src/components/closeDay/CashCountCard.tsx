@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { useLocale } from '../../context/LocaleContext';
 import { createAmountField } from '../../utils/formFields';
 import { ExpectedCashRows } from '../cash/CashDrawerScreen';
-import { AmountRow, Card, Chip, Notice, Row, TextField } from '../ui';
+import { CashMoveSheet } from '../cash/CashMoveSheet';
+import { AmountRow, Button, Card, Chip, Notice, Row, TextField } from '../ui';
 
 const DENOMINATIONS_CENTS = [50_000, 20_000, 10_000, 5000, 2000, 1000, 500, 200, 100, 50, 20, 10, 5, 2, 1];
 const MAX_PIECE_COUNT_DIGITS = 4;
@@ -50,6 +51,7 @@ interface CashCountCardProps {
 export function CashCountCard({ report, countedCents, onChange }: CashCountCardProps): ReactNode {
   const { t, format } = useLocale();
   const [input, setInput] = useState<CashCountInput>({ mode: 'total', totalText: '', pieceCounts: {} });
+  const [isEditingFloat, setIsEditingFloat] = useState(false);
 
   function updateInput(changes: Partial<CashCountInput>): void {
     const newInput = { ...input, ...changes };
@@ -60,6 +62,8 @@ export function CashCountCard({ report, countedCents, onChange }: CashCountCardP
   return (
     <Card title={t('closeDay.countTitle')} gap="md">
       <ExpectedCashRows report={report} />
+      <Button label={t('cash.setFloat')} variant="plain" isCompact onPress={() => setIsEditingFloat(true)} />
+      {isEditingFloat && <CashMoveSheet kind="float" onClose={() => setIsEditingFloat(false)} />}
       <Row role="radiogroup" aria-label={t('closeDay.countTitle')}>
         <Chip
           label={t('common.total')}
