@@ -8,7 +8,7 @@ import { useCart } from '../../hooks/useCart';
 import { AppText, Button, Column, CountBadge, Icon, Row, Touchable } from '../ui';
 import { CompletedSaleCard } from './CompletedSaleCard';
 
-function CartPill({ totals }: { totals: CartTotals }): ReactNode {
+function CartPill({ name, totals }: { name: string | null; totals: CartTotals }): ReactNode {
   const { t, format } = useLocale();
   const { openSheet, startPayment } = useRegisterActions();
   const total = format.money(totals.grossCents);
@@ -27,8 +27,8 @@ function CartPill({ totals }: { totals: CartTotals }): ReactNode {
           <CountBadge count={totals.unitCount} style={styles.count} />
         </View>
         <Column isFlexible>
-          <AppText variant="small" color={COLORS.onColorSecondary}>
-            {t('register.viewCart')}
+          <AppText variant="small" color={COLORS.onColorSecondary} numberOfLines={1}>
+            {name ?? t('register.viewCart')}
           </AppText>
           <AppText variant="amountStrong" color={COLORS.onColor} style={styles.total}>
             {total}
@@ -42,10 +42,14 @@ function CartPill({ totals }: { totals: CartTotals }): ReactNode {
 
 /** Floats over a phone's grid: the cart pill during a sale, and the change after it. */
 export function CartDock(): ReactNode {
-  const { totals } = useCart();
+  const { cart, totals } = useCart();
   return (
     <View style={styles.dock}>
-      {totals.unitCount > 0 ? <CartPill totals={totals} /> : <CompletedSaleCard isFloating />}
+      {totals.unitCount > 0 ? (
+        <CartPill name={cart.name} totals={totals} />
+      ) : (
+        <CompletedSaleCard isFloating />
+      )}
     </View>
   );
 }
