@@ -75,7 +75,7 @@ export const en = {
 };
 
 export const fr: typeof en = {
-  open: 'Importer un tableur',
+  open: 'Importer un fichier',
   titles: {
     items: 'Importer des articles',
     customers: 'Importer des clients',

@@ -74,7 +74,7 @@ export const fr: typeof en = {
     tasting: 'Dégustation',
   },
   unitCost: '{{amount}} l’unité',
-  unitCostLabel: 'Prix unitaire HT',
+  unitCostLabel: 'Prix HT par bouteille',
   countedQty: 'Quantité comptée',
   removedQty: 'Quantité à retirer',
   newStock: 'Nouveau stock',
