@@ -24,6 +24,9 @@ export const nativePhotoStorage: PhotoStorage = {
     return file.uri;
   },
   async remove(shopId, ids) {
-    for (const id of ids) new File(getDirectory(shopId), id + EXTENSION).delete();
+    for (const id of ids) {
+      const file = new File(getDirectory(shopId), id + EXTENSION);
+      if (file.exists) file.delete();
+    }
   },
 };

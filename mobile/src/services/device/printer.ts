@@ -8,7 +8,12 @@ const CANCELLED_ERROR_CODE = 'ERR_PRINT_INCOMPLETE';
 
 /** Returns the URI of a PDF in the cache directory. */
 export async function writeTicketPdf(ticket: Ticket): Promise<string> {
-  const { uri } = await printToFileAsync({ html: renderTicketHtml(ticket), ...getTicketPageSize(ticket) });
+  const { uri } = await printToFileAsync({
+    html: renderTicketHtml(ticket),
+    ...getTicketPageSize(ticket),
+    // Android would scale the text by the device's font size, and the ticket would overflow its page.
+    textZoom: 100,
+  });
   return uri;
 }
 
