@@ -48,6 +48,15 @@ describeContract((getBackend) => {
     expect((await owner.request('getDayReport', {})).rejectedSales).toMatchObject([{ number: 1 }]);
   });
 
+  it('stops listing a rejected sale once it is stored', async () => {
+    const sale = await owner.numberSale();
+    await owner.push([{ type: 'sale', data: { ...sale, grossCents: 1 } }]);
+
+    await owner.pushAll([{ type: 'sale', data: sale }]);
+
+    expect((await owner.request('getDayReport', {})).rejectedSales).toEqual([]);
+  });
+
   it('rejects a record whose id belongs to another shop', async () => {
     const otherOwner = await ShopClient.createShop(owner.backend);
 

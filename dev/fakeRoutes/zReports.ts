@@ -14,10 +14,20 @@ import {
   zReportSummarySchema,
   type LedgerReader,
   type OpenDay,
+  type RejectedSale,
 } from '@muselet/domain';
 import { randomUUID } from 'node:crypto';
 import type { FakeHandlers } from './handlerTypes';
 import { createDayRecords, markProfileChanged, requireRow, type ShopState } from './state';
+
+/** A rejection that used up another number stays listed. An `id_conflict` is a different sale with the same id. */
+function wasStoredLater({ code, saleId, number }: RejectedSale, sales: ShopState['sales']): boolean {
+  const stored = saleId === null ? undefined : sales.get(saleId);
+  if (stored === undefined || code === 'id_conflict') return false;
+  return (
+    code === 'number_taken' || code === 'number_not_reserved' || number === null || number === stored.number
+  );
+}
 
 export function buildOpenDay({
   shop,
@@ -35,9 +45,7 @@ export function buildOpenDay({
     previousZ,
     summary: summarizeSales([...sales.values()].slice(previousZ?.lastLedgerSequence ?? 0)),
     registers: [...registers.values()].sort((left, right) => left.name.localeCompare(right.name)),
-    rejectedSales: dayRecords.rejectedSales.filter(
-      ({ code, saleId }) => code === 'id_conflict' || saleId === null || !sales.has(saleId),
-    ),
+    rejectedSales: dayRecords.rejectedSales.filter((rejection) => !wasStoredLater(rejection, sales)),
   };
 }
 
