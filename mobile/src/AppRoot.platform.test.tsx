@@ -124,7 +124,9 @@ if (Platform.OS === 'ios')
       fireEvent(wheel, 'change', { nativeEvent: { newValue: '5.5', newIndex } });
       await pressButton('Done');
 
-      expect(screen.getByRole('button', { name: 'VAT rate' })).toHaveAccessibilityValue({ text: '5.5\u00A0%' });
+      expect(screen.getByRole('button', { name: 'VAT rate' })).toHaveAccessibilityValue({
+        text: '5.5\u00A0%',
+      });
     });
 
     it('keeps the calendar open while its month changes, until Done', async () => {
