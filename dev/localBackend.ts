@@ -1,4 +1,3 @@
-import type { Clock } from '@muselet/backend/context';
 import type { DatabaseConnection } from '@muselet/backend/db/database';
 import type { ServerOptions } from '@muselet/backend/server';
 import type { Api } from '@muselet/domain';
@@ -6,23 +5,9 @@ import { createHttpApi } from '@muselet/mobile/src/services/api/httpApi';
 import type { FastifyInstance } from 'fastify';
 import { buildDevServer } from './devServer';
 import { createFakeMailer, type FakeMailer } from './fakeMailer';
+import { ManualClock } from './manualClock';
 
-/** Follows the real time until it is set, then stands still. */
-export class ManualClock implements Clock {
-  private timeMs: number | null = null;
-
-  now(): Date {
-    return new Date(this.timeMs ?? Date.now());
-  }
-
-  setTime(timestamp: string | null): void {
-    this.timeMs = timestamp === null ? null : Date.parse(timestamp);
-  }
-
-  advanceTime(durationMs: number): void {
-    this.timeMs = this.now().getTime() + durationMs;
-  }
-}
+export { ManualClock };
 
 /** What a script or a test needs to use a backend, real or fake. */
 export interface Backend {
