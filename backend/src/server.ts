@@ -1,6 +1,5 @@
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
-import { MAX_PUSH_BYTES } from '@muselet/domain';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import type { Pool } from 'pg';
@@ -9,12 +8,14 @@ import { DEFAULT_SIGN_IN_LIMITS } from './auth/signInLimits';
 import { loadProductBase } from './catalogue/productBase';
 import type { ServerContext } from './context';
 import { handlers } from './handlers';
-import { registerErrorHandlers } from './http/errorHandlers';
+import { registerErrorHandlers, sendError } from './http/errorHandlers';
 import { enableGracefulShutdown } from './http/gracefulShutdown';
 import { LOG_SERIALIZERS } from './http/logging';
 import { registerRoutes } from './http/registerRoutes';
 import { registerJobRunner } from './jobs/jobRunner';
 
+/** The time to receive a request. It allows the largest import on a slow connection. */
+const REQUEST_TIMEOUT_MS = 5 * 60_000;
 const FORM_CONTENT_TYPES = ['application/x-www-form-urlencoded', 'multipart/form-data'];
 
 type RequiredOptions = Pick<
@@ -38,7 +39,8 @@ export async function buildServer({
   const server = Fastify({
     logger: { ...logger, serializers: LOG_SERIALIZERS },
     trustProxy: trustedProxies.length > 0 && trustedProxies,
-    bodyLimit: MAX_PUSH_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    frameworkErrors: sendError,
   });
   const context: ServerContext = {
     clock: { now: () => new Date() },

@@ -1,6 +1,7 @@
 import {
   documentSchema,
   getPathParameterNames,
+  MAX_PUSH_BYTES,
   ROUTES,
   type DocumentResponse,
   type RouteDefinition,
@@ -12,6 +13,8 @@ import { authorizeRequest } from '../auth/authorization';
 import type { ServerContext } from '../context';
 import type { Handlers } from './handlerTypes';
 
+const MAX_PUBLIC_BODY_BYTES = 64 * 1024;
+
 type UntypedHandler = (context: ServerContext, input: object) => Promise<unknown>;
 
 declare module 'fastify' {
@@ -21,7 +24,7 @@ declare module 'fastify' {
 }
 
 /** Splits the route's input schema into Fastify's path, query and body schemas. */
-function buildRequestSchema({ method, path, input }: RouteDefinition): FastifySchema {
+export function buildRequestSchema({ method, path, input }: RouteDefinition): FastifySchema {
   const parameterNames = getPathParameterNames(path);
   const entries = Object.entries(input.shape);
   const parameters = entries.filter(([name]) => parameterNames.includes(name));
@@ -62,7 +65,7 @@ export function registerRoutes(server: FastifyInstance, context: ServerContext, 
       method: route.method,
       url: route.path,
       schema,
-      bodyLimit: route.maxBodyBytes,
+      bodyLimit: route.maxBodyBytes ?? (route.access === 'public' ? MAX_PUBLIC_BODY_BYTES : MAX_PUSH_BYTES),
       config: { rateLimit: route.isRateLimitedByIp === true && ipRateLimit },
       // Authorization comes before the body is read, so a stranger's upload is never parsed.
       onRequest: async (request) => {

@@ -16,7 +16,7 @@ export interface RouteDefinition {
   /** Replaces the client's default timeout for a long-running route. */
   timeoutMs?: number;
   isRateLimitedByIp?: boolean;
-  /** Replaces the default limit, which is that of a push. */
+  /** Replaces the default limit: 64 kB for a public route, and that of a push for any other. */
   maxBodyBytes?: number;
 }
 
