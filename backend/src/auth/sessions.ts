@@ -40,18 +40,21 @@ export async function createSession(
 }
 
 /** Returns a new access token. The refresh token does not rotate, so a lost response cannot sign a register out. */
-export async function refreshSession(context: ServerContext, refreshToken: string): Promise<string> {
+export function refreshSession(context: ServerContext, refreshToken: string): Promise<string> {
   const now = context.clock.now().toISOString();
-  const session = await context.db
-    .updateTable('sessions')
-    .set({ expiresAt: addMilliseconds(now, SESSION_IDLE_TIMEOUT_MS) })
-    .where('refreshTokenHash', '=', computeSha256(refreshToken))
-    .where('expiresAt', '>', now)
-    .returning('id')
-    .executeTakeFirst();
-  if (session === undefined)
-    throw new ApiError('unauthorized', 'refreshToken is unknown, expired or revoked');
-  return issueAccessToken(context, session.id);
+  // The transaction holds the session's row lock, so a concurrent sign-out waits and then revokes the new token too.
+  return context.db.transaction().execute(async (transaction) => {
+    const session = await transaction
+      .updateTable('sessions')
+      .set({ expiresAt: addMilliseconds(now, SESSION_IDLE_TIMEOUT_MS) })
+      .where('refreshTokenHash', '=', computeSha256(refreshToken))
+      .where('expiresAt', '>', now)
+      .returning('id')
+      .executeTakeFirst();
+    if (session === undefined)
+      throw new ApiError('unauthorized', 'refreshToken is unknown, expired or revoked');
+    return issueAccessToken({ ...context, db: transaction }, session.id);
+  });
 }
 
 export async function revokeSession({ db }: ServerContext, refreshToken: string): Promise<void> {

@@ -44,8 +44,6 @@ function tryCode(
       .forUpdate()
       .executeTakeFirst();
     if (stored === undefined) return 'code_invalid';
-    if (stored.expiresAt <= clock.now().toISOString() || stored.failedTryCount >= MAX_FAILED_TRIES_PER_CODE)
-      return 'code_expired';
     if (!timingSafeEqual(Buffer.from(stored.codeHash), Buffer.from(codeHash))) {
       await transaction
         .updateTable('signInCodes')
@@ -54,6 +52,9 @@ function tryCode(
         .execute();
       return 'code_invalid';
     }
+    // Only the right code is reported as expired, so a wrong try does not reveal that the address requested one.
+    if (stored.expiresAt <= clock.now().toISOString() || stored.failedTryCount >= MAX_FAILED_TRIES_PER_CODE)
+      return 'code_expired';
     await transaction.deleteFrom('signInCodes').where('emailHash', '=', emailHash).execute();
     return 'valid';
   });
