@@ -4,6 +4,12 @@ import { getRelyingPartyId, listAllowedOrigins } from './relyingParty';
 
 const CHALLENGE_LIFETIME_MS = 5 * 60_000;
 
+export interface ChallengeExpectations {
+  expectedChallenge: string;
+  expectedOrigin: string[];
+  expectedRPID: string;
+}
+
 export function createPasskeyRefusal(reason: string): ApiError {
   return new ApiError('passkey_refused', `The passkey was refused: ${reason}`);
 }
@@ -28,7 +34,7 @@ export async function consumeChallenge(
   context: ServerContext,
   userId: string | null,
   challengeId: string,
-): Promise<{ expectedChallenge: string; expectedOrigin: string[]; expectedRPID: string }> {
+): Promise<ChallengeExpectations> {
   const row = await context.db
     .deleteFrom('passkeyChallenges')
     .where('id', '=', challengeId)

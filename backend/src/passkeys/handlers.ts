@@ -2,7 +2,6 @@ import {
   generateAuthenticationOptions,
   generateRegistrationOptions,
   verifyAuthenticationResponse,
-  verifyRegistrationResponse,
   type AuthenticationResponseJSON,
   type RegistrationResponseJSON,
 } from '@simplewebauthn/server';
@@ -12,9 +11,8 @@ import { canSignIn } from '../auth/users';
 import type { Handlers } from '../http/handlerTypes';
 import { consumeChallenge, createPasskeyRefusal, storeChallenge } from './challenges';
 import { getRelyingPartyId } from './relyingParty';
+import { SUPPORTED_ALGORITHM_IDS, verifyRegistration } from './verifyRegistration';
 
-/** ES256 and RS256, which every platform authenticator supports. */
-const SUPPORTED_ALGORITHM_IDS = [-7, -257];
 const credentialIdSchema = z.object({ id: z.base64url().max(2000) });
 
 /** The library throws on every malformed or mismatched credential. */
@@ -45,14 +43,14 @@ export const passkeyHandlers = {
   async finishPasskeyRegistration(context, { challengeId, credential, name }) {
     const { db, user, clock } = context;
     const expectations = await consumeChallenge(context, user.id, challengeId);
-    const { registrationInfo } = await verifyRegistrationResponse({
-      ...expectations,
-      response: credential as RegistrationResponseJSON,
-      supportedAlgorithmIDs: SUPPORTED_ALGORITHM_IDS,
-    }).catch(refuseCredential);
-    if (registrationInfo === undefined) throw createPasskeyRefusal('the attestation is invalid');
+    const {
+      id: credentialId,
+      publicKey,
+      counter,
+    } = await verifyRegistration(credential as RegistrationResponseJSON, expectations).catch(
+      refuseCredential,
+    );
 
-    const { id: credentialId, publicKey, counter } = registrationInfo.credential;
     await db
       .insertInto('passkeys')
       .values({
