@@ -3,8 +3,9 @@ import { consumeRateLimit } from '../auth/rateLimits';
 import { upsertUser } from '../auth/users';
 import type { Database } from '../db/database';
 import type { Handlers, ShopContext } from '../http/handlerTypes';
+import { sendMailNow } from '../mail/shopMail';
 import { MEMBER_COLUMNS, upsertMember } from '../shops/memberQueries';
-import { runWithShopLock, updateShopProfile } from '../shops/shopQueries';
+import { getShopRow, runWithShopLock, updateShopProfile } from '../shops/shopQueries';
 import { buildInvitationMessage } from './invitationMessage';
 
 /** Bounds the mail that one shop can send to arbitrary addresses. */
@@ -40,26 +41,22 @@ export const staffHandlers = {
     return { members: await listCurrentMembers(db, shopId) };
   },
 
+  // The message goes first, outside the lock: if it fails, the owner is told, nobody is added, and a retry works.
   async inviteMember(context, { email, role, language }) {
-    await consumeRateLimit(context, `invitations:${context.shopId}`, INVITATION_LIMIT);
-    const { member, shop } = await runWithShopLock(context, async (transaction, { id: shopId }) => {
-      assertNotYetMember(await listCurrentMembers(transaction, shopId), email);
-      return {
-        member: await upsertMember(transaction, {
-          shopId,
-          userId: await upsertUser(transaction, email),
-          email,
-          role,
-        }),
-        shop: await updateShopProfile(transaction, shopId),
-      };
-    });
-    context.runInBackground(
-      context.mailer.send(
-        buildInvitationMessage({ member, shopName: shop.name, inviter: context.member, language }),
-      ),
+    const { db, shopId, member: inviter } = context;
+    assertNotYetMember(await listCurrentMembers(db, shopId), email);
+    await consumeRateLimit(context, `invitations:${shopId}`, INVITATION_LIMIT);
+    const { name: shopName } = await getShopRow(db, shopId);
+    await sendMailNow(
+      context,
+      buildInvitationMessage({ member: { email, role }, shopName, inviter, language }),
     );
-    return member;
+
+    return runWithShopLock(context, async (transaction) => {
+      assertNotYetMember(await listCurrentMembers(transaction, shopId), email);
+      await updateShopProfile(transaction, shopId);
+      return upsertMember(transaction, { shopId, userId: await upsertUser(transaction, email), email, role });
+    });
   },
 
   updateMember: (context, { id, name, role }) => changeMember(context, id, role, { name, role }),

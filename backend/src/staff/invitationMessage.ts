@@ -3,7 +3,7 @@ import type { MailMessage } from '../mail/mailer';
 import { renderMailLayout } from '../mail/mailLayout';
 
 interface Invitation {
-  member: Member;
+  member: Pick<Member, 'email' | 'role'>;
   inviter: Member;
   shopName: string;
   language: Language;

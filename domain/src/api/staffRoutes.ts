@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { emailSchema } from '../common/fields';
 import { languageSchema } from '../common/language';
 import { memberSchema, roleSchema } from '../shop/member';
-import { emptyInputSchema, idInputSchema, type RouteTable } from './routeDefinition';
+import { emptyInputSchema, idInputSchema, MAIL_ROUTE_TIMEOUT_MS, type RouteTable } from './routeDefinition';
 
 export const staffRoutes = {
   listMembers: {
@@ -18,6 +18,7 @@ export const staffRoutes = {
     access: 'owner',
     input: z.object({ email: emailSchema, role: roleSchema, language: languageSchema.default('fr') }),
     output: memberSchema,
+    timeoutMs: MAIL_ROUTE_TIMEOUT_MS,
   },
   updateMember: {
     method: 'PUT',
