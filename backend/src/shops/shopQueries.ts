@@ -5,6 +5,9 @@ import type { Tables } from '../db/tables';
 
 export type ShopRow = Selectable<Tables['shops']>;
 
+/** Makes PostgreSQL end the transaction of an instance that freezes or loses its network while it holds a lock. */
+const SET_IDLE_TIMEOUT = sql`set_config('idle_in_transaction_session_timeout', '1min', true)`;
+
 export function toShop(row: ShopRow): Shop {
   const { id, defaultVatRate, footer, replyEmail, businessType, zCounter } = row;
   return { id, ...getShopIdentity(row), defaultVatRate, footer, replyEmail, businessType, zCounter };
@@ -23,9 +26,10 @@ export function runWithShopLock<Result>(
   write: (transaction: Database, shop: ShopRow) => Promise<Result>,
 ): Promise<Result> {
   return db.transaction().execute(async (transaction) => {
-    const shop = await transaction
+    const { idleTimeout, ...shop } = await transaction
       .selectFrom('shops')
       .selectAll()
+      .select(SET_IDLE_TIMEOUT.as('idleTimeout'))
       .where('id', '=', shopId)
       .forNoKeyUpdate()
       .executeTakeFirstOrThrow();
