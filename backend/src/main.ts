@@ -5,6 +5,13 @@ import { createSmtpMailer } from './mail/smtpMailer';
 import { runCommand } from './runCommand';
 import { buildServer } from './server';
 
+/** The listeners stay: when a whole process group is signalled, npm forwards a second copy of the signal. */
+function waitForStopSignal(): Promise<void> {
+  return new Promise((resolve) => {
+    for (const signal of ['SIGTERM', 'SIGINT']) process.on(signal, () => resolve());
+  });
+}
+
 runCommand(async () => {
   const config = readConfig(serverConfigSchema, process.env);
   const { db, pool } = await connectDatabase(config.DATABASE_URL);
@@ -27,11 +34,8 @@ runCommand(async () => {
     logger: { level: config.LOG_LEVEL },
   });
 
-  const shutDown = async (): Promise<void> => {
-    // `close` stops accepting connections and waits for the requests, messages and jobs in flight.
-    await server.close();
-    await db.destroy();
-  };
-  for (const signal of ['SIGTERM', 'SIGINT']) process.once(signal, () => runCommand(shutDown));
-  await server.listen({ port: config.PORT, host: config.HOST });
+  await Promise.all([server.listen({ port: config.PORT, host: config.HOST }), waitForStopSignal()]);
+  // `close` stops accepting connections and waits for the requests, messages and jobs in flight.
+  await server.close();
+  await db.destroy();
 });

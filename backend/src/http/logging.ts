@@ -1,6 +1,6 @@
 import type { FastifyError, FastifyRequest } from 'fastify';
 
-const EMAIL_PATTERN = /[^\s<>()"'=/]+@[^\s<>()"'/]+/g;
+const EMAIL_PATTERN = /[^\s<>()"=/]{1,254}@[^\s<>()"'/]+/g;
 
 /** SMTP and PostgreSQL errors quote the addresses involved. */
 export function redactEmails(text: string): string {
