@@ -20,7 +20,7 @@ function closeConnectionsOnShutdown(server: FastifyInstance): void {
         `Shutdown timed out after ${SHUTDOWN_TIMEOUT_MS} ms; closing ${sockets.size} connections`,
       );
       httpServer.closeAllConnections();
-    }, SHUTDOWN_TIMEOUT_MS).unref();
+    }, SHUTDOWN_TIMEOUT_MS);
     httpServer.once('close', () => clearTimeout(timeout));
     done();
   });
