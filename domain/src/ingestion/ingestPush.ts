@@ -25,7 +25,11 @@ export interface ParsedRecord {
 }
 
 export function parseRecords(rawRecords: readonly unknown[]): ParsedRecord[] {
-  return rawRecords.map((raw) => ({ raw, record: syncRecordSchema.safeParse(raw).data ?? null }));
+  // `validate` stops at the first problem. `safeParse` lists them all, which takes seconds for a malformed push.
+  return rawRecords.map((raw) => ({
+    raw,
+    record: syncRecordSchema.validate(raw) ? syncRecordSchema.parse(raw) : null,
+  }));
 }
 
 /** Any member may replay these: a cashier's device must learn that stock or points already include them. */
