@@ -17,7 +17,7 @@ beforeAll(() => {
 it('describes only the camera permission on iOS, in both languages', () => {
   const usageKeys = Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'));
 
-  expect(usageKeys).toEqual(['NSCameraUsageDescription']);
+  expect(usageKeys).toEqual(['NSCameraUsageDescription', 'NSPhotoLibraryUsageDescription']);
   expect(ios.infoPlist).toMatchObject(englishTexts.ios);
   expect(Object.keys(frenchTexts.ios)).toEqual(usageKeys);
 });

@@ -1,19 +1,35 @@
 import { usePathname } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShopRuntime } from '../../context/ShopContext';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { getLastPressPoint } from '../ui';
 
 const DOUBLE_TAP_TIMEOUT_MS = 300;
+const DOUBLE_TAP_RADIUS = 32;
+
+function BlockedArea(): ReactNode {
+  const [{ x, y }] = useState(getLastPressPoint);
+  return (
+    <View
+      collapsable={false}
+      style={[styles.area, { left: x - DOUBLE_TAP_RADIUS, top: y - DOUBLE_TAP_RADIUS }]}
+    />
+  );
+}
 
 /**
  * Each step of a payment puts another button under the finger: Cash replaces Pay, and a tile replaces Approved.
- * This absorbs the second tap of a double tap after Payment opens, changes or closes.
+ * This absorbs the second tap of a double tap after Payment opens, changes or closes. The rest of the screen stays ready.
  */
 export function DoubleTapBlocker(): ReactNode {
   const isPaying = usePathname() === '/payment';
   const paymentCart = useStore(useShopRuntime().orders.store, ({ cart }) => (isPaying ? cart : null));
   const isSettled = useDebouncedValue(paymentCart, DOUBLE_TAP_TIMEOUT_MS) === paymentCart;
-  return !isSettled && <View collapsable={false} style={StyleSheet.absoluteFill} />;
+  return !isSettled && <BlockedArea />;
 }
+
+const styles = StyleSheet.create({
+  area: { position: 'absolute', width: 2 * DOUBLE_TAP_RADIUS, height: 2 * DOUBLE_TAP_RADIUS },
+});
