@@ -14,7 +14,7 @@ beforeAll(() => {
   ({ ios, android } = JSON.parse(output)._internal.modResults);
 });
 
-it('describes only the camera permission on iOS, in both languages', () => {
+it('describes only the camera and photo permissions on iOS, in both languages', () => {
   const usageKeys = Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'));
 
   expect(usageKeys).toEqual(['NSCameraUsageDescription', 'NSPhotoLibraryUsageDescription']);
