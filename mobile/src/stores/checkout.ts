@@ -14,6 +14,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { AppError } from '../services/appError';
 import type { CardTerminal, ChargeOutcome, ChargeResult } from '../services/services';
 import type { Customers } from './customers';
+import type { DeviceRegister } from './deviceRegister';
 import type { Orders } from './orders';
 import type { RecordSale } from './saleRecorder';
 
@@ -40,6 +41,7 @@ interface CheckoutDependencies {
   orders: Orders;
   customers: Customers;
   profile: StoreApi<ShopProfile>;
+  register: DeviceRegister;
   recordSale: RecordSale;
   cardTerminal: CardTerminal;
   createId: () => string;
@@ -49,6 +51,7 @@ export function createCheckout({
   orders,
   customers,
   profile,
+  register,
   recordSale,
   cardTerminal,
   createId,
@@ -67,8 +70,10 @@ export function createCheckout({
   }
 
   async function completeIfPaid(cart: Cart): Promise<void> {
-    if (computeCartTotals(cart).dueCents === 0)
-      orders.finishSale(await recordSale(buildSale(cart, profile.getState().loyaltyRule, createId)));
+    if (computeCartTotals(cart).dueCents !== 0) return;
+    // The sale gets an id of its own, since a restored backup can hold a cart that has been sold since.
+    const draft = { ...buildSale(cart, profile.getState().loyaltyRule, createId), id: createId() };
+    orders.finishSale(await recordSale(draft, cart.id), cart.id);
   }
 
   async function settleCharge(cart: Cart, { outcome, externalRef }: ChargeResult): Promise<void> {
@@ -114,6 +119,8 @@ export function createCheckout({
       runAction(async (cart) => {
         const { dueCents } = computeCartTotals(cart);
         if (cart.pendingChargeCents !== null || dueCents === 0) return;
+        // Throws if the sale could not be numbered, before any money is taken.
+        register.getNextNumber();
         const payment = buildPayment(method, offeredCents, dueCents);
         const isFinal = payment.amountCents === dueCents;
         if (!isFinal && cart.payments.length + 1 >= MAX_SALE_PAYMENTS) throw new AppError('max_payments');

@@ -4,7 +4,6 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { AppError, ignoreError } from '../services/appError';
 import type { JsonStorage } from '../services/storage/jsonStorage';
 import type { Outbox } from '../services/sync/outbox';
-import { listSales } from '../services/sync/outboxQueries';
 import type { ServerClock } from '../services/sync/serverClock';
 
 export interface OrdersState {
@@ -27,7 +26,7 @@ export interface Orders {
   openCart(cart: Cart): Promise<void>;
   discardParkedCart(cartId: string): Promise<void>;
   /** Starts a new cart after `sale`, which must be in the outbox. */
-  finishSale(sale: Sale): void;
+  finishSale(sale: Sale, paidCartId: string): void;
   dismissCompletedSale(): void;
   /** Resolves once storage matches memory. */
   flush(): Promise<void>;
@@ -42,8 +41,8 @@ interface OrdersDependencies {
 
 function restoreState(storedCarts: Cart[], { outbox, clock, createId }: OrdersDependencies): OrdersState {
   // A cart whose sale is in the outbox was paid just before a crash.
-  const soldIds = new Set(listSales(outbox.store.getState().entries).map((sale) => sale.id));
-  const carts = storedCarts.filter(({ id }) => !soldIds.has(id));
+  const paidCartIds = new Set(outbox.store.getState().entries.map((entry) => entry.paidCartId));
+  const carts = storedCarts.filter(({ id }) => !paidCartIds.has(id));
   // A crash in the middle of `openCart` can leave two unparked carts. The second is parked.
   const cart =
     carts.find(isPaymentStarted) ?? carts.find(({ parkedAt }) => parkedAt === null) ?? createCart(createId());
@@ -114,8 +113,12 @@ export async function loadOrders(dependencies: OrdersDependencies): Promise<Orde
       store.setState(({ parkedCarts }) => ({ parkedCarts: parkedCarts.filter(({ id }) => id !== cartId) }));
       return flush();
     },
-    finishSale(sale) {
-      store.setState({ cart: createCart(createId()), completedSale: sale });
+    finishSale(sale, paidCartId) {
+      store.setState(({ cart, parkedCarts }) => ({
+        cart: cart.id === paidCartId ? createCart(createId()) : cart,
+        parkedCarts: cart.id === paidCartId ? parkedCarts : parkedCarts.filter(({ id }) => id !== paidCartId),
+        completedSale: sale,
+      }));
       flush().catch(ignoreError);
     },
     dismissCompletedSale: () => store.setState({ completedSale: null }),

@@ -14,7 +14,7 @@ import type { Customers } from './customers';
 import type { DeviceRegister } from './deviceRegister';
 
 /** Numbers a sale or a refund and stores it in the outbox with one write. */
-export type RecordSale = (draft: SaleDraft) => Promise<Sale>;
+export type RecordSale = (draft: SaleDraft, paidCartId?: string) => Promise<Sale>;
 
 interface RecorderDependencies {
   outbox: Outbox;
@@ -35,7 +35,7 @@ export function createSaleRecorder({
 }: RecorderDependencies): RecordSale {
   // The next number derives from the latest stored sale, so sales are recorded one at a time.
   const runSerially = pLimit(1);
-  return (draft) =>
+  return (draft, paidCartId) =>
     runSerially(async () => {
       const errorCode = validateSale(draft);
       if (errorCode !== null) throw new Error(`Sale ${draft.id} is invalid: ${errorCode}`);
@@ -52,7 +52,7 @@ export function createSaleRecorder({
           ...(customer && { pointsBalance: addSaleToBalance(customer, draft).points }),
         },
       };
-      await outbox.append({ type: 'sale', data: sale });
+      await outbox.append({ type: 'sale', data: sale }, paidCartId);
       return sale;
     });
 }

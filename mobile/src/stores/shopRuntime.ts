@@ -119,7 +119,7 @@ export async function loadShopRuntime(
     photos: createPhotos({ api, photoStorage, createId, shopId: shop.id, outbox, catalogue }),
     cartPricing: createCartPricing({ orders, customers, priceLists }),
     tileLayout: createTileLayout(catalogue, snapshots, orders),
-    checkout: createCheckout({ orders, customers, profile, recordSale, cardTerminal, createId }),
+    checkout: createCheckout({ orders, customers, profile, register, recordSale, cardTerminal, createId }),
     sync: createSyncScheduler(() => runSyncCycle(runtime), connectivity, clock),
   };
   return runtime;

@@ -20,6 +20,8 @@ const outboxEntrySchema = z.object({
   sequence: z.int(),
   // The server is the judge of a record's content, so a later release never drops what an earlier one stored.
   record: z.custom<OutboxRecord>((record) => recordEnvelopeSchema.safeParse(record).success),
+  /** For a sale, the cart that it paid. That cart is not restored after a crash. */
+  paidCartId: z.string().optional(),
   syncState: z.enum(['local', 'synced', 'error']),
   isOwnerOnly: z.boolean(),
   /** The server's revision once `synced`. */
@@ -43,7 +45,7 @@ export interface Outbox {
   /** How many stored values could not be read. They are left in storage. */
   unreadableCount: number;
   /** Stores `record` with one write, then adds it to memory. */
-  append(record: OutboxRecord): Promise<void>;
+  append(record: OutboxRecord, paidCartId?: string): Promise<void>;
   /** Stores each of `records`, then adds them to memory together. After a failed write, the earlier ones are kept. */
   appendAll(records: readonly OutboxRecord[]): Promise<void>;
   /** `results` are in the order of `entries`. */
@@ -66,11 +68,12 @@ export function isAheadOfRevision(entry: OutboxEntry, revision: number): boolean
   return entry.syncState === 'local' || (entry.revision !== null && entry.revision > revision);
 }
 
-function createEntry(sequence: number, record: OutboxRecord): OutboxEntry {
+function createEntry(sequence: number, record: OutboxRecord, paidCartId?: string): OutboxEntry {
   const isOwnerOnly = !canPushRecord('cashier', record);
   return {
     sequence,
     record,
+    paidCartId,
     syncState: 'local',
     isOwnerOnly,
     revision: null,
@@ -104,14 +107,15 @@ export async function loadOutbox(storage: JsonStorage, lastArchivedSequence: num
     }));
   }
 
-  function appendAll(records: readonly OutboxRecord[]): Promise<void> {
+  function appendAll(records: readonly OutboxRecord[], paidCartId?: string): Promise<void> {
     return runSerially(async () => {
       const changedEntries: OutboxEntry[] = [];
       try {
         for (const record of records) {
-          lastSequence += 1;
-          const entry = createEntry(lastSequence, record);
+          const entry = createEntry(lastSequence + 1, record, paidCartId);
           await storage.write(String(entry.sequence), entry);
+          // A write that rejects may still have landed. Its key is reused, so the retry replaces it.
+          lastSequence = entry.sequence;
           changedEntries.push(entry);
         }
       } finally {
@@ -130,7 +134,7 @@ export async function loadOutbox(storage: JsonStorage, lastArchivedSequence: num
   return {
     store,
     unreadableCount: keys.length - initialEntries.length,
-    append: (record) => appendAll([record]),
+    append: (record, paidCartId) => appendAll([record], paidCartId),
     appendAll,
     applyResults: (entries, results) =>
       replaceEntries(entries.map((entry, index) => applyResult(entry, results[index]))),
