@@ -1,10 +1,17 @@
-import { cartSchema, createCart, indexById, isPaymentStarted, type Cart, type Sale } from '@muselet/domain';
+import { cartSchema, createCart, idSchema, indexById, isPaymentStarted, type Cart, type Sale } from '@muselet/domain';
 import pLimit from 'p-limit';
+import type { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { AppError, ignoreError } from '../services/appError';
 import type { JsonStorage } from '../services/storage/jsonStorage';
 import type { Outbox } from '../services/sync/outbox';
 import type { ServerClock } from '../services/sync/serverClock';
+
+const storedCartSchema = cartSchema.extend({
+  /** The cart is restored only if this sale is in the outbox. */
+  requiredSaleId: idSchema.optional(),
+});
+type StoredCart = z.infer<typeof storedCartSchema>;
 
 export interface OrdersState {
   cart: Cart;
@@ -24,6 +31,8 @@ export interface Orders {
   parkCart(name: string | null): Promise<void>;
   /** Makes a parked or new `cart` the current one. The current cart is parked unless it is empty. */
   openCart(cart: Cart): Promise<void>;
+  /** Runs `recordRefund`, then opens `cart`. A crash leaves both the refund and the cart, or neither. */
+  openCartAfterRefund(cart: Cart, refundId: string, recordRefund: () => Promise<Sale>): Promise<void>;
   discardParkedCart(cartId: string): Promise<void>;
   /** Starts a new cart after `sale`, which must be in the outbox. */
   finishSale(sale: Sale, paidCartId: string): void;
@@ -39,10 +48,19 @@ interface OrdersDependencies {
   createId: () => string;
 }
 
-function restoreState(storedCarts: Cart[], { outbox, clock, createId }: OrdersDependencies): OrdersState {
-  // A cart whose sale is in the outbox was paid just before a crash.
-  const paidCartIds = new Set(outbox.store.getState().entries.map((entry) => entry.paidCartId));
-  const carts = storedCarts.filter(({ id }) => !paidCartIds.has(id));
+/** Leaves out a cart that was paid just before a crash, and one whose required sale was never stored. */
+function selectOpenCarts(storedCarts: StoredCart[], outbox: Outbox): Cart[] {
+  const { entries } = outbox.store.getState();
+  return storedCarts.flatMap((storedCart) => {
+    const { requiredSaleId, ...cart } = storedCart;
+    if (entries.some(({ paidCartId }) => paidCartId === cart.id)) return [];
+    if (requiredSaleId === undefined) return storedCart;
+    return entries.some(({ record }) => record.data.id === requiredSaleId) ? cart : [];
+  });
+}
+
+function restoreState(storedCarts: StoredCart[], { outbox, clock, createId }: OrdersDependencies): OrdersState {
+  const carts = selectOpenCarts(storedCarts, outbox);
   // A crash in the middle of `openCart` can leave two unparked carts. The second is parked.
   const cart =
     carts.find(isPaymentStarted) ?? carts.find(({ parkedAt }) => parkedAt === null) ?? createCart(createId());
@@ -57,12 +75,12 @@ export async function loadOrders(dependencies: OrdersDependencies): Promise<Orde
   const { storage, clock, createId } = dependencies;
   const values = await storage.readMany(await storage.listKeys());
   const storedCarts = indexById(
-    [...values.values()].flatMap((value) => cartSchema.safeParse(value).data ?? []),
+    [...values.values()].flatMap((value) => storedCartSchema.safeParse(value).data ?? []),
   );
   const store = createStore(() => restoreState([...storedCarts.values()], dependencies));
   const runSerially = pLimit(1);
 
-  async function writeCart(cart: Cart): Promise<void> {
+  async function writeCart(cart: StoredCart): Promise<void> {
     await storage.write(cart.id, cart);
     storedCarts.set(cart.id, cart);
   }
@@ -85,14 +103,13 @@ export async function loadOrders(dependencies: OrdersDependencies): Promise<Orde
     return cart;
   }
 
-  async function switchCart(nextCart: Cart, parkedName: string | null): Promise<void> {
+  function switchCart(nextCart: Cart, parkedName = store.getState().cart.name): void {
     const cart = getEditableCart();
     if (cart.id === nextCart.id) return;
     const parkedCarts = store.getState().parkedCarts.filter(({ id }) => id !== nextCart.id);
     if (cart.lines.length > 0)
       parkedCarts.push({ ...cart, name: parkedName, parkedAt: clock.getTimestamp() });
     store.setState({ cart: { ...nextCart, parkedAt: null }, parkedCarts, completedSale: null });
-    await flush();
   }
 
   return {
@@ -107,8 +124,24 @@ export async function loadOrders(dependencies: OrdersDependencies): Promise<Orde
         await writeCart(cart);
         store.setState({ cart });
       }),
-    parkCart: (name) => switchCart(createCart(createId()), name),
-    openCart: (cart) => switchCart(cart, store.getState().cart.name),
+    async parkCart(name) {
+      switchCart(createCart(createId()), name);
+      await flush();
+    },
+    async openCart(cart) {
+      switchCart(cart);
+      await flush();
+    },
+    async openCartAfterRefund(cart, refundId, recordRefund) {
+      await runSerially(async () => {
+        // Throws if the current cart could not be parked.
+        getEditableCart();
+        await writeCart({ ...cart, requiredSaleId: refundId });
+        await recordRefund();
+        switchCart(cart);
+      });
+      await flush().catch(ignoreError);
+    },
     discardParkedCart(cartId) {
       store.setState(({ parkedCarts }) => ({ parkedCarts: parkedCarts.filter(({ id }) => id !== cartId) }));
       return flush();

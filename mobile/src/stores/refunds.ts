@@ -1,6 +1,7 @@
 import {
   buildPaymentCorrection,
   buildRefund,
+  indexById,
   isRefund,
   type RefundRequest,
   type Sale,
@@ -9,20 +10,19 @@ import { AppError } from '../services/appError';
 import { fetchSale, type SaleView } from './saleHistory';
 import type { ShopRuntime } from './shopRuntime';
 
-/** Asks again what is refundable, since another register may have refunded `sale` after it was displayed. */
-async function assertUnchanged(runtime: ShopRuntime, sale: SaleView): Promise<void> {
-  const current = await fetchSale(runtime, sale.id);
-  if (current.refunds.length > sale.refunds.length) throw new AppError('sale_changed');
+/** Runs `refund` unless this or another register has refunded `sale` since it was displayed. */
+function runIfUnchanged<Result>(runtime: ShopRuntime, sale: SaleView, refund: () => Promise<Result>): Promise<Result> {
+  return runtime.queueRefund(async () => {
+    const { refunds } = await fetchSale(runtime, sale.id);
+    const displayedRefunds = indexById(sale.refunds);
+    if (refunds.some(({ id }) => !displayedRefunds.has(id))) throw new AppError('sale_changed');
+    return refund();
+  });
 }
 
-export async function refundSale(
-  runtime: ShopRuntime,
-  sale: SaleView,
-  request: RefundRequest,
-): Promise<Sale> {
-  await assertUnchanged(runtime, sale);
-  return runtime.recordSale(
-    buildRefund({ original: sale, refunds: sale.refunds }, request, runtime.createId),
+export function refundSale(runtime: ShopRuntime, sale: SaleView, request: RefundRequest): Promise<Sale> {
+  return runIfUnchanged(runtime, sale, () =>
+    runtime.recordSale(buildRefund({ original: sale, refunds: sale.refunds }, request, runtime.createId)),
   );
 }
 
@@ -35,16 +35,13 @@ export function canCorrectPayment(sale: SaleView): boolean {
 }
 
 /** Refunds all of `sale` and makes its lines the current cart. A cart in progress is parked. */
-export async function correctPayment(runtime: ShopRuntime, sale: SaleView): Promise<void> {
-  await assertUnchanged(runtime, sale);
-  // One number for the refund and one for the new sale.
-  runtime.register.getNextNumber(2);
-  const { byId } = runtime.catalogue.store.getState();
-  const { refund, cart } = buildPaymentCorrection(
-    sale,
-    (itemId) => byId.get(itemId)?.basePriceCents,
-    runtime.createId,
-  );
-  await runtime.recordSale(refund);
-  await runtime.orders.openCart(cart);
+export function correctPayment(runtime: ShopRuntime, sale: SaleView): Promise<void> {
+  const { register, catalogue, orders, recordSale, createId } = runtime;
+  return runIfUnchanged(runtime, sale, () => {
+    // One number for the refund and one for the new sale.
+    register.getNextNumber(2);
+    const { byId } = catalogue.store.getState();
+    const { refund, cart } = buildPaymentCorrection(sale, (id) => byId.get(id)?.basePriceCents, createId);
+    return orders.openCartAfterRefund(cart, refund.id, () => recordSale(refund));
+  });
 }

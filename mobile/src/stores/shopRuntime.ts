@@ -6,6 +6,7 @@ import {
   type PriceList,
   type ShopProfile,
 } from '@muselet/domain';
+import pLimit, { type Limit } from 'p-limit';
 import type { StoreApi } from 'zustand/vanilla';
 import type { CoreServices } from '../services/services';
 import { createJsonStorage, type JsonStorage } from '../services/storage/jsonStorage';
@@ -52,6 +53,8 @@ export interface ShopRuntime {
   orders: Orders;
   checkout: Checkout;
   recordSale: RecordSale;
+  /** Runs refunds one at a time, so that each sees the one before. */
+  queueRefund: Limit;
   puller: Puller;
   sync: SyncScheduler;
 }
@@ -112,6 +115,7 @@ export async function loadShopRuntime(
     snapshots,
     orders,
     recordSale,
+    queueRefund: pLimit(1),
     puller,
     shopStorage,
     customers,
