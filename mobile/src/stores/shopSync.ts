@@ -3,6 +3,7 @@ import { ignoreError } from '../services/appError';
 import { pushOutbox } from '../services/sync/pushOutbox';
 import type { Session } from './session';
 import type { ShopRuntime } from './shopRuntime';
+import { removeRecordedDraftEntries } from './stockDraft';
 
 export async function runSyncCycle(runtime: ShopRuntime): Promise<void> {
   const { profile, register, puller, orders, archive, outbox, snapshots, photos } = runtime;
@@ -15,8 +16,9 @@ export async function runSyncCycle(runtime: ShopRuntime): Promise<void> {
     ({ hasMore } = await puller.pullPage());
   }
   const { revision } = puller.cursor.getState();
-  // A paid cart must leave storage before its sale leaves the outbox, or a restart would restore it as unpaid.
+  // A cart or a draft entry must leave storage before its record leaves the outbox, or a restart would restore it.
   await orders.flush();
+  await removeRecordedDraftEntries(runtime);
   await archive.compactOutbox(outbox, revision);
   await snapshots.refreshStale(profile.getState().shop.zCounter).catch(ignoreError);
   photos.downloadMissing().catch(ignoreError);

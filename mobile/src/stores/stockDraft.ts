@@ -1,13 +1,17 @@
-import { stockMoveSchema } from '@muselet/domain';
+import { indexById, stockMoveSchema, type StockMove } from '@muselet/domain';
 import pLimit from 'p-limit';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { JsonStorage } from '../services/storage/jsonStorage';
 import { loadPersistedStore, type PersistedStore } from '../services/storage/persistedStore';
+import type { Outbox } from '../services/sync/outbox';
 import { buildStockMove } from './moves';
 import type { ShopRuntime } from './shopRuntime';
 
+const DRAFT_KINDS = ['delivery', 'count'] as const;
+
 const draftEntrySchema = z.object({
-  /** Complete from the start, id included, so that confirming twice after a crash records it once. */
+  /** Complete from the start, id included, so that an entry that was recorded before a crash is recognized. */
   move: stockMoveSchema,
   /** For a count, the stock when the item was first counted. Later sales then stay deducted. */
   expectedQty: z.int(),
@@ -54,9 +58,36 @@ export function buildCountEntry(
   };
 }
 
+function indexQueuedMoves(outbox: Outbox): Map<string, StockMove> {
+  const { entries } = outbox.store.getState();
+  return indexById(entries.flatMap(({ record }) => (record.type === 'stockMove' ? record.data : [])));
+}
+
+async function readDraftEntries(storage: JsonStorage): Promise<DraftEntry[]> {
+  const values = await storage.readMany(await storage.listKeys());
+  return [...values.values()].flatMap((value) => draftEntrySchema.safeParse(value).data ?? []);
+}
+
+/** Removes the stored entries whose move an interrupted confirmation has already put in the outbox. */
+export async function removeRecordedDraftEntries({ shopStorage, outbox }: ShopRuntime): Promise<void> {
+  const queuedMoves = indexQueuedMoves(outbox);
+  if (queuedMoves.size === 0) return;
+  for (const kind of DRAFT_KINDS) {
+    const storage = shopStorage.createScope(kind);
+    const recordedEntries = (await readDraftEntries(storage)).filter(({ move }) => queuedMoves.has(move.id));
+    await storage.remove(recordedEntries.map(({ move }) => move.itemId));
+  }
+}
+
+function indexUnrecordedEntries(entries: Iterable<DraftEntry>, outbox: Outbox): Map<string, DraftEntry> {
+  const queuedMoves = indexQueuedMoves(outbox);
+  const unrecordedEntries = [...entries].filter(({ move }) => !queuedMoves.has(move.id));
+  return new Map(unrecordedEntries.map((entry) => [entry.move.itemId, entry]));
+}
+
 export async function loadStockDraft(
   { shopStorage, outbox }: ShopRuntime,
-  kind: 'delivery' | 'count',
+  kind: (typeof DRAFT_KINDS)[number],
 ): Promise<StockDraft> {
   const storage = shopStorage.createScope(kind);
   const scope = await loadPersistedStore(
@@ -65,11 +96,9 @@ export async function loadStockDraft(
     z.object({ category: z.string().nullable() }),
     { category: null },
   );
-  const entries = [...(await storage.readMany(await storage.listKeys())).values()].flatMap(
-    (value) => draftEntrySchema.safeParse(value).data ?? [],
-  );
+  const entries = await readDraftEntries(storage);
   const store = createStore<{ entriesByItemId: ReadonlyMap<string, DraftEntry> }>(() => ({
-    entriesByItemId: new Map(entries.map((entry) => [entry.move.itemId, entry])),
+    entriesByItemId: indexUnrecordedEntries(entries, outbox),
   }));
   const runSerially = pLimit(1);
 
@@ -93,11 +122,13 @@ export async function loadStockDraft(
       }),
     confirm: () =>
       runSerially(async () => {
-        const queuedIds = new Set(outbox.store.getState().entries.map(({ record }) => record.data.id));
-        const moves = [...store.getState().entriesByItemId.values()]
-          .map(({ move }) => move)
-          .filter(({ id, delta }) => delta !== 0 && !queuedIds.has(id));
-        await outbox.appendAll(moves.map((data) => ({ type: 'stockMove', data })));
+        const draftEntries = [...store.getState().entriesByItemId.values()];
+        const moves = draftEntries.map(({ move }) => move).filter(({ delta }) => delta !== 0);
+        try {
+          await outbox.appendAll(moves.map((data) => ({ type: 'stockMove', data })));
+        } finally {
+          store.setState({ entriesByItemId: indexUnrecordedEntries(draftEntries, outbox) });
+        }
         await removeEntries();
       }),
     discard: () => runSerially(removeEntries),
