@@ -58,13 +58,17 @@ export function createCustomers(storage: JsonStorage, outbox: Outbox, shopId: st
   });
   return {
     ...collection,
-    /** Also drops the outbox's edits of a deleted customer. They hold personal data and would change nothing. */
+    /** Also drops the outbox's edits of a deleted customer and rejected emails to them. They hold personal data. */
     async applyPull(response) {
-      await collection.applyPull(response);
       const deletedIds = new Set(response.customers.filter(({ deleted }) => deleted).map(({ id }) => id));
-      const isObsolete = ({ record }: OutboxEntry): boolean =>
-        record.type !== 'sale' && getAffectedIds(record).some((id) => deletedIds.has(id));
+      const deletedEmails = new Set([...deletedIds].map((id) => collection.findCached(id)?.email));
+      const isObsolete = ({ record, syncState }: OutboxEntry): boolean =>
+        record.type === 'receiptEmail'
+          ? syncState === 'error' && deletedEmails.has(record.data.email)
+          : record.type !== 'sale' && getAffectedIds(record).some((id) => deletedIds.has(id));
+      // The outbox goes first, since the addresses are unknown once the cache is updated.
       await outbox.remove(outbox.store.getState().entries.filter(isObsolete));
+      await collection.applyPull(response);
     },
   };
 }

@@ -26,6 +26,8 @@ export interface CollectionRules<Entity, ListedField extends keyof Entity> {
 
 export interface EntityCollection<Entity, Listing> extends PullTarget {
   store: Omit<StoreApi<CollectionState<Entity, Listing>>, 'setState'>;
+  /** Returns the entity as the server last sent it. */
+  findCached(id: string): Entity | undefined;
 }
 
 /** Shows each entity as the server last sent it, plus this device's records that it does not include yet. */
@@ -89,7 +91,16 @@ export function createEntityCollection<
 
   return {
     store,
-    load: () => (loading ??= loadFromStorage()),
+    load() {
+      loading ??= loadFromStorage().catch((error: unknown) => {
+        loading = null;
+        throw error;
+      });
+      return loading;
+    },
+    hasUnreadableShards: () => cache?.hasUnreadableShards() ?? false,
+    removeUnreadableShards: async () => cache?.removeUnreadableShards(),
+    findCached: (id) => cache?.entitiesById.get(id),
     countCached: () => cache?.entitiesById.size ?? 0,
     async applyPull(response) {
       const entities = rules.readPull(response);

@@ -16,6 +16,9 @@ export interface EntityCache<Entity> {
   entitiesById: ReadonlyMap<string, Entity>;
   /** Writes to storage, then to `entitiesById`. Calls must not overlap. */
   save(entities: readonly Entity[]): Promise<void>;
+  hasUnreadableShards(): boolean;
+  /** Must run before the first `save`, which may reuse their keys. */
+  removeUnreadableShards(): Promise<void>;
   clear(): Promise<void>;
 }
 
@@ -30,7 +33,7 @@ function isShard(value: unknown): value is CachedEntity[] {
   );
 }
 
-/** Skips unreadable shards. The caller detects the loss from the number of entities. */
+/** Skips unreadable shards. */
 export async function loadEntityCache<Entity extends CachedEntity>(
   storage: JsonStorage,
   shardSize = DEFAULT_SHARD_SIZE,
@@ -38,6 +41,7 @@ export async function loadEntityCache<Entity extends CachedEntity>(
   const entitiesById = new Map<string, Entity>();
   const shardIndexById = new Map<string, number>();
   const shards = new Map<number, Entity[]>();
+  let unreadableKeys: string[] = [];
   let lastShardIndex = 0;
 
   function setShard(index: number, entities: Entity[]): void {
@@ -63,6 +67,7 @@ export async function loadEntityCache<Entity extends CachedEntity>(
 
   for (const [key, value] of await storage.readMany(await storage.listKeys())) {
     if (isShard(value)) setShard(Number(key), value as Entity[]);
+    else unreadableKeys.push(key);
   }
 
   return {
@@ -72,6 +77,11 @@ export async function loadEntityCache<Entity extends CachedEntity>(
         await storage.write(String(index), shard);
         setShard(index, shard);
       }
+    },
+    hasUnreadableShards: () => unreadableKeys.length > 0,
+    async removeUnreadableShards() {
+      await storage.remove(unreadableKeys);
+      unreadableKeys = [];
     },
     async clear() {
       await storage.remove(await storage.listKeys());

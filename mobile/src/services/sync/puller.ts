@@ -10,6 +10,8 @@ export type PullResponse = RouteOutput<'pullChanges'>;
 export interface PullTarget {
   load(): Promise<void>;
   countCached(): number;
+  hasUnreadableShards(): boolean;
+  removeUnreadableShards(): Promise<void>;
   applyPull(response: PullResponse): Promise<void>;
   clearCache(): Promise<void>;
 }
@@ -53,9 +55,17 @@ export async function loadPuller({
   // The stored profile may be damaged, or be that of the member who was signed in before.
   let needsProfile = true;
 
+  /** The readable rows stay, so that the register can sell while the download starts again. */
+  async function restartDownloadIfDamaged(): Promise<void> {
+    const damagedTargets = targets.filter((target) => target.hasUnreadableShards());
+    if (damagedTargets.length === 0 && countCached() >= cursor.getState().cachedCount) return;
+    await cursor.save(INITIAL_CURSOR);
+    for (const target of damagedTargets) await target.removeUnreadableShards();
+  }
+
   async function pullPage(): Promise<{ hasMore: boolean }> {
     await Promise.all(targets.map((target) => target.load()));
-    if (countCached() < cursor.getState().cachedCount) await cursor.save(INITIAL_CURSOR);
+    await restartDownloadIfDamaged();
 
     const { revision: since, isComplete } = cursor.getState();
     const response = await clock.calibrate(() =>
