@@ -2,6 +2,7 @@ import { getPhotoId, getPhotoUrl, hasErrorCode, photoSchema, type Photo } from '
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { ignoreError } from '../services/appError';
 import type { CoreServices } from '../services/services';
+import { throwStorageError } from '../services/storage/jsonStorage';
 import type { Outbox } from '../services/sync/outbox';
 import type { Catalogue } from './catalogue';
 
@@ -12,7 +13,6 @@ export interface Photos {
   addPhoto(base64: string): Promise<string>;
   /** Downloads the photos that the catalogue uses and the device lacks. Does nothing while a download runs. */
   downloadMissing(): Promise<void>;
-  clear(): Promise<void>;
 }
 
 interface PhotosDependencies extends Pick<CoreServices, 'api' | 'photoStorage' | 'createId'> {
@@ -40,7 +40,7 @@ export function createPhotos({
   }
 
   async function writePhoto(photo: Photo): Promise<void> {
-    addUris([[photo.id, await photoStorage.write(shopId, photo)]]);
+    addUris([[photo.id, await photoStorage.write(shopId, photo).catch(throwStorageError)]]);
   }
 
   /** Also deletes the files that no item uses any more. */
@@ -83,6 +83,5 @@ export function createPhotos({
         isDownloading = false;
       }
     },
-    clear: () => photoStorage.remove(shopId, [...store.getState().urisById.keys()]),
   };
 }

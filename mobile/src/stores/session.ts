@@ -14,6 +14,7 @@ import type { CoreServices } from '../services/services';
 import { loadDeviceId } from '../services/storage/deviceId';
 import { createJsonStorage } from '../services/storage/jsonStorage';
 import { loadPersistedStore, type PersistedStore } from '../services/storage/persistedStore';
+import { eraseShopCache } from '../services/storage/shopStorage';
 
 const REFRESH_TOKEN_KEY = 'refresh-token';
 
@@ -47,6 +48,7 @@ export interface Session {
   wasJustCreated(shopId: string): boolean;
   /** Null opens the Shop picker. */
   selectShop(shopId: string | null): Promise<void>;
+  /** Also erases the cache of each shop that the user has left. */
   refreshMemberships(): Promise<void>;
 }
 
@@ -130,8 +132,14 @@ export async function loadSession(services: CoreServices): Promise<Session> {
       return store.save({ activeShopId });
     },
     async refreshMemberships() {
+      const requestAuthorize = currentAuthorize;
       const { shops } = await api.request('listMyShops', {});
-      if (store.getState().isSignedIn) await store.save({ memberships: shops });
+      const { isSignedIn, memberships } = store.getState();
+      if (!isSignedIn || currentAuthorize !== requestAuthorize) return;
+      // The list is saved last, so that an interrupted erasure is repeated.
+      const shopIds = new Set(shops.map(({ shop }) => shop.id));
+      for (const { shop } of memberships) if (!shopIds.has(shop.id)) await eraseShopCache(services, shop.id);
+      await store.save({ memberships: shops });
     },
   };
 }

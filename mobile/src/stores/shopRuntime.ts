@@ -1,4 +1,5 @@
 import {
+  ApiError,
   DEFAULT_LOYALTY_RULE,
   shopProfileSchema,
   type Api,
@@ -9,8 +10,9 @@ import {
 import pLimit, { type Limit } from 'p-limit';
 import type { StoreApi } from 'zustand/vanilla';
 import type { CoreServices } from '../services/services';
-import { createJsonStorage, type JsonStorage } from '../services/storage/jsonStorage';
+import { createJsonStorage } from '../services/storage/jsonStorage';
 import { loadPersistedStore, type PersistedStore } from '../services/storage/persistedStore';
+import { createShopStorages, type ShopStorages } from '../services/storage/shopStorage';
 import { createLedgerArchive, type LedgerArchive } from '../services/sync/ledgerArchive';
 import { loadOutbox, type Outbox } from '../services/sync/outbox';
 import { loadPuller, type Puller } from '../services/sync/puller';
@@ -30,15 +32,12 @@ import { runSyncCycle } from './shopSync';
 import { createTileLayout, type TileLayout } from './tileLayout';
 
 /** Everything that the device holds for one shop. Switching shop creates another, so nothing is shared. */
-export interface ShopRuntime {
+export interface ShopRuntime extends ShopStorages {
   deviceId: string;
   /** Sends the session's credentials and the shop's id. */
   api: Api;
   clock: ServerClock;
   createId: () => string;
-  shopStorage: JsonStorage;
-  /** Everything but the outbox, the carts and the receipt numbers. It is erased when the member is removed. */
-  cacheStorage: JsonStorage;
   profile: PersistedStore<ShopProfile>;
   outbox: Outbox;
   archive: LedgerArchive;
@@ -59,6 +58,17 @@ export interface ShopRuntime {
   sync: SyncScheduler;
 }
 
+/** Discards a response that arrives after the shop was closed, since another runtime may own its storage by then. */
+function createShopApi(session: Session, shopId: string, isClosed: () => boolean): Api {
+  return {
+    async request(name, input) {
+      const response = await session.api.request(name, input, { shopId });
+      if (isClosed()) throw new ApiError('unreachable', `Shop ${shopId} was closed before ${name} returned`);
+      return response;
+    },
+  };
+}
+
 /** Reads the shop from storage. Needs no network. */
 export async function loadShopRuntime(
   services: CoreServices,
@@ -67,14 +77,12 @@ export async function loadShopRuntime(
 ): Promise<ShopRuntime> {
   const { createId, cardTerminal, connectivity, photoStorage } = services;
   const { deviceId } = session;
-  const api: Api = { request: (name, input) => session.api.request(name, input, { shopId: shop.id }) };
-  const deviceStorage = createJsonStorage(services.storage);
-  const shopStorage = deviceStorage.createScope(`shop:${shop.id}`);
-  const cacheStorage = shopStorage.createScope('cache');
+  const api = createShopApi(session, shop.id, () => runtime.sync.isStopped());
+  const { shopStorage, cacheStorage } = createShopStorages(services.storage, shop.id);
 
   const archive = createLedgerArchive(cacheStorage.createScope('archive'));
   const [clock, outbox, profile] = await Promise.all([
-    loadServerClock(services.clock, deviceStorage),
+    loadServerClock(services.clock, createJsonStorage(services.storage)),
     archive.getLastSequence().then((sequence) => loadOutbox(shopStorage.createScope('outbox'), sequence)),
     loadPersistedStore(cacheStorage, 'profile', shopProfileSchema, {
       shop,

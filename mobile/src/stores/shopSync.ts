@@ -24,18 +24,8 @@ export async function runSyncCycle(runtime: ShopRuntime): Promise<void> {
   photos.downloadMissing().catch(ignoreError);
 }
 
-/** Keeps `runtime` in sync until the returned function is called, or its member is removed from the shop. */
-export function startShopSync(
-  { outbox, orders, sync, cacheStorage, customers, photos }: ShopRuntime,
-  session: Session,
-): () => void {
-  async function leaveShop(): Promise<void> {
-    await session.refreshMemberships();
-    stop();
-    await cacheStorage.remove(await cacheStorage.listKeys());
-    await photos.clear();
-  }
-
+/** Keeps `runtime` in sync until the returned function is called. */
+export function startShopSync({ outbox, orders, sync, customers }: ShopRuntime, session: Session): () => void {
   // The Register is already on screen. A failure here is reported by the first pull, which loads them too.
   customers.load().catch(ignoreError);
 
@@ -48,12 +38,11 @@ export function startShopSync(
       if (parkedCarts.length !== previous.parkedCarts.length) void sync.syncNow();
     }),
     sync.store.subscribe(({ error }) => {
-      if (hasErrorCode(error, 'not_a_member')) leaveShop().catch(ignoreError);
+      if (hasErrorCode(error, 'not_a_member')) session.refreshMemberships().catch(ignoreError);
     }),
   ];
 
-  function stop(): void {
+  return () => {
     for (const unsubscribe of unsubscribers) unsubscribe();
-  }
-  return stop;
+  };
 }

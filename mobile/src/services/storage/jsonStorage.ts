@@ -22,7 +22,7 @@ function parseJson(text: string | null): unknown {
   }
 }
 
-function throwStorageError(cause: unknown): never {
+export function throwStorageError(cause: unknown): never {
   throw new AppError('storage_failed', { cause });
 }
 

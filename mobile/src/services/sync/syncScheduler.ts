@@ -24,6 +24,7 @@ export interface SyncScheduler {
   runExclusively<Result>(task: () => Promise<Result>): Promise<Result>;
   /** Syncs now, periodically and on reconnection, until the returned function is called. */
   start(): () => void;
+  isStopped(): boolean;
 }
 
 /** Exponential backoff with jitter. `random` is from 0 to 1. */
@@ -85,5 +86,5 @@ export function createSyncScheduler(
     };
   }
 
-  return { store, syncNow, runExclusively, start };
+  return { store, syncNow, runExclusively, start, isStopped: () => lifecycle === 'stopped' };
 }
