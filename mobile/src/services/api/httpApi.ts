@@ -12,6 +12,7 @@ import {
   type RouteOutput,
 } from '@muselet/domain';
 import axios, { type AxiosRequestConfig } from 'axios';
+import { z } from 'zod';
 
 const DEFAULT_TIMEOUT_MS = 15_000;
 
@@ -50,6 +51,13 @@ export function createDownloadError(status: number): ApiError {
   return new ApiError(codesByStatus[status] ?? 'internal_error', `The download failed with status ${status}`);
 }
 
+/** Checks the top-level fields only: validating every row of a pull would slow down the first download. */
+function isRouteOutput({ output }: RouteDefinition, data: unknown): boolean {
+  if (typeof data !== 'object' || data === null) return false;
+  const fields: Record<string, z.ZodType> = output instanceof z.ZodObject ? output.shape : {};
+  return Object.entries(fields).every(([name, field]) => name in data || field.safeParse(undefined).success);
+}
+
 export function createHttpApi(baseUrl: string): Api {
   const client = axios.create({ baseURL: baseUrl, validateStatus: null });
   return {
@@ -58,13 +66,14 @@ export function createHttpApi(baseUrl: string): Api {
       input: RouteInput<Name>,
       credentials: Credentials = {},
     ) {
+      const route: RouteDefinition = ROUTES[name];
       const { status, data } = await client
-        .request<unknown>({ ...buildRequest(ROUTES[name], input), headers: buildHeaders(credentials) })
+        .request<unknown>({ ...buildRequest(route, input), headers: buildHeaders(credentials) })
         .catch((error: Error) => {
           throw new ApiError('unreachable', `${name} got no response: ${error.message}`);
         });
-      if (status === 204) return undefined as RouteOutput<Name>;
-      if (status === 200 && typeof data === 'object') return data as RouteOutput<Name>;
+      if (status === 204 && route.output instanceof z.ZodVoid) return undefined as RouteOutput<Name>;
+      if (status === 200 && isRouteOutput(route, data)) return data as RouteOutput<Name>;
 
       const body = errorBodySchema.safeParse(data).data;
       // A captive portal or a proxy answered in place of the API.
