@@ -50,6 +50,8 @@ export interface Outbox {
   appendAll(records: readonly OutboxRecord[]): Promise<void>;
   /** `results` are in the order of `entries`. */
   applyResults(entries: readonly OutboxEntry[], results: readonly PushResult[]): Promise<void>;
+  /** True if the server has answered `forbidden` for `entry` since the outbox was loaded. */
+  wasForbidden(entry: OutboxEntry): boolean;
   acknowledgeRejected(): Promise<void>;
   requeueRejected(): Promise<void>;
   remove(entries: readonly OutboxEntry[]): Promise<void>;
@@ -95,6 +97,7 @@ export async function loadOutbox(storage: JsonStorage, lastArchivedSequence: num
   const initialEntries = await readEntries(storage, keys);
   const store = createStore<OutboxState>(() => ({ entries: initialEntries, changedEntries: [] }));
   const runSerially = pLimit(1);
+  const forbiddenSequences = new Set<number>();
   let lastSequence = keys.reduce((highest, key) => Math.max(highest, Number(key)), lastArchivedSequence);
 
   async function replaceEntries(changedEntries: readonly OutboxEntry[]): Promise<void> {
@@ -136,8 +139,13 @@ export async function loadOutbox(storage: JsonStorage, lastArchivedSequence: num
     unreadableCount: keys.length - initialEntries.length,
     append: (record, paidCartId) => appendAll([record], paidCartId),
     appendAll,
-    applyResults: (entries, results) =>
-      replaceEntries(entries.map((entry, index) => applyResult(entry, results[index]))),
+    async applyResults(entries, results) {
+      const answeredEntries = entries.map((entry, index) => applyResult(entry, results[index]));
+      await replaceEntries(answeredEntries);
+      for (const { sequence, syncState } of answeredEntries)
+        if (syncState === 'local') forbiddenSequences.add(sequence);
+    },
+    wasForbidden: ({ sequence }) => forbiddenSequences.has(sequence),
     acknowledgeRejected: () => updateRejected({ isAcknowledged: true }),
     requeueRejected: () => updateRejected({ syncState: 'local', rejectionCode: null }),
     async remove(removedEntries) {

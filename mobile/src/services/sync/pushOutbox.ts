@@ -24,18 +24,33 @@ function takeBatch(entries: readonly OutboxEntry[]): OutboxEntry[] {
   });
 }
 
+/**
+ * A cashier offers an owner's change of stock or points once. The server may have it already, from a push whose
+ * response was lost, and the device would otherwise count it twice.
+ */
+function mustWaitForOwner(entry: OutboxEntry, outbox: Outbox): boolean {
+  const changesBalance = entry.record.type === 'stockMove' || entry.record.type === 'pointsAdjustment';
+  return entry.isOwnerOnly && (!changesBalance || outbox.wasForbidden(entry));
+}
+
+/** The edits of one entity stay in order, so those behind one that waits for an owner wait too. */
+function listSendableEntries(outbox: Outbox, role: Role): OutboxEntry[] {
+  const localEntries = outbox.store.getState().entries.filter((entry) => entry.syncState === 'local');
+  if (role === 'owner') return localEntries;
+  const waitingIds = new Set<string>();
+  return localEntries.filter((entry) => {
+    if (mustWaitForOwner(entry, outbox)) waitingIds.add(entry.record.data.id);
+    return !waitingIds.has(entry.record.data.id);
+  });
+}
+
 /** Sends every record that `role` may send, oldest first. A register also reports its status, even with no record. */
 export async function pushOutbox({ api, outbox, register, orders, role }: PushDependencies): Promise<void> {
   let lastSentSequence = 0;
   let hasMore = true;
   while (hasMore) {
     const { entries } = outbox.store.getState();
-    const sendableEntries = entries.filter(
-      (entry) =>
-        entry.syncState === 'local' &&
-        entry.sequence > lastSentSequence &&
-        (role === 'owner' || !entry.isOwnerOnly),
-    );
+    const sendableEntries = listSendableEntries(outbox, role).filter(({ sequence }) => sequence > lastSentSequence);
     const batch = takeBatch(sendableEntries);
     const isRegister = register.store.getState().assignment !== null;
     if (batch.length === 0 && !isRegister) return;
