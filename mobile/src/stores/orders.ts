@@ -1,4 +1,12 @@
-import { cartSchema, createCart, idSchema, indexById, isPaymentStarted, type Cart, type Sale } from '@muselet/domain';
+import {
+  cartSchema,
+  createCart,
+  idSchema,
+  indexById,
+  isPaymentStarted,
+  type Cart,
+  type Sale,
+} from '@muselet/domain';
 import pLimit from 'p-limit';
 import type { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
@@ -59,7 +67,10 @@ function selectOpenCarts(storedCarts: StoredCart[], outbox: Outbox): Cart[] {
   });
 }
 
-function restoreState(storedCarts: StoredCart[], { outbox, clock, createId }: OrdersDependencies): OrdersState {
+function restoreState(
+  storedCarts: StoredCart[],
+  { outbox, clock, createId }: OrdersDependencies,
+): OrdersState {
   const carts = selectOpenCarts(storedCarts, outbox);
   // A crash in the middle of `openCart` can leave two unparked carts. The second is parked.
   const cart =

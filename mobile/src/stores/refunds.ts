@@ -11,7 +11,11 @@ import { fetchSale, type SaleView } from './saleHistory';
 import type { ShopRuntime } from './shopRuntime';
 
 /** Runs `refund` unless this or another register has refunded `sale` since it was displayed. */
-function runIfUnchanged<Result>(runtime: ShopRuntime, sale: SaleView, refund: () => Promise<Result>): Promise<Result> {
+function runIfUnchanged<Result>(
+  runtime: ShopRuntime,
+  sale: SaleView,
+  refund: () => Promise<Result>,
+): Promise<Result> {
   return runtime.queueRefund(async () => {
     const { refunds } = await fetchSale(runtime, sale.id);
     const displayedRefunds = indexById(sale.refunds);

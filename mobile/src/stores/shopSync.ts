@@ -25,7 +25,10 @@ export async function runSyncCycle(runtime: ShopRuntime): Promise<void> {
 }
 
 /** Keeps `runtime` in sync until the returned function is called. */
-export function startShopSync({ outbox, orders, sync, customers }: ShopRuntime, session: Session): () => void {
+export function startShopSync(
+  { outbox, orders, sync, customers }: ShopRuntime,
+  session: Session,
+): () => void {
   // The Register is already on screen. A failure here is reported by the first pull, which loads them too.
   customers.load().catch(ignoreError);
 

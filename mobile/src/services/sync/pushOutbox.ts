@@ -50,7 +50,9 @@ export async function pushOutbox({ api, outbox, register, orders, role }: PushDe
   let hasMore = true;
   while (hasMore) {
     const { entries } = outbox.store.getState();
-    const sendableEntries = listSendableEntries(outbox, role).filter(({ sequence }) => sequence > lastSentSequence);
+    const sendableEntries = listSendableEntries(outbox, role).filter(
+      ({ sequence }) => sequence > lastSentSequence,
+    );
     const batch = takeBatch(sendableEntries);
     const isRegister = register.store.getState().assignment !== null;
     if (batch.length === 0 && !isRegister) return;
