@@ -1,4 +1,3 @@
-import type { Api } from '@muselet/domain';
 import type { CoreServices } from '@muselet/mobile/src/services/services';
 import { getActiveMembership, loadSession, type Session } from '@muselet/mobile/src/stores/session';
 import { loadShopRuntime, type ShopRuntime } from '@muselet/mobile/src/stores/shopRuntime';

@@ -173,6 +173,18 @@ describe('checkout', () => {
     expect(device.cardTerminal.chargedAmountsCents).toEqual([]);
   });
 
+  it('does not restore a tender that was removed', async () => {
+    const { device } = await createUnpaidCart();
+    const { checkout } = device.runtime;
+    await checkout.takePayment('card', 1000);
+    await checkout.takePayment('cash', 400);
+
+    await checkout.removePayments([getOrders(device).cart.payments[0]]);
+    await device.restart();
+
+    expect(getOrders(device).cart.payments).toMatchObject([{ method: 'cash', amountCents: 400 }]);
+  });
+
   it('refuses to edit or park a cart that has a tender', async () => {
     const { device, item } = await createUnpaidCart();
     await device.runtime.checkout.takePayment('cash', 1000);

@@ -65,6 +65,20 @@ describe('the offline Day report', () => {
     expect(report).toMatchObject({ salesCount: 1, grossCents: 1200, expectedCashCents: 1700 });
   });
 
+  it('does not carry into the new day a closed sale whose push response was lost', async () => {
+    const { device, item, owner } = await createShopWithRegister(backend);
+    await sellItem(device, item);
+    await syncWithLostResponse(device);
+    await owner.closeDay();
+    await device.restart();
+    await fetchDayReport(device.runtime);
+    await disconnectDevice(device);
+
+    const { report } = await fetchDayReport(device.runtime);
+
+    expect(report).toMatchObject({ lastZNumber: 1, salesCount: 0, grossCents: 0 });
+  });
+
   it('starts a new day after a close on another device', async () => {
     const { device, item, owner } = await createSyncedSale();
     await owner.closeDay();

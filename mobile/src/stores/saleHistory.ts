@@ -13,7 +13,7 @@ import {
   type SaleDetail,
 } from '@muselet/domain';
 import { isAheadOfRevision, type OutboxEntry, type SyncState } from '../services/sync/outbox';
-import { listCashMoves, listSales } from '../services/sync/outboxQueries';
+import { countPendingLedgerEntries, listCashMoves, listSales } from '../services/sync/outboxQueries';
 import { isServerUnavailable } from '../services/sync/syncScheduler';
 import type { ShopRuntime } from './shopRuntime';
 
@@ -132,7 +132,9 @@ export async function fetchSale(runtime: ShopRuntime, id: string): Promise<SaleV
 
 /** Returns the server's report or, offline, its last one, with this device's later records added. */
 export async function fetchDayReport(runtime: ShopRuntime): Promise<{ report: DayReport; isLocal: boolean }> {
-  const { snapshots, outbox, archive, profile } = runtime;
+  const { snapshots, outbox, archive, profile, sync } = runtime;
+  // A pending record may already be in an earlier Z, if only the response to its push was lost.
+  if (countPendingLedgerEntries(outbox.store.getState().entries) > 0) await tryServer(runtime, sync.syncNow);
   const { entries: entriesBeforeRequest } = outbox.store.getState();
   const serverReport = await tryServer(runtime, () => snapshots.fetchDayReport());
   const report = serverReport ?? snapshots.dayReport.getState().report;

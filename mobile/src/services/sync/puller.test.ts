@@ -5,6 +5,7 @@ import { beforeAll, describe, expect, it } from 'vitest';
 import { setUpTestBackend } from '../../../../backend/test/testBackend';
 import {
   createShopWithRegister,
+  disconnectDevice,
   findStorageKeys,
   getItems,
   getStockQty,
@@ -15,6 +16,7 @@ import {
   startDevice,
   startRegister,
 } from '../../../test/deviceFixtures';
+import { findItemsByBarcode } from '../../stores/catalogue';
 
 const backend = setUpTestBackend();
 
@@ -114,6 +116,26 @@ describe('a corrupt cache', () => {
 
     expect([...getItems(device).keys()]).toEqual([item.id]);
   });
+});
+
+it('finds a pulled item by barcode after a restart offline', async () => {
+  const { device, owner } = await createShopWithRegister(backend);
+  await owner.addItem({ name: 'Chablis', barcode: '5400000002649' });
+  await device.sync();
+
+  await disconnectDevice(device);
+  await device.restart();
+
+  expect(findItemsByBarcode(device.runtime.catalogue, '05400000002649')).toMatchObject([{ name: 'Chablis' }]);
+});
+
+it('removes an item that another device deleted', async () => {
+  const { device, item, owner } = await createShopWithRegister(backend);
+
+  await owner.request('deleteItem', { id: item.id });
+  await device.sync();
+
+  expect(device.runtime.catalogue.store.getState().listings).toEqual([]);
 });
 
 it('writes nothing in a cycle that finds no change', async () => {
