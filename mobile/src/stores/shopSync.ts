@@ -3,6 +3,7 @@ import { ignoreError } from '../services/appError';
 import { pushOutbox } from '../services/sync/pushOutbox';
 import type { Session } from './session';
 import type { ShopRuntime } from './shopRuntime';
+import { removeRecordedDraftEntries } from './stockDraft';
 
 export async function runSyncCycle(runtime: ShopRuntime): Promise<void> {
   const { profile, register, puller, orders, archive, outbox, snapshots, photos } = runtime;
@@ -15,25 +16,19 @@ export async function runSyncCycle(runtime: ShopRuntime): Promise<void> {
     ({ hasMore } = await puller.pullPage());
   }
   const { revision } = puller.cursor.getState();
-  // A paid cart must leave storage before its sale leaves the outbox, or a restart would restore it as unpaid.
+  // A cart or a draft entry must leave storage before its record leaves the outbox, or a restart would restore it.
   await orders.flush();
+  await removeRecordedDraftEntries(runtime);
   await archive.compactOutbox(outbox, revision);
   await snapshots.refreshStale(profile.getState().shop.zCounter).catch(ignoreError);
   photos.downloadMissing().catch(ignoreError);
 }
 
-/** Keeps `runtime` in sync until the returned function is called, or its member is removed from the shop. */
+/** Keeps `runtime` in sync until the returned function is called. */
 export function startShopSync(
-  { outbox, orders, sync, cacheStorage, customers, photos }: ShopRuntime,
+  { outbox, orders, sync, customers }: ShopRuntime,
   session: Session,
 ): () => void {
-  async function leaveShop(): Promise<void> {
-    await session.refreshMemberships();
-    stop();
-    await cacheStorage.remove(await cacheStorage.listKeys());
-    await photos.clear();
-  }
-
   // The Register is already on screen. A failure here is reported by the first pull, which loads them too.
   customers.load().catch(ignoreError);
 
@@ -46,12 +41,11 @@ export function startShopSync(
       if (parkedCarts.length !== previous.parkedCarts.length) void sync.syncNow();
     }),
     sync.store.subscribe(({ error }) => {
-      if (hasErrorCode(error, 'not_a_member')) leaveShop().catch(ignoreError);
+      if (hasErrorCode(error, 'not_a_member')) session.refreshMemberships().catch(ignoreError);
     }),
   ];
 
-  function stop(): void {
+  return () => {
     for (const unsubscribe of unsubscribers) unsubscribe();
-  }
-  return stop;
+  };
 }
