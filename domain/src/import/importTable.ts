@@ -12,10 +12,7 @@ export interface ImportTable {
 }
 
 /** Returns the early row with the most recognized headers. `index` is -1 if no row has one. */
-export function findHeaderRow(
-  kind: ImportKind,
-  rows: readonly SheetRow[],
-): { index: number; matchCount: number } {
+function findHeaderRow(kind: ImportKind, rows: readonly SheetRow[]): { index: number; matchCount: number } {
   let best = { index: -1, matchCount: 0 };
   for (const [index, { cells }] of rows.slice(0, HEADER_SEARCH_ROW_COUNT).entries()) {
     const matchCount = matchHeaders(kind, cells).filter((field) => field !== null).length;

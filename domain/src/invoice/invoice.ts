@@ -21,7 +21,6 @@ export const invoicePartySchema = z.object({
   legalId: createTextSchema(MAX_LABEL_LENGTH).nullable(),
   vatNumber: createTextSchema(MAX_LABEL_LENGTH).nullable(),
 });
-export type InvoiceParty = z.infer<typeof invoicePartySchema>;
 
 export const invoiceSellerSchema = invoicePartySchema.extend({
   vatNumber: createRequiredTextSchema(MAX_LABEL_LENGTH),

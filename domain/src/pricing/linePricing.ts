@@ -4,7 +4,7 @@ import { MAX_LINE_QTY } from '../limits';
 import { applyPercent, hasTwoDecimalsAtMost, toBasisPoints } from '../money/rounding';
 import { computeVatCents, type VatRate } from '../money/vat';
 
-export const CASHIER_DISCOUNT_LIMIT_PCT = 20;
+const CASHIER_DISCOUNT_LIMIT_PCT = 20;
 
 export const lineQtySchema = z.int(withError('invalid_quantity')).min(1).max(MAX_LINE_QTY);
 export const discountPctSchema = z

@@ -7,7 +7,7 @@ import { MAX_LABEL_LENGTH, MAX_UNIT_PRICE_CENTS } from '../limits';
 import { applyPercent, hasTwoDecimalsAtMost } from '../money/rounding';
 
 /** Keeps a list under the 2 MB that Android stores in one value. */
-export const MAX_PRICE_OVERRIDES = 20_000;
+const MAX_PRICE_OVERRIDES = 20_000;
 
 export const priceListFieldsSchema = z.object({
   name: createRequiredTextSchema(MAX_LABEL_LENGTH),
@@ -18,7 +18,6 @@ export const priceListFieldsSchema = z.object({
     .max(100)
     .refine(hasTwoDecimalsAtMost, withError('invalid_percent')),
 });
-export type PriceListFields = z.infer<typeof priceListFieldsSchema>;
 
 export const priceListSchema = priceListFieldsSchema.extend({
   id: idSchema,

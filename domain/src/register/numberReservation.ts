@@ -2,7 +2,7 @@ import { ApiError } from '../api/errors';
 import { mergeRanges, type NumberRange } from './numberRanges';
 import type { Register } from './register';
 
-export const NUMBER_BLOCK_SIZE = 500;
+const NUMBER_BLOCK_SIZE = 500;
 /** A register reserves another block when fewer numbers than this remain. */
 export const MIN_RESERVED_NUMBER_COUNT = 400;
 

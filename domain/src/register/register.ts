@@ -16,7 +16,7 @@ import {
   type NumberRange,
 } from './numberRanges';
 
-export const REGISTER_SILENCE_TIMEOUT_MS = 30_000;
+const REGISTER_SILENCE_TIMEOUT_MS = 30_000;
 
 export const registerNameSchema = createRequiredTextSchema(MAX_LABEL_LENGTH);
 

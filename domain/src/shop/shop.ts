@@ -11,7 +11,6 @@ import { vatRateSchema } from '../money/vat';
 import { isTimeZone } from '../time/localTime';
 
 export const BUSINESS_TYPES = ['wine_shop', 'wine_bar', 'beer_bar', 'winemaker'] as const;
-export type BusinessType = (typeof BUSINESS_TYPES)[number];
 
 /** The fields that receipts and Z reports copy, so that later edits leave them unchanged. */
 export const shopIdentitySchema = z.object({

@@ -4,7 +4,7 @@ import { ApiError } from '../api/errors';
 import { dateSchema } from '../common/fields';
 import { addDays } from '../time/businessDay';
 
-export const MAX_RANGE_DAYS = 3660;
+const MAX_RANGE_DAYS = 3660;
 const DAY_MS = 24 * 60 * 60_000;
 
 /** Business days. Both ends are included. */
