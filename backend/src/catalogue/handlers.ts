@@ -8,6 +8,7 @@ import {
 import type { Handlers } from '../http/handlerTypes';
 import { allocateShopRevision, runWithShopLock, updateShopProfile } from '../shops/shopQueries';
 import { applyServerRecords } from '../sync/applyRecords';
+import { hasSaleLine } from './itemQueries';
 
 export const catalogueHandlers = {
   // The row stays, marked as deleted, so that pulls carry the deletion to every device.
@@ -15,12 +16,14 @@ export const catalogueHandlers = {
     runWithShopLock(context, async (transaction, shop) => {
       const item = await transaction
         .selectFrom('items')
-        .select(['hasSales', 'deleted'])
+        .select(['hasSales', 'hasOpenPrice', 'deleted'])
         .where('shopId', '=', shop.id)
         .where('id', '=', id)
         .executeTakeFirst();
       if (item === undefined) throw new ApiError('not_found', `No item has id ${id}`);
-      if (item.hasSales) throw new ApiError('item_has_sales', 'An item with sales can only be archived');
+      // An open-price item moves no stock, so a sale that arrived before the item did not set `hasSales`.
+      if (item.hasSales || (item.hasOpenPrice && (await hasSaleLine(transaction, shop.id, id))))
+        throw new ApiError('item_has_sales', 'An item with sales can only be archived');
       if (item.deleted) return;
       const revision = await allocateShopRevision(transaction, shop, { itemCount: shop.itemCount - 1 });
       await transaction

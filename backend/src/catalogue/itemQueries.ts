@@ -11,3 +11,13 @@ export function listItems(db: Database, shopId: string): Promise<Item[]> {
     .orderBy('vintage')
     .execute();
 }
+
+export async function hasSaleLine(db: Database, shopId: string, itemId: string): Promise<boolean> {
+  const line = await db
+    .selectFrom('saleLines')
+    .select('id')
+    .where((where) => where.and({ shopId, itemId }))
+    .limit(1)
+    .executeTakeFirst();
+  return line !== undefined;
+}

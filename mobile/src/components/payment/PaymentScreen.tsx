@@ -2,10 +2,11 @@ import { isPaymentStarted, joinParts } from '@muselet/domain';
 import { router, useFocusEffect } from 'expo-router';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { COLORS, CONTENT_MAX_WIDTHS } from '../../constants/theme';
+import { COLORS, CONTENT_MAX_WIDTHS, SPACING } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
 import { useServices } from '../../context/ServicesContext';
 import { useCart } from '../../hooks/useCart';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { AppText, Caption, Column, Screen } from '../ui';
@@ -16,13 +17,14 @@ import { TenderForm } from './TenderForm';
 
 function AmountDue({ cents }: { cents: number }): ReactNode {
   const { t, format } = useLocale();
+  const isCompact = useIsCompact();
   return (
-    <Column align="center" accessible aria-live="polite">
+    <Column align="center" accessible aria-live="polite" style={isCompact && styles.compactDue}>
       <AppText variant="caption" color={COLORS.onColorSecondary}>
         {t('payment.amountDue')}
       </AppText>
       <AppText
-        variant="amountHero"
+        variant={isCompact ? 'amountMedium' : 'amountHero'}
         color={COLORS.onColor}
         numberOfLines={1}
         adjustsFontSizeToFit
@@ -81,7 +83,8 @@ export function PaymentScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  summary: { maxWidth: '42%' },
+  compactDue: { flexDirection: 'row', justifyContent: 'space-between', marginTop: -SPACING.sm },
+  summary: { maxWidth: '50%' },
   body: { flex: 1, flexDirection: 'row' },
   tabletForm: { width: '56%', maxWidth: CONTENT_MAX_WIDTHS.narrow },
 });

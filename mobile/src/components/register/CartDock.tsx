@@ -5,12 +5,14 @@ import { COLORS, RADIUS, SECTION_ACCENTS, SHADOWS, SPACING } from '../../constan
 import { useLocale } from '../../context/LocaleContext';
 import { useRegisterActions } from '../../context/RegisterActionsContext';
 import { useCart } from '../../hooks/useCart';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { AppText, Button, Column, CountBadge, Icon, Row, Touchable } from '../ui';
 import { CompletedSaleCard } from './CompletedSaleCard';
 
 function CartPill({ name, totals }: { name: string | null; totals: CartTotals }): ReactNode {
   const { t, format } = useLocale();
   const { openSheet, startPayment } = useRegisterActions();
+  const isCompact = useIsCompact();
   const total = format.money(totals.grossCents);
   return (
     <Row style={styles.pill}>
@@ -30,7 +32,7 @@ function CartPill({ name, totals }: { name: string | null; totals: CartTotals })
           <AppText variant="small" color={COLORS.onColorSecondary} numberOfLines={1}>
             {name ?? t('register.viewCart')}
           </AppText>
-          <AppText variant="amountStrong" color={COLORS.onColor} style={styles.total}>
+          <AppText variant="amountStrong" color={COLORS.onColor} style={!isCompact && styles.total}>
             {total}
           </AppText>
         </Column>
@@ -62,8 +64,15 @@ const styles = StyleSheet.create({
     backgroundColor: SECTION_ACCENTS.register.main,
     boxShadow: SHADOWS.floating,
   },
-  summary: { flex: 1, minHeight: 60, flexDirection: 'row', alignItems: 'center', gap: 20, paddingLeft: 20 },
+  summary: {
+    flex: 1,
+    minHeight: 60,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.lg,
+    paddingLeft: SPACING.lg,
+  },
   count: { position: 'absolute', top: -8, left: 16 },
   total: { fontSize: 18 },
-  pay: { minWidth: 88, paddingHorizontal: 20, borderRadius: RADIUS.pill },
+  pay: { minWidth: 88, paddingHorizontal: SPACING.lg, borderRadius: RADIUS.pill },
 });

@@ -73,7 +73,7 @@ const STEPPER_CLEARANCE = 124;
 
 const styles = StyleSheet.create({
   row: { marginVertical: 10 },
-  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  summary: { flexDirection: 'row', gap: SPACING.md },
   prices: {
     minHeight: MIN_TOUCH_SIZE,
     marginTop: 2,

@@ -7,7 +7,7 @@ import { COLORS, RADIUS, SHADOWS, SPACING } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
 import { useShopRuntime } from '../../context/ShopContext';
 import { ReceiptButtons } from '../sales/ReceiptButtons';
-import { AppText, Button, Card, Column, Icon, IconButton, Row } from '../ui';
+import { AppText, Card, Column, Icon, IconButton, Row } from '../ui';
 
 /** Shows the change of the sale just paid, with its receipt buttons, or `fallback` if there is none. */
 export function CompletedSaleCard({
@@ -50,13 +50,17 @@ export function CompletedSaleCard({
           style={styles.close}
         />
       </Row>
-      <ReceiptButtons key={sale.id} sale={sale} isFirstIssue />
-      <Button
-        label={t('register.openSale')}
-        variant="plain"
-        isCompact
-        onPress={() => router.navigate(`/sales/${sale.id}`)}
-      />
+      <Row>
+        <Column isFlexible>
+          <ReceiptButtons key={sale.id} sale={sale} isFirstIssue />
+        </Column>
+        <IconButton
+          icon="ellipsis-horizontal"
+          variant="tinted"
+          label={t('register.openSale')}
+          onPress={() => router.navigate(`/sales/${sale.id}`)}
+        />
+      </Row>
     </Card>
   );
 }

@@ -18,8 +18,8 @@ import { CART_PANEL_WIDTH } from './CartPanel';
 import { ItemTile } from './ItemTile';
 
 const MIN_TILE_WIDTH = 175;
-/** The room under the last row for the cart pill. */
-const DOCK_CLEARANCE = 88;
+/** The room under the last row for the cart pill or the card of the paid sale. */
+const DOCK_CLEARANCE = 172;
 
 /** A category name cannot collide with these, since names are trimmed. */
 const ALL_FILTER = ' all';

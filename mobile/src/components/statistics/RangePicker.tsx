@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { CONTENT_MAX_WIDTHS, SPACING } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
 import { useServices } from '../../context/ServicesContext';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { useToday } from '../../hooks/useNow';
 import type { Formatters } from '../../utils/formatters';
 import { Button, Chip, ChipBar, Row } from '../ui';
@@ -37,6 +38,7 @@ export function RangePicker({
   const { t, format } = useLocale();
   const { DatePicker } = useServices();
   const today = useToday();
+  const isCompact = useIsCompact();
   const [pickedEnd, setPickedEnd] = useState<keyof DateRange | null>(null);
   const lastMonthEnd = addDays(getUnitStart(today, 'month'), -1);
 
@@ -68,7 +70,7 @@ export function RangePicker({
           <Button
             key={end}
             label={t(`statistics.ends.${end}`, { date: format.date(choice.range[end], 'numeric') })}
-            icon="calendar-outline"
+            icon={isCompact ? undefined : 'calendar-outline'}
             variant="tinted"
             isCompact
             isFlexible

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLORS, MIN_TOUCH_SIZE, SPACING } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
 import { useAccent } from '../../context/SectionContext';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { goBack } from '../../utils/navigation';
 import { AppText } from './AppText';
@@ -35,6 +36,7 @@ export function Header({
   const { t } = useLocale();
   const { main } = useAccent();
   const insets = useSafeAreaInsets();
+  const isCompact = useIsCompact();
   const isSearchInline = useIsTablet() && Boolean(search);
   const padding = {
     paddingTop: insets.top + SPACING.sm,
@@ -59,6 +61,7 @@ export function Header({
             color={COLORS.onColor}
             role="heading"
             numberOfLines={2}
+            style={isCompact && (isTab ? styles.compactTabTitle : styles.compactTitle)}
           >
             {title}
           </AppText>
@@ -85,6 +88,8 @@ export function Header({
 
 const styles = StyleSheet.create({
   band: { paddingBottom: SPACING.md },
+  compactTabTitle: { fontSize: 24, lineHeight: 28 },
+  compactTitle: { fontSize: 18, lineHeight: 24 },
   titleRow: { minHeight: MIN_TOUCH_SIZE },
   back: { marginLeft: -SPACING.md, marginRight: -SPACING.sm, backgroundColor: COLORS.transparent },
   inlineTitle: { maxWidth: '32%', marginRight: SPACING.xl },

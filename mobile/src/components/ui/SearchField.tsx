@@ -70,5 +70,5 @@ export function SearchField({
 
 const styles = StyleSheet.create({
   frame: { paddingLeft: SPACING.md, borderRadius: RADIUS.md, backgroundColor: COLORS.card },
-  input: { minHeight: MIN_TOUCH_SIZE },
+  input: { minHeight: MIN_TOUCH_SIZE, marginRight: SPACING.xs },
 });

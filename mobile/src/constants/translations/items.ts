@@ -59,7 +59,7 @@ export const en = {
 };
 
 export const fr: typeof en = {
-  searchPlaceholder: 'Nom, producteur, code-barres',
+  searchPlaceholder: 'Nom, domaine ou code',
   out: 'Épuisé',
   left: 'Reste {{count, integer}}',
   lowCount: '{{count, integer}} en stock bas',
