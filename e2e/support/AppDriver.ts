@@ -2,7 +2,9 @@ import type { Backend } from '@muselet/dev/localBackend';
 import { ShopClient } from '@muselet/dev/shopClient';
 import type { Language } from '@muselet/domain';
 import { getTranslator } from '@muselet/mobile/src/constants/translations/i18n';
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
+
+const DOUBLE_TAP_INTERVAL_MS = 150;
 
 /** Uses the app as a shopkeeper does: by visible text, labels and roles. */
 export class AppDriver {
@@ -40,6 +42,24 @@ export class AppDriver {
     return this.page.getByRole('textbox', { name: label, exact: true });
   }
 
+  getHeading(name: string) {
+    return this.page.getByRole('heading', { name, exact: true });
+  }
+
+  getSheet(title: string) {
+    return this.page.getByRole('dialog', { name: title, exact: true });
+  }
+
+  /** Finds the figure that follows `label` in a row or a card. */
+  getFigure(label: string) {
+    return this.getText(label).locator('xpath=following-sibling::*[1]');
+  }
+
+  /** The last document sent to the preview's stand-in printer. */
+  getPrintedTicket() {
+    return this.page.frameLocator('#print-frame').locator('body');
+  }
+
   tapButton(name: string | RegExp) {
     return this.getButton(name).click();
   }
@@ -50,6 +70,42 @@ export class AppDriver {
 
   tapChip(name: string) {
     return this.page.getByRole('radio', { name, exact: true }).click();
+  }
+
+  toggleSwitch(name: string) {
+    return this.page.getByRole('switch', { name }).click();
+  }
+
+  /** Holds a tile down until its sheet opens. */
+  async longPressRow(text: string) {
+    await this.getRow(text).hover();
+    await this.page.mouse.down();
+    await this.page.getByRole('dialog').waitFor();
+    await this.page.mouse.up();
+  }
+
+  /** Taps one point twice. The second tap hits whatever has replaced `target` meanwhile, as a finger does. */
+  async doubleTap(target: Locator) {
+    await target.hover();
+    await target.evaluate(async (element, intervalMs) => {
+      const { left, top, width, height } = element.getBoundingClientRect();
+      const tapPoint = () =>
+        (document.elementFromPoint(left + width / 4, top + height / 2) as HTMLElement).click();
+      tapPoint();
+      await new Promise((resolve) => setTimeout(resolve, intervalMs));
+      tapPoint();
+    }, DOUBLE_TAP_INTERVAL_MS);
+  }
+
+  goBack() {
+    return this.tapButton(this.t('common.back'));
+  }
+
+  closeSheet() {
+    return this.page
+      .getByRole('dialog')
+      .getByRole('button', { name: this.t('common.close'), exact: true })
+      .click();
   }
 
   confirmDialog(name: string) {
@@ -73,12 +129,30 @@ export class AppDriver {
     await this.tapRow(title);
   }
 
-  async signIn({ mailer }: Backend, email: string) {
+  async openSale(number: number) {
+    await this.openMenuEntry(this.t('sales.historyTitle'));
+    await this.tapRow(this.t('sales.saleNumber', { number }));
+  }
+
+  async requestCode(email: string) {
     await this.page.goto('/');
     await this.getField(this.t('common.email')).fill(email);
     await this.tapButton(this.t('auth.sendCode'));
     await this.getField(this.t('auth.codeLabel')).waitFor();
-    await this.getField(this.t('auth.codeLabel')).fill(mailer.getSignInCode(email));
+  }
+
+  typeCode(code: string) {
+    return this.getField(this.t('auth.codeLabel')).fill(code);
+  }
+
+  async signIn({ mailer }: Backend, email: string) {
+    await this.requestCode(email);
+    await this.typeCode(mailer.getSignInCode(email));
+  }
+
+  async signOut() {
+    await this.openMenuEntry(this.t('menu.signOut'));
+    await this.getButton(this.t('auth.sendCode')).waitFor();
   }
 
   /** Signs in and makes this device a register. */
@@ -86,6 +160,17 @@ export class AppDriver {
     await this.signIn(backend, member.email);
     await this.tapButton(this.t('registers.sellHere'));
     await expect(this.page.getByRole('dialog')).toHaveCount(0);
+  }
+
+  /** Signs an owner in on a device that does not sell. */
+  async startBackOffice({ backend, member }: Pick<ShopClient, 'backend' | 'member'>) {
+    await this.signIn(backend, member.email);
+    await this.tapButton(this.t('registers.backOfficeOnly'));
+  }
+
+  /** Starts the app again on its first screen, as a phone does. A reload would keep the current route. */
+  restartApp() {
+    return this.page.goto('/');
   }
 
   /** On a tablet the cart is always open. */
@@ -116,6 +201,12 @@ export class AppDriver {
   /** Sends one camera frame. */
   showBarcode(barcode: string) {
     return this.page.evaluate((detail) => window.dispatchEvent(new CustomEvent('scan', { detail })), barcode);
+  }
+
+  /** Types into the focused field, as a hardware scanner does. */
+  async typeBarcode(barcode: string) {
+    await this.page.keyboard.type(barcode);
+    await this.page.keyboard.press('Enter');
   }
 
   /** Taps a button and returns the file that it opens in the share sheet. */
@@ -161,6 +252,21 @@ export class AppDriver {
     await this.tapButton(this.t('register.parkOrder'));
   }
 
+  async openCloseDay() {
+    await this.openTab(this.t('shell.tabs.day-report'));
+    await this.tapButton(this.t('closeDay.title'));
+  }
+
+  async submitClose(zNumber: number) {
+    await this.tapButton(this.t('closeDay.submit', { number: zNumber }));
+    await this.confirmDialog(this.t('closeDay.title'));
+  }
+
+  /** Starts a sync cycle without waiting for the periodic one. */
+  triggerSync() {
+    return this.page.evaluate(() => window.dispatchEvent(new Event('online')));
+  }
+
   /** Cuts the route to the backend only, so that the preview itself can still be reloaded, as an installed app can. */
   async goOffline() {
     await this.page.route('**/api/**', (route) => route.abort());
@@ -170,7 +276,7 @@ export class AppDriver {
 
   async goOnline() {
     await this.page.unroute('**/api/**');
-    await this.page.evaluate(() => window.dispatchEvent(new Event('online')));
+    await this.triggerSync();
     await expect(this.getText(this.t('shell.offlineBanner'))).toBeHidden();
   }
 }
