@@ -1,0 +1,81 @@
+import { expect } from '@playwright/test';
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { test } from '../support/fixtures';
+
+test.beforeEach(async ({ app, owner, context }) => {
+  const devTools = await context.newCDPSession(app.page);
+  await devTools.send('WebAuthn.enable');
+  await devTools.send('WebAuthn.addVirtualAuthenticator', {
+    options: {
+      protocol: 'ctap2',
+      transport: 'internal',
+      hasResidentKey: true,
+      hasUserVerification: true,
+      isUserVerified: true,
+    },
+  });
+  await app.startBackOffice(owner);
+  await app.openMenuEntry('Passkeys and devices');
+  await app.tapButton('Add a passkey');
+  await app.getButton(/^Remove /).waitFor();
+});
+
+test('a passkey signs in, and its assertion cannot be replayed', async ({ app, owner }) => {
+  await app.goBack();
+  await app.signOut();
+
+  const [request] = await Promise.all([
+    app.page.waitForRequest('**/auth/passkey/verify'),
+    app.tapButton('Use a passkey'),
+  ]);
+  await expect(app.getHeading('Register')).toBeVisible();
+
+  const { api } = owner.backend;
+  const answer = request.postDataJSON();
+  const newChallenge = await api.request('startPasskeySignIn', {});
+  for (const { challengeId } of [answer, newChallenge]) {
+    await expect(api.request('finishPasskeySignIn', { ...answer, challengeId })).rejects.toMatchObject({
+      code: 'passkey_refused',
+    });
+  }
+});
+
+test('an assertion is accepted from the origin of the app only', async ({ page, preview }) => {
+  const { api } = preview.backend;
+  async function signInFrom(url: string) {
+    await page.goto(url);
+    const { challengeId, options } = await api.request('startPasskeySignIn', {});
+    const credential = await page.evaluate(async (json: PublicKeyCredentialRequestOptionsJSON) => {
+      const publicKey = PublicKeyCredential.parseRequestOptionsFromJSON(json);
+      return ((await navigator.credentials.get({ publicKey })) as PublicKeyCredential).toJSON();
+    }, options);
+    return api.request('finishPasskeySignIn', { challengeId, credential });
+  }
+  // Another port has the same relying party id, so the authenticator signs and only the origin differs.
+  const otherServer = createServer((_request, response) => response.end('Another origin')).listen(
+    0,
+    '127.0.0.1',
+  );
+  await once(otherServer, 'listening');
+  const otherUrl = `http://localhost:${(otherServer.address() as AddressInfo).port}`;
+
+  await expect(
+    signInFrom(otherUrl).finally(() => otherServer.close().closeAllConnections()),
+  ).rejects.toMatchObject({ code: 'passkey_refused' });
+  await expect(signInFrom(preview.url)).resolves.toMatchObject({ shops: [{ shop: { name: 'La Cave' } }] });
+});
+
+test('a removed passkey is refused, and the code is still offered', async ({ app }) => {
+  await app.tapButton(/^Remove /);
+  await app.confirmDialog('Remove');
+  await expect(app.getText(/^Added /)).toBeHidden();
+  await app.goBack();
+  await app.signOut();
+
+  await app.tapButton('Use a passkey');
+
+  await expect(app.page.getByRole('alert')).toContainText('This passkey was not accepted');
+  await expect(app.getButton('Send me a code')).toBeEnabled();
+});
