@@ -89,8 +89,11 @@ export class AppDriver {
     await target.hover();
     await target.evaluate(async (element, intervalMs) => {
       const { left, top, width, height } = element.getBoundingClientRect();
+      const point = { clientX: left + width / 4, clientY: top + height / 2 };
       const tapPoint = () =>
-        (document.elementFromPoint(left + width / 4, top + height / 2) as HTMLElement).click();
+        document
+          .elementFromPoint(point.clientX, point.clientY)
+          .dispatchEvent(new MouseEvent('click', { ...point, bubbles: true, view: window }));
       tapPoint();
       await new Promise((resolve) => setTimeout(resolve, intervalMs));
       tapPoint();
