@@ -1,14 +1,13 @@
 import { useEffect, useState } from 'react';
 
-/** Suits text that is sent to the server as it is typed. */
-const TYPING_DELAY_MS = 200;
+const DEBOUNCE_DELAY_MS = 200;
 
-/** Follows `value` once it has not changed for `delayMs`. */
-export function useDebouncedValue<Value>(value: Value, delayMs = TYPING_DELAY_MS): Value {
+/** Follows `value` once it stops changing. For text that is sent to the server as it is typed. */
+export function useDebouncedValue<Value>(value: Value): Value {
   const [debouncedValue, setDebouncedValue] = useState(value);
   useEffect(() => {
-    const timer = setTimeout(() => setDebouncedValue(value), delayMs);
+    const timer = setTimeout(() => setDebouncedValue(value), DEBOUNCE_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [value, delayMs]);
+  }, [value]);
   return debouncedValue;
 }

@@ -1,9 +1,8 @@
 import { usePathname } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShopRuntime } from '../../context/ShopContext';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { getLastPressPoint } from '../ui';
 
 const DOUBLE_TAP_TIMEOUT_MS = 300;
@@ -11,6 +10,13 @@ const DOUBLE_TAP_RADIUS = 32;
 
 function BlockedArea(): ReactNode {
   const [{ x, y }] = useState(getLastPressPoint);
+  const [isExpired, setIsExpired] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsExpired(true), DOUBLE_TAP_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  if (isExpired) return null;
   return (
     <View
       collapsable={false}
@@ -25,9 +31,11 @@ function BlockedArea(): ReactNode {
  */
 export function DoubleTapBlocker(): ReactNode {
   const isPaying = usePathname() === '/payment';
-  const paymentCart = useStore(useShopRuntime().orders.store, ({ cart }) => (isPaying ? cart : null));
-  const isSettled = useDebouncedValue(paymentCart, DOUBLE_TAP_TIMEOUT_MS) === paymentCart;
-  return !isSettled && <BlockedArea />;
+  const stepKey = useStore(useShopRuntime().orders.store, ({ cart }) =>
+    isPaying ? [cart.id, cart.payments.length, cart.pendingChargeCents].join() : 'closed',
+  );
+  // The key moves the area and restarts its timeout at each step.
+  return <BlockedArea key={stepKey} />;
 }
 
 const styles = StyleSheet.create({
