@@ -1,10 +1,18 @@
 import { z } from 'zod';
 import { cashAmountSchema } from '../cash/cashDrawer';
-import { countSchema, createRequiredTextSchema, idSchema, timestampSchema } from '../common/fields';
+import {
+  countSchema,
+  createRequiredTextSchema,
+  idSchema,
+  timestampSchema,
+  withError,
+} from '../common/fields';
 import { languageSchema } from '../common/language';
 import { MAX_LABEL_LENGTH, MAX_NAME_LENGTH } from '../limits';
 
 const MAX_BODY_LENGTH = 10_000;
+/** The address that the editor gives a new link, for the owner to complete. */
+export const EMPTY_LINK_URL = 'https://';
 
 /** French law requires this notice on any advertising for alcohol (Code de la santé publique, art. L3323-4). */
 export const HEALTH_NOTICE = "L'abus d'alcool est dangereux pour la santé, à consommer avec modération";
@@ -18,7 +26,10 @@ export type Segment = z.infer<typeof segmentSchema>;
 
 export const campaignFieldsSchema = z.object({
   subject: createRequiredTextSchema(MAX_NAME_LENGTH),
-  body: createRequiredTextSchema(MAX_BODY_LENGTH),
+  body: createRequiredTextSchema(MAX_BODY_LENGTH).refine(
+    (body) => !body.includes(`](${EMPTY_LINK_URL})`),
+    withError('unfinished_link'),
+  ),
   segment: segmentSchema,
   /** The language of the unsubscribe line and page. */
   language: languageSchema,

@@ -18,6 +18,7 @@ export type FieldErrorCode =
   | 'invalid_phone'
   | 'invalid_points_rate'
   | 'invalid_point_value'
+  | 'unfinished_link'
   | 'discount_limit';
 
 export function withError(code: FieldErrorCode): { error: FieldErrorCode } {

@@ -1,3 +1,5 @@
+import { EMPTY_LINK_URL } from '@muselet/domain';
+
 export interface TextSelection {
   start: number;
   end: number;
@@ -7,7 +9,7 @@ const FORMATTERS = {
   bold: (text: string): string => `**${text}**`,
   italic: (text: string): string => `*${text}*`,
   list: (text: string): string => text.replace(/^/gm, '- '),
-  link: (text: string): string => `[${text}](https://)`,
+  link: (text: string): string => `[${text}](${EMPTY_LINK_URL})`,
 };
 export type BodyFormat = keyof typeof FORMATTERS;
 

@@ -27,7 +27,7 @@ export function CartTools(): ReactNode {
 /** The cart's totals, with Park and Pay. */
 export function CartSummary(): ReactNode {
   const { t, format } = useLocale();
-  const { openSheet, startPayment } = useRegisterActions();
+  const { openSheet, parkCart, startPayment } = useRegisterActions();
   const { cart, totals } = useCart();
   const total = format.money(totals.grossCents);
   return (
@@ -44,7 +44,7 @@ export function CartSummary(): ReactNode {
           label={t('register.park')}
           icon="pause"
           variant="tinted"
-          onPress={() => openSheet({ kind: 'park' })}
+          onPress={() => (cart.name === null ? openSheet({ kind: 'park' }) : parkCart(cart.name))}
         />
         <Button label={t('register.payAmount', { amount: total })} isFlexible onPress={startPayment} />
       </Row>

@@ -4,7 +4,6 @@ import { useStore } from 'zustand';
 import { useLocale } from '../../context/LocaleContext';
 import { useRegisterActions } from '../../context/RegisterActionsContext';
 import { useShopRuntime } from '../../context/ShopContext';
-import { useCart } from '../../hooks/useCart';
 import { useNow } from '../../hooks/useNow';
 import { describeAge } from '../../utils/descriptions';
 import { createOptionalTextField } from '../../utils/formFields';
@@ -23,20 +22,11 @@ import {
 
 export function ParkSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useLocale();
-  const { orders } = useShopRuntime();
-  const { closeAllSheets } = useRegisterActions();
-
-  async function parkCart(name: string | null): Promise<void> {
-    closeAllSheets();
-    await orders.parkCart(name);
-    showToast({ message: t('register.orderParked') });
-  }
-
+  const { parkCart } = useRegisterActions();
   return (
     <PromptSheet
       title={t('register.parkTitle')}
       field={{ label: t('register.orderName'), placeholder: t('register.orderNameExample') }}
-      initialText={useCart().cart.name ?? ''}
       schema={createOptionalTextField(createTextSchema(MAX_LABEL_LENGTH).nullable())}
       submitLabel={t('register.parkOrder')}
       onSubmit={parkCart}

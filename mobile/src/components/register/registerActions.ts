@@ -43,6 +43,7 @@ export interface RegisterActions {
   saveLine: (line: CartLine, changes: CartLineChanges) => void;
   removeLine: (line: CartLine) => void;
   clearCart: () => void;
+  parkCart: (name: string | null) => Promise<void>;
   startPayment: () => void;
 }
 
@@ -118,6 +119,11 @@ export function createRegisterActions(runtime: ShopRuntime, haptics: Haptics, t:
       const clearedCart = getCart();
       orders.editCart(() => createCart(runtime.createId()));
       offerUndo(t('register.cartCleared'), () => orders.openCart(clearedCart));
+    },
+    async parkCart(name) {
+      closeAllSheets();
+      await orders.parkCart(name);
+      showToast({ message: t('register.orderParked') });
     },
     startPayment() {
       if (!register.isActive()) {

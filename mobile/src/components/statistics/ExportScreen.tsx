@@ -1,4 +1,11 @@
-import { EXPORT_LABELS, EXPORT_TYPES, sumDayFigures, type ExportType } from '@muselet/domain';
+import {
+  dateRangeSchema,
+  EXPORT_LABELS,
+  EXPORT_TYPES,
+  sumDayFigures,
+  type ExportType,
+} from '@muselet/domain';
+import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useLocale } from '../../context/LocaleContext';
 import { useDownload } from '../../hooks/useDownload';
@@ -19,7 +26,7 @@ import {
   ScrollBody,
   type IconName,
 } from '../ui';
-import { buildPresetChoice, RangePicker } from './RangePicker';
+import { buildPresetChoice, RangePicker, type RangeChoice } from './RangePicker';
 
 const EXPORT_ICONS: Record<ExportType, IconName> = {
   journal: 'list-outline',
@@ -30,7 +37,10 @@ const EXPORT_ICONS: Record<ExportType, IconName> = {
 export function ExportScreen(): ReactNode {
   const { t, format, language } = useLocale();
   const today = useToday();
-  const [choice, setChoice] = useState(() => buildPresetChoice('month', today));
+  const linkedRange = dateRangeSchema.safeParse(useLocalSearchParams()).data;
+  const [choice, setChoice] = useState<RangeChoice>(() =>
+    linkedRange ? { unit: null, range: linkedRange } : buildPresetChoice('month', today),
+  );
   const [type, setType] = useState<ExportType>('journal');
   const { shareFile, receivedBytes, cancel } = useDownload();
   const { range } = choice;

@@ -35,7 +35,7 @@ export function StatisticsScreen(): ReactNode {
           icon="download-outline"
           variant="header"
           label={t('statistics.exportTitle')}
-          onPress={() => router.navigate('/export')}
+          onPress={() => router.navigate({ pathname: '/export', params: choice.range })}
         />
       }
     >

@@ -58,7 +58,7 @@ export const fr: typeof en = {
   stockWarning: '{{name}} : le stock passera sous zéro',
   inStock: 'Stock : {{qty}}',
   park: 'En attente',
-  parked: 'En attente',
+  parked: 'Reprendre',
   parkTitle: 'Mise en attente',
   parkOrder: 'Mettre en attente',
   orderName: 'Nom (facultatif)',

@@ -59,9 +59,9 @@ export const fr: typeof en = {
   refundNumber: 'Remboursement n° {{number}}',
   receiptNumber: 'Ticket n° {{number}}',
   statuses: {
-    paid: 'Payée',
-    partlyRefunded: 'Remboursée en partie',
-    refunded: 'Remboursée',
+    paid: 'Payé',
+    partlyRefunded: 'Remboursé en partie',
+    refunded: 'Remboursé',
     refund: 'Remboursement',
   },
   originalSale: 'Vente d’origine',
