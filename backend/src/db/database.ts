@@ -1,5 +1,6 @@
 import { CamelCasePlugin, Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
+import { prepareStatements } from './preparedStatements';
 import type { Tables } from './tables';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
@@ -31,6 +32,9 @@ export async function connectDatabase(databaseUrl: string): Promise<DatabaseConn
     connectionString: databaseUrl,
     max: MAX_CONNECTIONS,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // Without probes, a query to a server that vanished without closing its connections would wait forever.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
     types: createTypeParsers(),
   });
   // An unhandled 'error' event would end the process when PostgreSQL restarts. The pool replaces the connection,
@@ -40,7 +44,7 @@ export async function connectDatabase(databaseUrl: string): Promise<DatabaseConn
   pool.on('connect', (client) => client.on('error', ignoreConnectionError));
 
   const db = new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({ pool: prepareStatements(pool) }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
   try {

@@ -1,0 +1,44 @@
+import type { PostgresPool, PostgresPoolClient } from 'kysely';
+import pg from 'pg';
+
+/** Bounds the memory that a connection holds. Further statements are planned on each execution. */
+const MAX_PREPARED_STATEMENTS = 1000;
+/** PostgreSQL raises `feature_not_supported` when a migration has changed the result columns of a prepared statement. */
+const STALE_STATEMENT_CODE = '0A000';
+
+/** Adapts `pool` so that each connection parses and plans a statement once. pg does that only for a named statement. */
+export function prepareStatements(pool: pg.Pool): PostgresPool {
+  const namesByText = new Map<string, string>();
+  let nameCount = 0;
+
+  function getStatementName(text: string): string | undefined {
+    if (!namesByText.has(text) && nameCount < MAX_PREPARED_STATEMENTS) {
+      nameCount += 1;
+      namesByText.set(text, `muselet_${nameCount}`);
+    }
+    return namesByText.get(text);
+  }
+
+  async function runQuery(client: pg.PoolClient, text: string, values: unknown[]): Promise<pg.QueryResult> {
+    // Text without parameters may hold several statements, which cannot be prepared.
+    const name = values.length === 0 ? undefined : getStatementName(text);
+    try {
+      return await client.query({ name, text, values });
+    } catch (error) {
+      if (error instanceof pg.DatabaseError && error.code === STALE_STATEMENT_CODE) namesByText.delete(text);
+      throw error;
+    }
+  }
+
+  return {
+    end: () => pool.end(),
+    async connect() {
+      const client = await pool.connect();
+      // Kysely calls the cursor overload of `query` only if its dialect is given a cursor class.
+      return {
+        query: (text: string, values: unknown[]) => runQuery(client, text, values),
+        release: (shouldDestroy) => client.release(shouldDestroy),
+      } as unknown as PostgresPoolClient;
+    },
+  };
+}
