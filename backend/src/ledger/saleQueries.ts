@@ -1,10 +1,11 @@
-import { groupBy, type LedgerSale, type SaleStockMove } from '@muselet/domain';
-import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
+import type { LedgerSale, Payment, SaleLine, SaleStockMove } from '@muselet/domain';
+import { sql, type RawBuilder, type Selectable, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../db/database';
-import { matchAny } from '../db/expressions';
+import { toSqlName } from '../db/expressions';
 import type { Tables } from '../db/tables';
 
-const SALE_PAGE_SIZE = 500;
+/** A page is processed without yielding, so its size bounds the delay of other requests. */
+const SALE_PAGE_SIZE = 200;
 const LINE_COLUMNS = [
   'id',
   'originalLineId',
@@ -27,12 +28,25 @@ const STOCK_MOVE_COLUMNS = ['id', 'itemId', 'delta', 'reason', 'adjustmentReason
 
 export type SaleQuery = SelectQueryBuilder<Tables, 'sales', Selectable<Tables['sales']>>;
 
-function indexPartsBySaleId<Part extends { saleId: string | null }>(
-  parts: Part[],
-): (id: string) => Omit<Part, 'saleId'>[] {
-  const partsBySaleId = groupBy(parts, (part) => part.saleId);
-  return (id) => (partsBySaleId.get(id) ?? []).map(({ saleId: _saleId, ...part }) => part);
+/** Builds a subquery on `sales` that returns a sale's rows of `table` as a JSON array, in their original order. */
+function selectParts<Part>(
+  table: keyof Tables,
+  fields: readonly (keyof Part & string)[],
+): RawBuilder<Part[]> {
+  const columns = fields.map((field) => `${toSqlName(field)} as "${field}"`).join(', ');
+  return sql.raw(`array_to_json(array(
+    select part from (
+      select ${columns} from ${toSqlName(table)}
+      where shop_id = sales.shop_id and ledger_sequence = sales.ledger_sequence order by position
+    ) part
+  ))`);
 }
+
+const SALE_PARTS = [
+  selectParts<SaleLine>('saleLines', LINE_COLUMNS).as('lines'),
+  selectParts<Payment>('payments', PAYMENT_COLUMNS).as('payments'),
+  selectParts<SaleStockMove>('stockMoves', STOCK_MOVE_COLUMNS).as('stockMoves'),
+];
 
 /** Loads the shop's sales that `refineQuery` selects, in its order, each with its lines, payments and stock moves. */
 export async function findSales(
@@ -40,43 +54,10 @@ export async function findSales(
   shopId: string,
   refineQuery: (query: SaleQuery) => SaleQuery,
 ): Promise<LedgerSale[]> {
-  const rows = await refineQuery(db.selectFrom('sales').selectAll().where('shopId', '=', shopId)).execute();
-  if (rows.length === 0) return [];
-
-  const sequences = rows.map((row) => row.ledgerSequence);
-  const isPartOfRows = sql<boolean>`shop_id = ${shopId} and ledger_sequence = ${matchAny(sequences)}`;
-  const partOrder = sql`ledger_sequence, position`;
-  const getLines = indexPartsBySaleId(
-    await db
-      .selectFrom('saleLines')
-      .select(['saleId', ...LINE_COLUMNS])
-      .where(isPartOfRows)
-      .orderBy(partOrder)
-      .execute(),
-  );
-  const getPayments = indexPartsBySaleId(
-    await db
-      .selectFrom('payments')
-      .select(['saleId', ...PAYMENT_COLUMNS])
-      .where(isPartOfRows)
-      .orderBy(partOrder)
-      .execute(),
-  );
-  const getStockMoves = indexPartsBySaleId(
-    await db
-      .selectFrom('stockMoves')
-      .select(['saleId', ...STOCK_MOVE_COLUMNS])
-      .where(isPartOfRows)
-      .orderBy(partOrder)
-      .$narrowType<Pick<SaleStockMove, 'reason'>>()
-      .execute(),
-  );
-  return rows.map(({ transactionId: _transactionId, ...row }) => ({
-    ...row,
-    lines: getLines(row.id),
-    payments: getPayments(row.id),
-    stockMoves: getStockMoves(row.id),
-  }));
+  const rows = await refineQuery(db.selectFrom('sales').selectAll().where('shopId', '=', shopId))
+    .select(SALE_PARTS)
+    .execute();
+  return rows.map(({ transactionId: _transactionId, ...sale }) => sale);
 }
 
 /** Yields the sales with `afterSequence < ledgerSequence <= throughSequence`, in order, one page at a time. */
