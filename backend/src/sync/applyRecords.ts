@@ -24,7 +24,8 @@ interface RecordBatch {
   deviceStatus?: DeviceStatus;
 }
 
-const SERVER_BATCH_SIZE = 1000;
+/** A batch is applied without yielding, so its size bounds the delay of other shops' requests. */
+const SERVER_BATCH_SIZE = 250;
 
 /** Loads what the records refer to, applies the domain's rules in memory, and stores the changes. */
 export async function applyRecords(
@@ -34,9 +35,10 @@ export async function applyRecords(
 ): Promise<RouteOutput<'pushRecords'>> {
   const { member, deviceId, clock } = origin;
   const state = await loadPushState(transaction, shop, collectPushReferences(records));
+  const storedItems = new Map(state.items);
   const push = { state, pusher: member, deviceId, now: clock.now().toISOString(), sha256: computeSha256 };
   const { results, changes } = ingestPush(push, records, deviceStatus);
-  await storePushChanges(transaction, origin, { shop, counters: state.counters, changes });
+  await storePushChanges(transaction, origin, { shop, storedItems, counters: state.counters, changes });
 
   const register = state.registers.get(deviceId);
   return { results, register: register === undefined ? null : getRegisterAssignment(register) };

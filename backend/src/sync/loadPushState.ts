@@ -9,7 +9,7 @@ import {
 } from '@muselet/domain';
 import { sql } from 'kysely';
 import type { Database } from '../db/database';
-import { matchAny } from '../db/expressions';
+import { matchAny, matchKeys } from '../db/expressions';
 import { findSales } from '../ledger/saleQueries';
 import { listRegisters } from '../registers/registerQueries';
 import { listAllMembers } from '../shops/memberQueries';
@@ -44,7 +44,7 @@ async function loadItems(loader: Loader, ids: string[]): Promise<Pick<PushState,
   const { db, shopId } = loader;
   const items = indexVersioned(
     await loadOwnRows(loader, ids, () =>
-      db.selectFrom('items').selectAll().where('id', '=', matchAny(ids)).execute(),
+      db.selectFrom('items').selectAll().where('id', '=', matchKeys(ids, 'uuid')).execute(),
     ),
   );
   const missingIds = ids.filter((id) => !items.has(id));
@@ -71,7 +71,7 @@ async function loadCustomers(
   const { db, shopId } = loader;
   const customers = indexVersioned(
     await loadOwnRows(loader, ids, () =>
-      db.selectFrom('customers').selectAll().where('id', '=', matchAny(ids)).execute(),
+      db.selectFrom('customers').selectAll().where('id', '=', matchKeys(ids, 'uuid')).execute(),
     ),
   );
   const missingIds = ids.filter((id) => !customers.has(id));
@@ -87,28 +87,28 @@ async function loadCustomers(
   };
 }
 
-/** Loads the stored sales among `ids` with their refunds. For a new sale, the first lookup finds nothing. */
-async function loadSales(loader: Loader, ids: string[]): Promise<LedgerSale[]> {
+/** Loads the stored sales among `saleIds` with their refunds. For new sales, the first lookup finds nothing. */
+async function loadSales(
+  loader: Loader,
+  { saleIds, saleNumbers }: PushReferences,
+): Promise<Pick<PushState, 'sales' | 'takenNumbers'>> {
   const { db, shopId } = loader;
-  const rows = await loadOwnRows(loader, ids, () =>
-    db.selectFrom('sales').select(['id', 'shopId']).where('id', '=', matchAny(ids)).execute(),
-  );
-  if (rows.length === 0) return [];
-  const storedIds = matchAny(rows.map((row) => row.id));
-  return findSales(db, shopId, (query) =>
+  const keys = await loadOwnRows(loader, saleIds, async () => {
+    const { rows } = await sql<Pick<LedgerSale, 'id' | 'shopId' | 'number'>>`
+      select id, shop_id, number from sales where id = ${matchKeys(saleIds, 'uuid')}
+      union all
+      select id, shop_id, number from sales where shop_id = ${shopId} and number = ${matchKeys(saleNumbers, 'integer')}
+    `.execute(db);
+    return rows;
+  });
+  const takenNumbers = new Set(keys.map((key) => key.number));
+  if (keys.length === 0) return { sales: new Map(), takenNumbers };
+
+  const storedIds = matchAny(keys.map((key) => key.id));
+  const sales = await findSales(db, shopId, (query) =>
     query.where((where) => where('id', '=', storedIds).or('originalSaleId', '=', storedIds)),
   );
-}
-
-async function loadTakenNumbers({ db, shopId }: Loader, numbers: number[]): Promise<Set<number>> {
-  if (numbers.length === 0) return new Set();
-  const rows = await db
-    .selectFrom('sales')
-    .select('number')
-    .where('shopId', '=', shopId)
-    .where('number', '=', matchAny(numbers))
-    .execute();
-  return new Set(rows.map((row) => row.number));
+  return { sales: indexById(sales), takenNumbers };
 }
 
 async function loadMoves(
@@ -183,19 +183,19 @@ export async function loadPushState(
   const { id: shopId, revision, lastLedgerSequence, lastSaleHash, itemCount, customerCount } = shop;
   const loader = { db, shopId, foreignIds: new Set<string>() };
   const registers = await listRegisters(db, shopId);
+  const hasReferences = Object.values(references).some((keys: unknown[]) => keys.length > 0);
   return {
     shop: toShop(shop),
     counters: { revision, lastLedgerSequence, lastSaleHash, itemCount, customerCount },
-    members: indexById(await listAllMembers(db, shopId)),
+    members: indexById(hasReferences ? await listAllMembers(db, shopId) : []),
     registers: new Map(registers.map((register) => [register.deviceId, register])),
     ...(await loadItems(loader, references.itemIds)),
     ...(await loadCustomers(loader, references.customerIds)),
     ...(await loadMoves(loader, references)),
-    sales: indexById(await loadSales(loader, references.saleIds)),
+    ...(await loadSales(loader, references)),
     pointsAdjustments: await loadPointsAdjustments(loader, references.pointsAdjustmentIds),
     priceListIds: references.customerIds.length === 0 ? new Set() : await loadPriceListIds(loader),
     receiptEmailIds: await loadReceiptEmailIds(loader, references.receiptEmailIds),
-    takenNumbers: await loadTakenNumbers(loader, references.saleNumbers),
     foreignIds: loader.foreignIds,
   };
 }

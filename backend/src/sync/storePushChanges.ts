@@ -1,6 +1,7 @@
 import {
   findEarliestOpenDay,
   type EditHistory,
+  type Item,
   type PushChanges,
   type RejectedRecord,
   type ShopCounters,
@@ -8,19 +9,49 @@ import {
 } from '@muselet/domain';
 import { insertPhotos } from '../catalogue/photos';
 import { eraseCustomerTraces } from '../customers/eraseCustomerTraces';
-import { insertRows, upsertRows } from '../db/bulkWrite';
+import { buildInsert, buildUpdate, executeWrites, upsertRows, type Write } from '../db/bulkWrite';
 import type { Database } from '../db/database';
 import { issueCreditNotes } from '../invoices/invoiceQueries';
-import { insertSales } from '../ledger/insertSales';
+import { buildSaleInserts } from '../ledger/saleInserts';
 import { queueReceiptEmails } from '../receipts/receiptEmails';
-import { saveRegisters } from '../registers/registerQueries';
 import { updateShopProfile, type ShopRow } from '../shops/shopQueries';
 import type { RecordOrigin } from './applyRecords';
 
-function toVersionedRows<Entity>(
-  entities: Map<string, Versioned<Entity>>,
-): (Entity & { editHistory: EditHistory })[] {
-  return [...entities.values()].map(({ entity, history }) => ({ ...entity, editHistory: history }));
+interface PushOutcome {
+  /** The shop's row before the push. */
+  shop: ShopRow;
+  /** The items that the push refers to, as they were before it. */
+  storedItems: ReadonlyMap<string, Versioned<Item>>;
+  counters: ShopCounters;
+  changes: PushChanges;
+}
+
+function toVersionedRow<Entity>({
+  entity,
+  history,
+}: Versioned<Entity>): Entity & { editHistory: EditHistory } {
+  return { editHistory: history, ...entity };
+}
+
+/** A sale changes three columns of an item. Sending only those is a tenth of the whole row with its edit history. */
+function buildItemWrites({ storedItems, changes }: PushOutcome): Write[] {
+  const stockRows: Pick<Item, 'id' | 'stockQty' | 'hasSales' | 'revision'>[] = [];
+  const editedItems: Versioned<Item>[] = [];
+  for (const item of changes.items.values()) {
+    const { id, stockQty, hasSales, revision } = item.entity;
+    const stockRow = { id, stockQty, hasSales, revision };
+    const stored = storedItems.get(id);
+    const fields = Object.keys(item.entity) as (keyof Item)[];
+    const isStockChange =
+      stored?.history === item.history &&
+      fields.every((field) => field in stockRow || item.entity[field] === stored.entity[field]);
+    if (isStockChange) stockRows.push(stockRow);
+    else editedItems.push(item);
+  }
+  return [
+    buildUpdate('items', stockRows),
+    buildInsert('items', editedItems.map(toVersionedRow), ['shopId', 'id']),
+  ];
 }
 
 /** A record that is rejected again, after a lost response or a Retry, is kept once. */
@@ -46,36 +77,42 @@ async function insertRejectedRecords(
     .execute();
 }
 
-/** `db` must hold the row lock of `shop`, which is the row as it was before the push. */
+/** `db` must hold the shop's row lock. An ordinary sale takes one statement: the other steps have no row to write. */
 export async function storePushChanges(
   db: Database,
   context: RecordOrigin,
-  { shop, counters, changes }: { shop: ShopRow; counters: ShopCounters; changes: PushChanges },
+  outcome: PushOutcome,
 ): Promise<void> {
+  const { shop, counters, changes } = outcome;
   const shopId = shop.id;
   const zNumber = shop.zCounter + 1;
   const stockMoveRows = changes.stockMoves.map((move) => ({ ...move, shopId }));
   const cashMoveRows = changes.cashMoves.map((move) => ({ ...move, shopId, zNumber }));
   const adjustmentRows = changes.pointsAdjustments.map((adjustment) => ({ ...adjustment, shopId }));
-  const deletedCustomerIds = [...changes.customers.values()].flatMap(({ entity }) =>
-    entity.deleted ? entity.id : [],
-  );
+  const registerRows = [...changes.registers.values()].map((register) => ({ ...register, shopId }));
+  const customerRows = [...changes.customers.values()].map(toVersionedRow);
+  const activeCustomerRows = customerRows.filter((row) => !row.deleted);
+  const deletedCustomerRows = customerRows.filter((row) => row.deleted);
+  const deletedCustomerIds = deletedCustomerRows.map((row) => row.id);
 
-  await insertSales(db, changes.sales);
-  await insertRows(db, 'stockMoves', stockMoveRows);
-  await insertRows(db, 'cashMoves', cashMoveRows);
+  await executeWrites(db, [
+    ...buildSaleInserts(changes.sales),
+    ...buildItemWrites(outcome),
+    buildInsert('stockMoves', stockMoveRows),
+    buildInsert('cashMoves', cashMoveRows),
+    buildInsert('pointsAdjustments', adjustmentRows),
+    buildInsert('customers', activeCustomerRows, ['shopId', 'id']),
+    buildInsert('registers', registerRows, ['shopId', 'deviceId']),
+    buildUpdate('shops', counters.revision > shop.revision ? [{ ...counters, id: shopId }] : []),
+  ]);
   await queueReceiptEmails(db, shopId, changes.receiptEmails);
-  await insertRows(db, 'pointsAdjustments', adjustmentRows);
   await insertPhotos(db, context, changes.photos);
   await issueCreditNotes(db, context, changes.sales);
-  await eraseCustomerTraces(db, shopId, deletedCustomerIds);
   await insertRejectedRecords(db, context, zNumber, changes.rejectedRecords);
-  await upsertRows(db, 'items', ['shopId', 'id'], toVersionedRows(changes.items));
-  await upsertRows(db, 'customers', ['shopId', 'id'], toVersionedRows(changes.customers));
-  await saveRegisters(db, shopId, [...changes.registers.values()]);
+  // Traces are found by the stored email, so a deleted customer's own row is written last.
+  await eraseCustomerTraces(db, shopId, deletedCustomerIds);
+  await upsertRows(db, 'customers', ['shopId', 'id'], deletedCustomerRows);
 
-  if (counters.revision > shop.revision)
-    await db.updateTable('shops').set(counters).where('id', '=', shopId).execute();
   const earliestOpenDay = findEarliestOpenDay(shop.earliestOpenDay, changes.sales);
   if (earliestOpenDay !== shop.earliestOpenDay) await updateShopProfile(db, shopId, { earliestOpenDay });
 }
