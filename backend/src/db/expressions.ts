@@ -6,7 +6,7 @@ export function matchAny<Value>(values: readonly Value[]): RawBuilder<Value> {
 }
 
 /**
- * Like `matchAny`, for a lookup by unique key on every sale. The subquery hides the length of `keys` from the planner,
+ * Like `matchAny`, for a frequent lookup on an indexed column. The subquery hides the length of `keys` from the planner,
  * which would otherwise plan the prepared statement again for each short list.
  */
 export function matchKeys<Key>(keys: readonly Key[], keyType: 'uuid' | 'integer'): RawBuilder<Key> {

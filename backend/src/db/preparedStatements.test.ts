@@ -1,6 +1,7 @@
 import { createTemporaryDatabase } from '@muselet/dev/databases';
 import { sql } from 'kysely';
 import { beforeAll, expect, it } from 'vitest';
+import { CUSTOM_PLAN } from './preparedStatements';
 
 let db;
 beforeAll(async () => {
@@ -20,6 +21,15 @@ it('prepares a repeated statement once on a connection', () =>
       connection,
     );
     expect(rows).toHaveLength(1);
+  }));
+
+it('does not prepare a statement that asks for a custom plan', () =>
+  db.connection().execute(async (connection) => {
+    await sql`select ${1}::integer as unprepared ${CUSTOM_PLAN}`.execute(connection);
+
+    const { rows } =
+      await sql`select from pg_prepared_statements where statement like '%unprepared%'`.execute(connection);
+    expect(rows).toHaveLength(0);
   }));
 
 it('fails a statement only once after a migration adds a column to its result', () =>

@@ -1,10 +1,17 @@
-import type { PostgresPool, PostgresPoolClient } from 'kysely';
+import { sql, type PostgresPool, type PostgresPoolClient } from 'kysely';
 import pg from 'pg';
 
 /** Bounds the memory that a connection holds. Further statements are planned on each execution. */
 const MAX_PREPARED_STATEMENTS = 1000;
 /** PostgreSQL raises `feature_not_supported` when a migration has changed the result columns of a prepared statement. */
 const STALE_STATEMENT_CODE = '0A000';
+const CUSTOM_PLAN_COMMENT = '/* custom plan */';
+
+/**
+ * Keeps the statement that contains it from being prepared. A range needs it: a plan made without the bounds
+ * assumes that the range holds 0.5 % of the rows.
+ */
+export const CUSTOM_PLAN = sql.raw(CUSTOM_PLAN_COMMENT);
 
 /** Adapts `pool` so that each connection parses and plans a statement once. pg does that only for a named statement. */
 export function prepareStatements(pool: pg.Pool): PostgresPool {
@@ -21,7 +28,8 @@ export function prepareStatements(pool: pg.Pool): PostgresPool {
 
   async function runQuery(client: pg.PoolClient, text: string, values: unknown[]): Promise<pg.QueryResult> {
     // Text without parameters may hold several statements, which cannot be prepared.
-    const name = values.length === 0 ? undefined : getStatementName(text);
+    const canPrepare = values.length > 0 && !text.includes(CUSTOM_PLAN_COMMENT);
+    const name = canPrepare ? getStatementName(text) : undefined;
     try {
       return await client.query({ name, text, values });
     } catch (error) {

@@ -5,8 +5,8 @@ import { setTimeout as sleep, setImmediate as yieldToEventLoop } from 'node:time
 
 /** Excel opens at most 1,048,576 rows in a sheet. Further rows continue in another sheet. */
 const MAX_SHEET_ROWS = 1_000_000;
-/** Writing this many rows takes a few milliseconds. Other requests run in between. */
-const ROWS_PER_TURN = 100;
+/** Writing this many rows takes about a millisecond. A push waits that long before each of its round trips. */
+const ROWS_PER_TURN = 25;
 const DRAIN_POLL_INTERVAL_MS = 20;
 
 /** How each kind of value is stored and shown. Text is never a formula, whatever it starts with. */

@@ -1,7 +1,7 @@
 import { ApiError, getSaleStatus, groupBy, type LedgerSale, type SaleDetail } from '@muselet/domain';
 import { sql } from 'kysely';
 import type { Database } from '../db/database';
-import { matchAny } from '../db/expressions';
+import { matchKeys } from '../db/expressions';
 import { findSales } from './saleQueries';
 
 /** Returns, for each of `sequences` that is closed, the first Z whose range reaches it. */
@@ -33,7 +33,7 @@ export async function loadSaleDetails(
   const saleIds = sales.map((sale) => sale.id);
   const sequences = sales.map((sale) => sale.ledgerSequence);
   const [allRefunds, zBySequence] = await Promise.all([
-    findSales(db, shopId, (query) => query.where('originalSaleId', '=', matchAny(saleIds))),
+    findSales(db, shopId, (query) => query.where('originalSaleId', '=', matchKeys(saleIds, 'uuid'))),
     findCoveringZReports(db, shopId, sequences),
   ]);
   allRefunds.sort((left, right) => left.ledgerSequence - right.ledgerSequence);

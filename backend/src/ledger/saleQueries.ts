@@ -2,6 +2,7 @@ import type { LedgerSale, Payment, SaleLine, SaleStockMove } from '@muselet/doma
 import { sql, type RawBuilder, type Selectable, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../db/database';
 import { toSqlName } from '../db/expressions';
+import { CUSTOM_PLAN } from '../db/preparedStatements';
 import type { Tables } from '../db/tables';
 
 /** A page is processed without yielding, so its size bounds the delay of other requests. */
@@ -74,7 +75,8 @@ export async function* readSalePages(
         .where('ledgerSequence', '>', cursor)
         .where('ledgerSequence', '<=', throughSequence)
         .orderBy('ledgerSequence')
-        .limit(SALE_PAGE_SIZE),
+        .limit(SALE_PAGE_SIZE)
+        .modifyEnd(CUSTOM_PLAN),
     );
     yield sales;
     cursor = sales.at(-1)?.ledgerSequence ?? throughSequence;

@@ -9,6 +9,7 @@ import {
 } from '@muselet/domain';
 import { sql } from 'kysely';
 import type { Database } from '../db/database';
+import { CUSTOM_PLAN } from '../db/preparedStatements';
 import type { Handlers } from '../http/handlerTypes';
 import { resolveRangeScope, type RangeScope } from './rangeScope';
 
@@ -25,7 +26,7 @@ async function listDayFigures(
     from sales
     where shop_id = ${shopId} and business_day between ${from} and ${to} and ledger_sequence <= ${lastSequence}
     group by business_day
-    order by business_day
+    order by business_day ${CUSTOM_PLAN}
   `.execute(db);
   return rows;
 }
@@ -33,8 +34,8 @@ async function listDayFigures(
 async function listLineGroups(db: Database, { condition }: RangeScope): Promise<LineGroup[]> {
   const { rows } = await sql<LineGroup>`
     select item_id, category, min(name collate "C") as name, min(vintage) as vintage, sum(qty) as qty,
-      sum(line_total_cents) as gross_cents, sum(line_total_cents - vat_cents) as net_cents,
-      sum(line_total_cents - vat_cents - qty::bigint * cost_cents) as margin_cents
+      sum(line_total_cents) as gross_cents, sum(line_total_cents) - sum(vat_cents) as net_cents,
+      sum(line_total_cents) - sum(vat_cents) - sum(qty::bigint * cost_cents) as margin_cents
     from sale_lines where ${condition}
     group by item_id, category
   `.execute(db);

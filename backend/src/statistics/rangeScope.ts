@@ -1,6 +1,7 @@
 import type { DateRange } from '@muselet/domain';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../db/database';
+import { CUSTOM_PLAN } from '../db/preparedStatements';
 
 /** The sales of a range of business days, as a span of `ledgerSequence`. */
 export interface RangeScope {
@@ -23,10 +24,10 @@ export async function resolveRangeScope(
       sql<number>`coalesce(max(ledger_sequence), 0)`.as('lastSequence'),
       sql<number>`count(*)`.as('saleCount'),
     ])
-    .where(sql<boolean>`shop_id = ${shopId} and business_day between ${from} and ${to}`)
+    .where(sql<boolean>`shop_id = ${shopId} and business_day between ${from} and ${to} ${CUSTOM_PLAN}`)
     .executeTakeFirstOrThrow();
 
-  const isInSpan = sql<boolean>`shop_id = ${shopId} and ledger_sequence between ${firstSequence} and ${lastSequence}`;
+  const isInSpan = sql<boolean>`shop_id = ${shopId} and ledger_sequence between ${firstSequence} and ${lastSequence} ${CUSTOM_PLAN}`;
   if (saleCount === lastSequence - firstSequence + 1)
     return { firstSequence, lastSequence, condition: isInSpan };
   const outsiders = await db

@@ -11,6 +11,7 @@ import {
 } from '@muselet/domain';
 import { sql } from 'kysely';
 import type { Database } from '../db/database';
+import { CUSTOM_PLAN } from '../db/preparedStatements';
 import type { Tables } from '../db/tables';
 import type { ShopContext } from '../http/handlerTypes';
 import { listAllMembers } from '../shops/memberQueries';
@@ -27,7 +28,7 @@ async function loadPullPage(db: Database, shop: ShopRow, since: number): Promise
   ): Promise<{ rows: Tables[Table][] }> =>
     sql<Tables[Table]>`
       select ${sql.join(columns.map((column) => sql.ref(column)))} from ${sql.table(table)}
-      where ${isChanged} order by revision limit ${PULL_PAGE_SIZE + 1}
+      where ${isChanged} order by revision limit ${PULL_PAGE_SIZE + 1} ${CUSTOM_PLAN}
     `.execute(db);
   const [items, customers, priceLists] = await Promise.all([
     selectChanged('items', itemSchema.keyof().options),
