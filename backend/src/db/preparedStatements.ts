@@ -45,7 +45,7 @@ export function prepareStatements(pool: pg.Pool): PostgresPool {
       // Kysely calls the cursor overload of `query` only if its dialect is given a cursor class.
       return {
         query: (text: string, values: unknown[]) => runQuery(client, text, values),
-        release: (shouldDestroy) => client.release(shouldDestroy),
+        release: (shouldDestroy?: boolean) => client.release(shouldDestroy),
       } as unknown as PostgresPoolClient;
     },
   };
