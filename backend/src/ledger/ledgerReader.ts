@@ -1,10 +1,23 @@
-import type { LedgerReader } from '@muselet/domain';
+import type { LedgerReader, LedgerSale } from '@muselet/domain';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { readSnapshot, type Database } from '../db/database';
 import { listVoidedRanges } from '../registers/registerQueries';
 import { getShopRow } from '../shops/shopQueries';
 import { listCashMoves } from '../zReports/openDay';
 import { findZReport, listPeriodClosings } from '../zReports/zReportQueries';
 import { readSalePages } from './saleQueries';
+
+/** Hashing this many sales takes about a millisecond. A push waits that long before each of its round trips. */
+const SALES_PER_TURN = 10;
+
+async function* splitPages(pages: AsyncIterable<LedgerSale[]>): AsyncGenerator<LedgerSale[]> {
+  for await (const page of pages) {
+    for (let index = 0; index < page.length; index += SALES_PER_TURN) {
+      await yieldToEventLoop();
+      yield page.slice(index, index + SALES_PER_TURN);
+    }
+  }
+}
 
 /** Calls `read` with a reader on one snapshot, so that sales and closes can continue meanwhile. */
 export function readLedger<Result>(
@@ -16,7 +29,7 @@ export function readLedger<Result>(
     read({
       counters: await getShopRow(snapshot, shopId),
       readSalePages: (afterSequence, throughSequence) =>
-        readSalePages(snapshot, shopId, afterSequence, throughSequence),
+        splitPages(readSalePages(snapshot, shopId, afterSequence, throughSequence)),
       async readClosedDay(zNumber) {
         const zReport = await findZReport(snapshot, shopId, { number: zNumber });
         if (zReport === null) return null;
