@@ -22,8 +22,23 @@ function emulateBackButton(): void {
   });
 }
 
+/**
+ * On a phone, a covered screen keeps its size. The browser's navigator gives it `display: none`, so a FlashList in it
+ * measures its rows as 0 pixels high and mounts all of them.
+ */
+function keepCoveredScreenLayout(): void {
+  const style = document.createElement('style');
+  style.textContent = `[aria-hidden='true'][style*='display: none'] {
+    display: flex !important;
+    content-visibility: hidden;
+    pointer-events: none;
+  }`;
+  document.head.append(style);
+}
+
 export function createBrowserServices(apiUrl: string): Partial<Services> {
   emulateBackButton();
+  keepCoveredScreenLayout();
   return {
     storage: createIndexedDbStorage(),
     secureStorage: browserSecureStorage,
