@@ -1,4 +1,5 @@
 import {
+  groupBy,
   indexById,
   type EditHistory,
   type LedgerSale,
@@ -50,18 +51,14 @@ async function loadItems(loader: Loader, ids: string[]): Promise<Pick<PushState,
   const missingIds = ids.filter((id) => !items.has(id));
   if (missingIds.length === 0) return { items, earlyStock: new Map() };
 
-  const sums = await db
+  const moves = await db
     .selectFrom('stockMoves')
-    .select(({ fn }) => [
-      'itemId',
-      fn.sum<number>('delta').as('stockQty'),
-      sql<boolean>`bool_or(reason = 'sale')`.as('hasSales'),
-    ])
+    .select(['itemId', 'delta', 'reason', 'costCents'])
     .where('shopId', '=', shopId)
     .where('itemId', '=', matchAny(missingIds))
-    .groupBy('itemId')
+    .orderBy('revision')
     .execute();
-  return { items, earlyStock: new Map(sums.map(({ itemId, ...stock }) => [itemId, stock])) };
+  return { items, earlyStock: groupBy(moves, (move) => move.itemId) };
 }
 
 async function loadCustomers(

@@ -6,7 +6,7 @@ export function indexById<T extends { id: string }>(values: readonly T[]): Map<s
   return new Map(values.map((value) => [value.id, value]));
 }
 
-function addToGroup<T, Key>(groups: Map<Key, T[]>, key: Key, value: T): void {
+export function addToGroup<T, Key>(groups: Map<Key, T[]>, key: Key, value: T): void {
   const group = groups.get(key);
   if (group === undefined) groups.set(key, [value]);
   else group.push(value);

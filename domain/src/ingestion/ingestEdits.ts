@@ -6,6 +6,7 @@ import {
   type CustomerEdit,
 } from '../customer/customer';
 import { MAX_CUSTOMERS, MAX_ITEMS } from '../limits';
+import { applyStockMove } from '../stock/stockLevel';
 import { createVersioned, isReplayedEdit, mergeEdit, type Versioned } from './lastWriteWins';
 import { saveCustomer, saveItem, type IngestOutcome, type PushContext } from './pushState';
 
@@ -22,10 +23,11 @@ export function ingestItemEdit(context: PushContext, edit: ItemEdit): IngestOutc
   if (state.counters.itemCount >= MAX_ITEMS) return { code: 'limit_exceeded' };
   state.counters.itemCount += 1;
 
-  return saveItem(
-    context,
-    mergeEdit(createVersioned({ ...item, ...state.earlyStock.get(edit.id) }), edit, context),
-  );
+  const { entity, history } = mergeEdit(createVersioned(item), edit, context);
+  const earlyMoves = state.earlyStock.get(edit.id) ?? [];
+  const stock = earlyMoves.reduce(applyStockMove, entity);
+  const hasSales = earlyMoves.some((move) => move.reason === 'sale');
+  return saveItem(context, { entity: { ...entity, ...stock, hasSales }, history });
 }
 
 /** A deletion and a withdrawal of consent apply whatever their `updatedAt`. A price list that is gone is none. */

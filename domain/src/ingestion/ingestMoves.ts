@@ -1,4 +1,5 @@
 import type { CashMove } from '../cash/cashDrawer';
+import { addToGroup } from '../common/collections';
 import { toCanonicalJson } from '../ledger/hashing';
 import { applyStockMove } from '../stock/stockLevel';
 import type { SaleStockMove, StockMove } from '../stock/stockMove';
@@ -12,11 +13,7 @@ export function moveStock(context: PushContext, move: StockMove | SaleStockMove)
     saveItem(context, { ...stored, entity: { ...stored.entity, ...applyStockMove(stored.entity, move) } });
     return;
   }
-  const { stockQty = 0, hasSales = false } = earlyStock.get(move.itemId) ?? {};
-  earlyStock.set(move.itemId, {
-    stockQty: stockQty + move.delta,
-    hasSales: hasSales || move.reason === 'sale',
-  });
+  addToGroup(earlyStock, move.itemId, move);
 }
 
 export function ingestStockMove(context: PushContext, move: StockMove): IngestOutcome {

@@ -9,6 +9,7 @@ import type { Register } from '../register/register';
 import type { LedgerSale } from '../sale/sale';
 import type { Member } from '../shop/member';
 import type { Shop } from '../shop/shop';
+import type { StockChange } from '../stock/stockLevel';
 import type { StockMove } from '../stock/stockMove';
 import type { RejectionCode } from '../sync/records';
 import type { RejectedRecord } from '../sync/rejectedRecord';
@@ -48,8 +49,8 @@ export interface PushState {
   takenNumbers: Set<number>;
   /** The ids that belong to another shop. */
   foreignIds: Pick<ReadonlySet<string>, 'has'>;
-  /** By item id, the effect of the moves that arrived before the item itself. */
-  earlyStock: Map<string, Pick<Item, 'stockQty' | 'hasSales'>>;
+  /** By item id, the moves that arrived before the item itself, in arrival order. */
+  earlyStock: Map<string, StockChange[]>;
   /** By customer id, the balance of the sales that arrived before the customer. */
   earlyBalances: Map<string, CustomerBalance>;
 }

@@ -1,7 +1,7 @@
 import type { Item } from '../catalogue/item';
 import { sumBy } from '../common/collections';
 import { scaleRounded } from '../money/rounding';
-import type { SaleStockMove, StockMove } from './stockMove';
+import type { StockHistoryEntry } from './stockMove';
 
 export type StockLevel = 'untracked' | 'out' | 'low' | 'normal';
 
@@ -17,17 +17,19 @@ export function isLowInStock(item: Item): boolean {
   return level === 'low' || level === 'out';
 }
 
-/** Returns the stock and unit cost of `item` after `move`. A receipt with a cost sets the weighted average. */
+export type StockChange = Pick<StockHistoryEntry, 'delta' | 'reason'> & { costCents?: number | null };
+
+/** Returns the stock and unit cost of `item` after a move. A receipt with a cost sets the weighted average. */
 export function applyStockMove(
   item: Pick<Item, 'stockQty' | 'costCents'>,
-  move: StockMove | SaleStockMove,
+  { delta, reason, costCents = null }: StockChange,
 ): Pick<Item, 'stockQty' | 'costCents'> {
-  const stockQty = item.stockQty + move.delta;
-  if (move.reason !== 'receipt' || move.costCents === null) return { stockQty, costCents: item.costCents };
-  if (item.stockQty <= 0 || item.costCents === 0) return { stockQty, costCents: move.costCents };
+  const stockQty = item.stockQty + delta;
+  if (reason !== 'receipt' || costCents === null) return { stockQty, costCents: item.costCents };
+  if (item.stockQty <= 0 || item.costCents === 0) return { stockQty, costCents };
   return {
     stockQty,
-    costCents: scaleRounded(item.stockQty * item.costCents + move.delta * move.costCents, 1, stockQty),
+    costCents: scaleRounded(item.stockQty * item.costCents + delta * costCents, 1, stockQty),
   };
 }
 
