@@ -41,7 +41,7 @@ export async function planFile(
   content,
   { items = [], customers = [], priceLists = [], ...choices } = {},
 ) {
-  const { preview, records } = planImport(
+  const { preview, records } = await planImport(
     { ...buildImportRequest(kind, content), ...choices },
     await parseSheets(kind, Buffer.from(content)),
     {

@@ -1,5 +1,7 @@
 import { planImport, type ImportContext, type ImportKind } from '@muselet/domain';
+import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { listItems } from '../catalogue/itemQueries';
 import { listCustomers } from '../customers/customerQueries';
 import { upsertRows } from '../db/bulkWrite';
@@ -7,7 +9,7 @@ import type { Database } from '../db/database';
 import type { Handlers, ShopContext } from '../http/handlerTypes';
 import { listPriceLists } from '../priceLists/priceListQueries';
 import { computeSha256 } from '../sha256';
-import { getShopRow, runWithShopLock, toShop } from '../shops/shopQueries';
+import { getShopRow, lockShopRow, toShop } from '../shops/shopQueries';
 import { applyServerRecords } from '../sync/applyRecords';
 import { readSheets } from './readSheets';
 
@@ -16,6 +18,8 @@ async function loadImportContext(
   { shopId, member, clock }: ShopContext,
   kind: ImportKind,
 ): Promise<ImportContext> {
+  // Taken before the rows are read, so that an edit or an unsubscription made meanwhile is the later write.
+  const now = clock.now().toISOString();
   const imports = await db
     .selectFrom('imports')
     .select('digest')
@@ -28,7 +32,8 @@ async function loadImportContext(
     customers: kind === 'customers' ? await listCustomers(db, shopId) : [],
     priceLists: await listPriceLists(db, shopId),
     memberId: member.id,
-    now: clock.now().toISOString(),
+    now,
+    yieldToEventLoop,
     createId: randomUUID,
     sha256: computeSha256,
     importedDigests: imports.map(({ digest }) => digest),
@@ -38,15 +43,23 @@ async function loadImportContext(
 export const importHandlers = {
   async previewImport(context, request) {
     const sheets = await readSheets(request);
-    return planImport(request, sheets, await loadImportContext(context.db, context, request.kind)).preview;
+    const plan = await planImport(
+      request,
+      sheets,
+      await loadImportContext(context.db, context, request.kind),
+    );
+    return plan.preview;
   },
 
   async runImport(context, request) {
     const { db, shopId } = context;
     const sheets = await readSheets(request);
-    return runWithShopLock(context, async (transaction) => {
-      // The plan is made under the lock, so two imports of one file cannot both create its rows.
-      const { preview, records } = planImport(
+    return db.transaction().execute(async (transaction) => {
+      // A shop's imports run one at a time, so two of one file cannot both create its rows. Sales continue until the writes.
+      await sql`select pg_advisory_xact_lock(hashtext('muselet_import'), hashtext(${shopId}))`.execute(
+        transaction,
+      );
+      const { preview, records } = await planImport(
         request,
         sheets,
         await loadImportContext(transaction, context, request.kind),
@@ -57,6 +70,7 @@ export const importHandlers = {
         context.runInBackground(
           upsertRows(db, 'imports', ['shopId', 'digest'], [{ shopId, digest, fraction }]),
         );
+      await lockShopRow(transaction, shopId);
       await applyServerRecords(transaction, context, records, reportProgress);
       await upsertRows(
         transaction,

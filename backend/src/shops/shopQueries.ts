@@ -18,23 +18,27 @@ export function getShopRow(db: Database, shopId: string): Promise<ShopRow> {
 }
 
 /**
- * Runs `write` in a transaction that holds the shop's row lock. Every write to a shop takes this lock, which
- * keeps its revisions, sequences and hash chain in one gapless order across instances.
+ * Takes the shop's row lock until `transaction` ends. Every write to a shop takes this lock, which keeps its
+ * revisions, sequences and hash chain in one gapless order across instances.
  */
+export async function lockShopRow(transaction: Database, shopId: string): Promise<ShopRow> {
+  const { idleTimeout: _idleTimeout, ...shop } = await transaction
+    .selectFrom('shops')
+    .selectAll()
+    .select(SET_IDLE_TIMEOUT.as('idleTimeout'))
+    .where('id', '=', shopId)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow();
+  return shop;
+}
+
 export function runWithShopLock<Result>(
   { db, shopId }: { db: Database; shopId: string },
   write: (transaction: Database, shop: ShopRow) => Promise<Result>,
 ): Promise<Result> {
-  return db.transaction().execute(async (transaction) => {
-    const { idleTimeout, ...shop } = await transaction
-      .selectFrom('shops')
-      .selectAll()
-      .select(SET_IDLE_TIMEOUT.as('idleTimeout'))
-      .where('id', '=', shopId)
-      .forNoKeyUpdate()
-      .executeTakeFirstOrThrow();
-    return write(transaction, shop);
-  });
+  return db
+    .transaction()
+    .execute(async (transaction) => write(transaction, await lockShopRow(transaction, shopId)));
 }
 
 /** Applies `changes` to the shop row, and makes every device download the `ShopProfile` at its next pull. */

@@ -9,9 +9,11 @@ import { flattenLoyverseTable } from './loyverse';
 import { createCustomerRowPlanner } from './planCustomerRows';
 import { createItemRowPlanner } from './planItemRows';
 import { findRowDefect } from './rowDefects';
-import { RowReader, type ImportContext } from './rowReader';
+import { RowReader, type ImportContext, type RowPlan } from './rowReader';
 
 const MAX_EXAMPLE_LENGTH = 60;
+/** Planning this many rows takes a few milliseconds. */
+const ROWS_PER_TURN = 50;
 
 export interface ImportPlan {
   preview: ImportPreview;
@@ -45,11 +47,11 @@ function readTable(
 }
 
 /** Decides what importing `sheets` would do, and writes nothing. */
-export function planImport(
+export async function planImport(
   request: ImportRequest,
   sheets: readonly Sheet[],
   context: ImportContext,
-): ImportPlan {
+): Promise<ImportPlan> {
   const { kind } = request;
   const { sheet, table } = readTable(request, sheets);
   const mapping = request.mapping ?? matchHeaders(kind, table.headers);
@@ -66,11 +68,13 @@ export function planImport(
   const fields = [...columnByField.keys()];
   // In a CSV row with more cells than headers, the values may have shifted into the wrong columns.
   const maxCellCount = sheet.isDelimited ? table.headers.length : Infinity;
-  const rowPlans = table.rows.flatMap((row) => {
+  const rowPlans: RowPlan[] = [];
+  for (const [index, row] of table.rows.entries()) {
+    if (index % ROWS_PER_TURN === 0) await context.yieldToEventLoop?.();
     const reader = new RowReader(row, table.headers, columnByField);
-    if (!row.hasInvalidQuotes && fields.every((field) => reader.getText(field) === '')) return [];
-    return findRowDefect(reader, fields, maxCellCount) ?? planRow(reader);
-  });
+    if (!row.hasInvalidQuotes && fields.every((field) => reader.getText(field) === '')) continue;
+    rowPlans.push(findRowDefect(reader, fields, maxCellCount) ?? planRow(reader));
+  }
   const accepted = rowPlans.filter((plan) => 'records' in plan);
   const newCount = accepted.filter((plan) => plan.isNew).length;
   const unchangedCount = accepted.filter((plan) => plan.records.length === 0).length;

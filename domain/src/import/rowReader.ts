@@ -73,6 +73,8 @@ export interface ImportContext {
   now: string;
   createId: () => string;
   sha256: Sha256;
+  /** Lets other requests run while a long file is planned. */
+  yieldToEventLoop?: () => Promise<void>;
   /** The digests of the shop's completed imports. */
   importedDigests: readonly string[];
 }

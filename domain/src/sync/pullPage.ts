@@ -2,7 +2,7 @@ import type { Item } from '../catalogue/item';
 import type { Customer } from '../customer/customer';
 import type { PriceList } from '../pricing/priceList';
 
-export const PULL_PAGE_SIZE = 1000;
+export const PULL_PAGE_SIZE = 500;
 
 interface ChangedRows {
   items: Item[];

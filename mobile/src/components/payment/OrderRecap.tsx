@@ -1,5 +1,5 @@
 import { computeLineAmounts, formatItemName, joinParts, type Cart, type CartTotals } from '@muselet/domain';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { COLORS, SPACING } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
@@ -10,8 +10,12 @@ import { AmountRow, CardList, Centered, Column, ListRow, useBottomInset } from '
 /** Beside a tablet's keypad: what is being paid for. */
 export function OrderRecap({ cart, totals }: { cart: Cart; totals: CartTotals }): ReactNode {
   const { t, format } = useLocale();
+  const paddingBottom = useBottomInset();
+  // The keypad is painted first. The recap follows in a background render.
+  const isReady = useDeferredValue(true, false);
+  if (!isReady) return <Column isFlexible style={styles.panel} />;
   return (
-    <Column isFlexible style={[styles.panel, { paddingBottom: useBottomInset() }]}>
+    <Column isFlexible style={[styles.panel, { paddingBottom }]}>
       <CardList
         rows={cart.lines}
         getKey={(line) => line.id}
