@@ -15,7 +15,9 @@ beforeAll(() => {
 });
 
 it('describes only the camera and photo permissions on iOS, in both languages', () => {
-  const usageKeys = Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'));
+  const usageKeys = Object.keys(ios.infoPlist)
+    .filter((key) => key.endsWith('UsageDescription'))
+    .sort();
 
   expect(usageKeys).toEqual(['NSCameraUsageDescription', 'NSPhotoLibraryUsageDescription']);
   expect(ios.infoPlist).toMatchObject(englishTexts.ios);
