@@ -182,3 +182,28 @@ test('a change from another device arrives by itself and leaves the cart’s pri
   await expect(app.getRow('Morgon')).toContainText(/14\.00\s€\s*36/);
   await expect(app.getButton('View cart, 1 item, 12.00 €')).toBeVisible();
 });
+
+test('rows of tiles do not overlap when a filter moves the tallest tile to another column', async ({
+  app,
+  owner,
+}) => {
+  const items = [
+    { name: 'Anjou', category: 'Red' },
+    { name: 'Beaujolais-Villages Vieilles Vignes', category: 'Red' },
+    { name: 'Chablis Premier Cru Montée de Tonnerre', category: 'White' },
+    { name: 'Muscadet', category: 'White' },
+    { name: 'Vouvray', category: 'White' },
+  ];
+  for (const item of items) await owner.addItem(item);
+  await app.startSelling(owner);
+  await app.getRow('Anjou').waitFor();
+
+  await app.page.getByRole('radio', { name: 'White' }).click();
+  await expect(app.getRow('Anjou')).toBeHidden();
+
+  await expect(async () => {
+    const upperBox = await app.getRow('Chablis').boundingBox();
+    const lowerBox = await app.getRow('Vouvray').boundingBox();
+    expect(lowerBox.y).toBeGreaterThan(upperBox.y + upperBox.height);
+  }).toPass({ timeout: 5000 });
+});

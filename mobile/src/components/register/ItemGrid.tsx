@@ -1,25 +1,17 @@
 import { filterByQuery } from '@muselet/domain';
-import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { SPACING } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
 import { useShopRuntime } from '../../context/ShopContext';
 import { useItemListings } from '../../hooks/useCatalogue';
-import { useIsTablet } from '../../hooks/useIsTablet';
-import { useScrollReset } from '../../hooks/useScrollReset';
 import type { ItemListing } from '../../stores/catalogue';
 import type { TileLayout } from '../../stores/tileLayout';
 import { DownloadProgress, useIsCatalogueDownloaded } from '../items/CatalogueDownload';
 import { EmptyCatalogue } from '../items/EmptyCatalogue';
-import { Caption, Chip, ChipBar, FREE_SCROLL_POSITION, NoResults } from '../ui';
-import { CART_PANEL_WIDTH } from './CartPanel';
-import { ItemTile } from './ItemTile';
-
-const MIN_TILE_WIDTH = 175;
-/** The room under the last row for the cart pill or the card of the paid sale. */
-const DOCK_CLEARANCE = 172;
+import { Caption, Chip, ChipBar, NoResults } from '../ui';
+import { TileList } from './TileList';
 
 /** A category name cannot collide with these, since names are trimmed. */
 const ALL_FILTER = ' all';
@@ -28,30 +20,6 @@ const BEST_SELLERS_FILTER = ' best sellers';
 function selectTiles({ items, bestSellers }: TileLayout, filter: string): readonly ItemListing[] {
   if (filter === ALL_FILTER) return items;
   return filter === BEST_SELLERS_FILTER ? bestSellers : items.filter((item) => item.category === filter);
-}
-
-function renderTile({ item }: { item: ItemListing }): ReactElement {
-  return <ItemTile itemId={item.id} />;
-}
-
-/** `scrollKey` identifies the filter. The grid returns to its top when it changes. */
-function TileList({ tiles, scrollKey }: { tiles: readonly ItemListing[]; scrollKey: string }): ReactNode {
-  const listRef = useScrollReset<ItemListing>(scrollKey);
-  const gridWidth = useWindowDimensions().width - (useIsTablet() ? CART_PANEL_WIDTH : 0);
-
-  return (
-    <FlashList
-      ref={listRef}
-      data={tiles}
-      renderItem={renderTile}
-      keyExtractor={(item) => item.id}
-      numColumns={Math.max(2, Math.floor(gridWidth / MIN_TILE_WIDTH))}
-      maintainVisibleContentPosition={FREE_SCROLL_POSITION}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      contentContainerStyle={styles.tiles}
-    />
-  );
 }
 
 /** A search covers every category, and also the items created since the sale began. */
@@ -105,6 +73,5 @@ export function ItemGrid({ query }: { query: string }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  tiles: { paddingHorizontal: SPACING.md, paddingTop: SPACING.xs, paddingBottom: DOCK_CLEARANCE },
   resultCount: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md, paddingBottom: SPACING.xs },
 });
