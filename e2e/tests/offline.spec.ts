@@ -86,3 +86,16 @@ test('a rejected sale is announced, explained, and noted on the Z', async ({ app
   await app.submitClose(1);
   await expect(app.getText('Rejected sales, not in the totals')).toBeVisible();
 });
+
+test('the offline sales history of a device without sales does not claim that the shop has none', async ({
+  app,
+  owner,
+}) => {
+  await owner.recordSale();
+  await app.goOffline();
+
+  await app.openMenuEntry('Sales history');
+
+  await expect(app.getText('No connection')).toBeVisible();
+  await expect(app.getText('No sales')).toBeHidden();
+});

@@ -35,15 +35,23 @@ function SalesList({ filter }: { filter: RouteInput<'listSales'> }): ReactNode {
       {({ pages }) => {
         const sales = [...indexById(pages.flatMap((page) => page.sales)).values()];
         const isLocal = pages.some((page) => page.isLocal);
+        if (sales.length === 0 && isLocal) {
+          return (
+            <EmptyState
+              icon="cloud-offline-outline"
+              tone="warning"
+              title={t('common.offlineTitle')}
+              message={t('sales.offlineNotice')}
+            >
+              <Button label={t('common.retry')} icon="refresh" onPress={() => query.refetch()} />
+            </EmptyState>
+          );
+        }
         if (sales.length === 0) {
           const emptyMessage =
             Object.keys(filter).length === 0 ? t('sales.emptyMessage') : t('sales.noMatchMessage');
           return (
-            <EmptyState
-              icon="receipt-outline"
-              title={t('sales.emptyTitle')}
-              message={isLocal ? t('sales.offlineNotice') : emptyMessage}
-            >
+            <EmptyState icon="receipt-outline" title={t('sales.emptyTitle')} message={emptyMessage}>
               {Object.keys(filter).length === 0 && (
                 <Button label={t('common.openRegister')} onPress={() => router.dismissTo('/')} />
               )}
