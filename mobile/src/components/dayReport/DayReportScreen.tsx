@@ -43,13 +43,14 @@ function SyncBadge({ report, isLocal }: { report: DayReport; isLocal: boolean })
     (status) => status.retiredAt === null && status.deviceId !== deviceId,
   );
   const count = ownCount + sumBy(others, countUnsyncedRecords);
+  const silentCount = others.filter((status) => status.isSilent).length;
 
   if (count > 0) return <Badge tone="warning" label={t('sync.waitingCount', { count })} />;
   if (isLocal) return <Badge tone="warning" label={t('common.offline')} />;
   if (report.rejectedSales.length > 0)
     return <Badge tone="danger" label={t('sync.rejectedCount', { count: report.rejectedSales.length })} />;
-  if (others.some((status) => status.isSilent))
-    return <Badge tone="warning" label={t('dayReport.registerOffline')} />;
+  if (silentCount > 0)
+    return <Badge tone="warning" label={t('dayReport.offlineRegisterCount', { count: silentCount })} />;
   return <Badge tone="success" label={t('dayReport.allSynced')} />;
 }
 

@@ -5,6 +5,9 @@ import { COLORS } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
 import { AppText, Card, Row } from '../ui';
 
+/** The largest scale at which three five-figure amounts fit side by side on a phone. */
+const MAX_CELL_FONT_SCALE = 1.1;
+
 function TableRow({ cells, isHeader }: { cells: string[]; isHeader?: boolean }): ReactNode {
   return (
     <Row gap="xs" accessible>
@@ -12,6 +15,7 @@ function TableRow({ cells, isHeader }: { cells: string[]; isHeader?: boolean }):
         <AppText
           key={index}
           variant="amountSmall"
+          maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
           color={isHeader ? COLORS.textSecondary : COLORS.text}
           align={index === 0 ? 'left' : 'right'}
           style={index === 0 ? styles.rateCell : styles.amountCell}
