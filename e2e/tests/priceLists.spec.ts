@@ -17,7 +17,7 @@ test('a price list applies its rule, takes a fixed price and flags one below cos
 
   await app.tapRow('Morgon');
   await app.fillFields({ 'Price incl. VAT': '7' });
-  await app.tapButton('Fix this price');
+  await app.tapButton('Set this price');
   await expect(app.getRow('Morgon')).toContainText(/7\.00\s€\s*Below cost/);
 
   await app.tapRow('Morgon');

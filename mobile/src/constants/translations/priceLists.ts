@@ -23,7 +23,7 @@ export const en = {
     belowCost: 'Below cost',
   },
   fixedPrice: 'Fixed',
-  fixPrice: 'Fix this price',
+  fixPrice: 'Set this price',
   useRule: 'Go back to the rule',
   inUse_one: '{{count, integer}} customer is on this price list. Move them to another before deleting it.',
   inUse_other:
