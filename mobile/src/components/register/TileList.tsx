@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { useIsTablet } from '../../hooks/useIsTablet';
-import { useScrollReset } from '../../hooks/useScrollReset';
+import { useFilteredListProps } from '../../hooks/useFilteredListProps';
 import type { ItemListing } from '../../stores/catalogue';
 import { FREE_SCROLL_POSITION } from '../ui';
 import { CART_PANEL_WIDTH } from './CartPanel';
@@ -40,13 +40,13 @@ export function TileList({
   tiles: readonly ItemListing[];
   scrollKey: string;
 }): ReactNode {
-  const listRef = useScrollReset<ItemListing[]>(scrollKey);
+  const listProps = useFilteredListProps<ItemListing[]>(scrollKey);
   const gridWidth = useWindowDimensions().width - (useIsTablet() ? CART_PANEL_WIDTH : 0);
   const columnCount = Math.max(2, Math.floor(gridWidth / MIN_TILE_WIDTH));
 
   return (
     <FlashList
-      ref={listRef}
+      {...listProps}
       // With `numColumns`, FlashList overlaps two rows when new data moves a row's tallest tile to another column.
       data={splitIntoRows(tiles, columnCount)}
       renderItem={({ item: row }) => renderRow(row, columnCount)}

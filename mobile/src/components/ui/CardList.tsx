@@ -4,7 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { COLORS, RADIUS, SPACING } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
-import { useScrollReset } from '../../hooks/useScrollReset';
+import { useFilteredListProps } from '../../hooks/useFilteredListProps';
 import { Button } from './Button';
 import { SectionTitle } from './Card';
 import { Centered, useBottomInset, type ContentProps } from './Screen';
@@ -68,13 +68,13 @@ export function CardList<Item extends object>({
   emptyState,
 }: CardListProps<Item>): ReactNode {
   const paddingBottom = useBottomInset() + SPACING.lg;
-  const listRef = useScrollReset<Item | string>(scrollKey);
+  const listProps = useFilteredListProps<Item | string>(scrollKey);
   const isItemAt = (index: number): boolean => typeof rows[index] === 'object';
   if (rows.length === 0 && emptyState !== undefined) return emptyState;
   return (
     <Centered width={width} isFlexible>
       <FlashList
-        ref={listRef}
+        {...listProps}
         data={rows}
         keyExtractor={(row) => (typeof row === 'string' ? row : getKey(row))}
         getItemType={(row) => typeof row}
