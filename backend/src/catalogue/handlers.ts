@@ -9,6 +9,7 @@ import type { Handlers } from '../http/handlerTypes';
 import { allocateShopRevision, runWithShopLock, updateShopProfile } from '../shops/shopQueries';
 import { applyServerRecords } from '../sync/applyRecords';
 import { hasSaleLine } from './itemQueries';
+import { STOCK_MOVE_COLUMNS } from './stockMoveColumns';
 
 export const catalogueHandlers = {
   // The row stays, marked as deleted, so that pulls carry the deletion to every device.
@@ -75,18 +76,7 @@ export const catalogueHandlers = {
   async listStockMoves({ db, shopId }, { id, before = Number.MAX_SAFE_INTEGER }) {
     const rows = await db
       .selectFrom('stockMoves')
-      .select([
-        'id',
-        'itemId',
-        'delta',
-        'reason',
-        'adjustmentReason',
-        'costCents',
-        'at',
-        'memberId',
-        'saleId',
-        'revision',
-      ])
+      .select([...STOCK_MOVE_COLUMNS, 'saleId'])
       .where('shopId', '=', shopId)
       .where('itemId', '=', id)
       .where('revision', '<', before)

@@ -1,5 +1,6 @@
 import type { LedgerSale, Payment, SaleLine, SaleStockMove } from '@muselet/domain';
 import { sql, type RawBuilder, type Selectable, type SelectQueryBuilder } from 'kysely';
+import { SALE_STOCK_MOVE_COLUMNS } from '../catalogue/stockMoveColumns';
 import type { Database } from '../db/database';
 import { toSqlName } from '../db/expressions';
 import { CUSTOM_PLAN } from '../db/preparedStatements';
@@ -25,7 +26,6 @@ const LINE_COLUMNS = [
   'isLoyaltyEligible',
 ] as const;
 const PAYMENT_COLUMNS = ['method', 'amountCents', 'tenderedCents', 'externalRef'] as const;
-const STOCK_MOVE_COLUMNS = ['id', 'itemId', 'delta', 'reason', 'adjustmentReason'] as const;
 
 export type SaleQuery = SelectQueryBuilder<Tables, 'sales', Selectable<Tables['sales']>>;
 
@@ -46,7 +46,7 @@ function selectParts<Part>(
 const SALE_PARTS = [
   selectParts<SaleLine>('saleLines', LINE_COLUMNS).as('lines'),
   selectParts<Payment>('payments', PAYMENT_COLUMNS).as('payments'),
-  selectParts<SaleStockMove>('stockMoves', STOCK_MOVE_COLUMNS).as('stockMoves'),
+  selectParts<SaleStockMove>('stockMoves', SALE_STOCK_MOVE_COLUMNS).as('stockMoves'),
 ];
 
 /** Loads the shop's sales that `refineQuery` selects, in its order, each with its lines, payments and stock moves. */

@@ -9,6 +9,7 @@ import {
   type Versioned,
 } from '@muselet/domain';
 import { sql } from 'kysely';
+import { STOCK_MOVE_COLUMNS } from '../catalogue/stockMoveColumns';
 import type { Database } from '../db/database';
 import { matchAny, matchKeys } from '../db/expressions';
 import { findSales } from '../ledger/saleQueries';
@@ -116,18 +117,7 @@ async function loadMoves(
   const stockMoves = await loadOwnRows(loader, stockMoveIds, () =>
     db
       .selectFrom('stockMoves')
-      .select([
-        'shopId',
-        'id',
-        'itemId',
-        'delta',
-        'reason',
-        'adjustmentReason',
-        'costCents',
-        'at',
-        'memberId',
-        'revision',
-      ])
+      .select(['shopId', ...STOCK_MOVE_COLUMNS])
       .where('id', '=', matchAny(stockMoveIds))
       .where('saleId', 'is', null)
       .$narrowType<Pick<StoredStockMove, 'reason'>>()
