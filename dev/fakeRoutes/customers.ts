@@ -3,7 +3,7 @@ import {
   assertUniquePriceListName,
   FAVORITE_ITEM_COUNT,
   groupBy,
-  paginate,
+  paginateRows,
   POINTS_PAGE_SIZE,
   setPriceOverride,
   sumBy,
@@ -53,7 +53,7 @@ export const customerHandlers = {
 
   listPointsHistory({ state }, { id, before = Infinity }) {
     const entries = listPointsEntries(state, id).filter(({ revision }) => revision < before);
-    const { rows, nextCursor } = paginate(entries, POINTS_PAGE_SIZE, (entry) => entry.revision);
+    const { rows, nextCursor } = paginateRows(entries, POINTS_PAGE_SIZE, (entry) => entry.revision);
     return { entries: rows, nextCursor };
   },
 

@@ -3,7 +3,7 @@ import {
   buildInvoice,
   buildInvoiceSearchWords,
   INVOICES_PAGE_SIZE,
-  paginate,
+  paginateRows,
   toSearchWords,
   type Invoice,
   type LedgerSale,
@@ -45,7 +45,7 @@ export const invoiceHandlers = {
       .filter((invoice) =>
         toSearchWords(q).every((word) => buildInvoiceSearchWords(invoice).includes(` ${word}`)),
       );
-    const { rows, nextCursor } = paginate(matches.reverse(), INVOICES_PAGE_SIZE, ({ number }) => number);
+    const { rows, nextCursor } = paginateRows(matches.reverse(), INVOICES_PAGE_SIZE, ({ number }) => number);
     return { invoices: rows, nextCursor };
   },
 

@@ -3,7 +3,7 @@ import {
   BEST_SELLER_SALE_COUNT,
   getSaleStatus,
   groupBy,
-  paginate,
+  paginateRows,
   SALES_PAGE_SIZE,
   type LedgerSale,
   type SaleDetail,
@@ -38,7 +38,11 @@ export function getSaleDetail(state: ShopState, id: string): SaleDetail {
 export const saleHandlers = {
   listSales({ state }, { before = Infinity, ...filter }) {
     const sales = findSales(state, filter).filter((sale) => sale.ledgerSequence < before);
-    const { rows, nextCursor } = paginate(sales.reverse(), SALES_PAGE_SIZE, (sale) => sale.ledgerSequence);
+    const { rows, nextCursor } = paginateRows(
+      sales.reverse(),
+      SALES_PAGE_SIZE,
+      (sale) => sale.ledgerSequence,
+    );
     return { sales: rows.map(({ id }) => getSaleDetail(state, id)), nextCursor };
   },
 

@@ -4,7 +4,7 @@ import {
   buildDayReport,
   buildPeriodClosings,
   buildZReport,
-  paginate,
+  paginateRows,
   PERIOD_KINDS,
   settleRegister,
   summarizeSales,
@@ -87,7 +87,7 @@ export const zReportHandlers = {
 
   listZReports({ state }, { before = Infinity }) {
     const days = state.closedDays.slice(0, before - 1).reverse();
-    const { rows, nextCursor } = paginate(days, Z_REPORTS_PAGE_SIZE, ({ zReport }) => zReport.number);
+    const { rows, nextCursor } = paginateRows(days, Z_REPORTS_PAGE_SIZE, ({ zReport }) => zReport.number);
     return {
       zReports: rows.map(({ zReport }) => zReportSummarySchema.parse(zReport)),
       periodClosings: rows

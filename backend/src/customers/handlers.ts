@@ -1,4 +1,4 @@
-import { FAVORITE_ITEM_COUNT, paginate, POINTS_PAGE_SIZE, type PointsEntry } from '@muselet/domain';
+import { FAVORITE_ITEM_COUNT, paginateRows, POINTS_PAGE_SIZE, type PointsEntry } from '@muselet/domain';
 import { sql } from 'kysely';
 import type { Handlers } from '../http/handlerTypes';
 import { updateShopProfile } from '../shops/shopQueries';
@@ -28,7 +28,7 @@ export const customerHandlers = {
       order by revision desc
       limit ${POINTS_PAGE_SIZE + 1}
     `.execute(db);
-    const { rows: entries, nextCursor } = paginate(rows, POINTS_PAGE_SIZE, (entry) => entry.revision);
+    const { rows: entries, nextCursor } = paginateRows(rows, POINTS_PAGE_SIZE, (entry) => entry.revision);
     return { entries, nextCursor };
   },
 

@@ -7,7 +7,7 @@ import {
   INVOICES_PAGE_SIZE,
   joinParts,
   MAX_SERIAL_NUMBER,
-  paginate,
+  paginateRows,
   toSearchWords,
   type Invoice,
   type RouteOutput,
@@ -78,7 +78,11 @@ export const invoiceHandlers = {
       .orderBy('number', 'desc')
       .limit(INVOICES_PAGE_SIZE + 1)
       .execute();
-    const { rows: invoices, nextCursor } = paginate(matches, INVOICES_PAGE_SIZE, (invoice) => invoice.number);
+    const { rows: invoices, nextCursor } = paginateRows(
+      matches,
+      INVOICES_PAGE_SIZE,
+      (invoice) => invoice.number,
+    );
     return { invoices, nextCursor };
   },
 

@@ -2,7 +2,7 @@ import {
   BEST_SELLER_COUNT,
   BEST_SELLER_SALE_COUNT,
   MAX_SERIAL_NUMBER,
-  paginate,
+  paginateRows,
   SALES_PAGE_SIZE,
   verifyLedger,
   verifyZReport,
@@ -23,7 +23,7 @@ export const ledgerHandlers = {
         .orderBy('ledgerSequence', 'desc')
         .limit(SALES_PAGE_SIZE + 1),
     );
-    const { rows, nextCursor } = paginate(sales, SALES_PAGE_SIZE, (sale) => sale.ledgerSequence);
+    const { rows, nextCursor } = paginateRows(sales, SALES_PAGE_SIZE, (sale) => sale.ledgerSequence);
     return { sales: await loadSaleDetails(db, shopId, rows), nextCursor };
   },
 

@@ -1,4 +1,10 @@
-import { ApiError, buildDayReport, MAX_SERIAL_NUMBER, paginate, Z_REPORTS_PAGE_SIZE } from '@muselet/domain';
+import {
+  ApiError,
+  buildDayReport,
+  MAX_SERIAL_NUMBER,
+  paginateRows,
+  Z_REPORTS_PAGE_SIZE,
+} from '@muselet/domain';
 import { readSnapshot } from '../db/database';
 import type { Handlers } from '../http/handlerTypes';
 import { getShopRow } from '../shops/shopQueries';
@@ -25,7 +31,11 @@ export const zReportHandlers = {
       .orderBy('number', 'desc')
       .limit(Z_REPORTS_PAGE_SIZE + 1)
       .execute();
-    const { rows: zReports, nextCursor } = paginate(summaries, Z_REPORTS_PAGE_SIZE, ({ number }) => number);
+    const { rows: zReports, nextCursor } = paginateRows(
+      summaries,
+      Z_REPORTS_PAGE_SIZE,
+      ({ number }) => number,
+    );
     const zNumbers = zReports.map(({ number }) => number);
     return { zReports, periodClosings: await listPeriodClosings(db, shopId, zNumbers), nextCursor };
   },

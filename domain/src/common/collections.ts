@@ -31,7 +31,7 @@ export function pickChangedFields<Fields extends object>(fields: Fields, previou
 }
 
 /** Returns the first `pageSize` of `rows` and, if more follow, the cursor of the last one returned. */
-export function paginate<T>(
+export function paginateRows<T>(
   rows: readonly T[],
   pageSize: number,
   getCursor: (row: T) => number,

@@ -34,7 +34,7 @@ function BlockerNotice({
   const { deviceId: ownDeviceId } = useShopRuntime();
   const confirmRetirement = useRetireRegister();
 
-  function acknowledge(key: keyof Acknowledgements, values: string[]): void {
+  function addAcknowledgements(key: keyof Acknowledgements, values: string[]): void {
     onAcknowledge({ ...acknowledgements, [key]: [...acknowledgements[key], ...values] });
   }
 
@@ -54,7 +54,7 @@ function BlockerNotice({
         <BlockerButton
           label={t('closeDay.acknowledgeRejected')}
           onPress={() =>
-            acknowledge(
+            addAcknowledgements(
               'acknowledgedRejectionDigests',
               blocker.sales.map(({ digest }) => digest),
             )
@@ -111,7 +111,7 @@ function BlockerNotice({
         >
           <BlockerButton
             label={t('closeDay.closeWithout')}
-            onPress={() => acknowledge('acknowledgedDeviceIds', [deviceId])}
+            onPress={() => addAcknowledgements('acknowledgedDeviceIds', [deviceId])}
           />
           {retireButton}
         </Notice>
