@@ -8,7 +8,7 @@ import type { CoreServices } from '../src/services/services';
 import { listSales } from '../src/services/sync/outboxQueries';
 import { addLineToCart, createPricedLine } from '../src/stores/cartEditing';
 import { refundSale } from '../src/stores/refunds';
-import type { SaleView } from '../src/stores/saleHistory';
+import { fetchSale, type SaleView } from '../src/stores/saleHistory';
 
 export const HOUR_MS = 60 * 60_000;
 
@@ -39,6 +39,14 @@ export async function createShopWithRegister(backend: Backend, overrides: Partia
   const owner = await ShopClient.createShop(backend);
   const item = await owner.addItem({ basePriceCents: 1200, stockQty: 10 });
   return { owner, item, device: await activateRegister(await startDevice(owner, overrides)) };
+}
+
+/** The same shop, after one synced cash sale of 24.00 €. */
+export async function createShopWithSale(backend: Backend) {
+  const shop = await createShopWithRegister(backend);
+  const { id } = await sellItem(shop.device, shop.item, 2);
+  await shop.device.sync();
+  return { ...shop, sale: await fetchSale(shop.device.runtime, id) };
 }
 
 /** One point per euro, worth 5 cents. */

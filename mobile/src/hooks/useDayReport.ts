@@ -1,6 +1,6 @@
 import type { DayReport } from '@muselet/domain';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { fetchDayReport } from '../stores/saleHistory';
+import { fetchDayReport } from '../stores/dayReport';
 import { useShopQuery } from './useShopQuery';
 
 const REFRESH_INTERVAL_MS = 10_000;

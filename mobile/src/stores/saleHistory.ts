@@ -1,20 +1,18 @@
 import {
-  addLocalRecords,
   ApiError,
   getBusinessDay,
   getSaleStatus,
   groupBy,
   indexById,
   isSaleInReport,
-  type DayReport,
   type RouteInput,
   type RouteOutput,
   type Sale,
   type SaleDetail,
 } from '@muselet/domain';
 import { isAheadOfRevision, type OutboxEntry, type SyncState } from '../services/sync/outbox';
-import { countPendingLedgerEntries, listCashMoves, listSales } from '../services/sync/outboxQueries';
-import { isServerUnavailable } from '../services/sync/syncScheduler';
+import { listSales } from '../services/sync/outboxQueries';
+import { tryServer } from './serverFallback';
 import type { ShopRuntime } from './shopRuntime';
 
 /** A sale as the history shows it, whether it comes from the server or from this device. */
@@ -33,20 +31,6 @@ export interface SalesPage {
 }
 
 type SaleFilter = RouteInput<'listSales'>;
-
-/** Resolves to null if the server is unavailable, without waiting when that is already known. */
-async function tryServer<Result>(
-  { sync }: ShopRuntime,
-  request: () => Promise<Result>,
-): Promise<Result | null> {
-  if (sync.store.getState().isOffline) return null;
-  try {
-    return await request();
-  } catch (error) {
-    if (isServerUnavailable(error)) return null;
-    throw error;
-  }
-}
 
 /** Newest first. */
 function toLocalViews({ profile, snapshots }: ShopRuntime, entries: readonly OutboxEntry[]): SaleView[] {
@@ -128,23 +112,4 @@ export async function fetchSale(runtime: ShopRuntime, id: string): Promise<SaleV
   const localSale = toLocalViews(runtime, relatedEntries).find((sale) => sale.id === id);
   if (localSale === undefined) throw new ApiError('unreachable', `Sale ${id} is not stored on this device`);
   return localSale;
-}
-
-/** Returns the server's report or, offline, its last one, with this device's later records added. */
-export async function fetchDayReport(runtime: ShopRuntime): Promise<{ report: DayReport; isLocal: boolean }> {
-  const { snapshots, outbox, archive, profile, sync } = runtime;
-  // A pending record may already be in an earlier Z, if only the response to its push was lost.
-  if (countPendingLedgerEntries(outbox.store.getState().entries) > 0) await tryServer(runtime, sync.syncNow);
-  const { entries: entriesBeforeRequest } = outbox.store.getState();
-  const serverReport = await tryServer(runtime, () => snapshots.fetchDayReport());
-  const report = serverReport ?? snapshots.dayReport.getState().report;
-  if (report === null) throw new ApiError('unreachable', 'No day report is stored on this device');
-
-  const entries = serverReport === null ? await archive.readWithOutbox(outbox) : entriesBeforeRequest;
-  const laterEntries = entries.filter((entry) => isAheadOfRevision(entry, report.revision));
-  const localRecords = { sales: listSales(laterEntries), cashMoves: listCashMoves(laterEntries) };
-  return {
-    report: addLocalRecords(report, localRecords, profile.getState().shop.timeZone),
-    isLocal: serverReport === null,
-  };
 }

@@ -20,14 +20,10 @@ import {
   showToast,
   TwoColumns,
 } from '../ui';
-import {
-  BodyField,
-  campaignFormSchema,
-  SegmentCard,
-  toCampaignFormValues,
-  type CampaignControl,
-} from './CampaignFormFields';
+import { BodyField } from './BodyField';
+import { campaignFormSchema, toCampaignFormValues, type CampaignControl } from './campaignFormSchema';
 import { CampaignPreview } from './CampaignPreview';
+import { SegmentCard } from './SegmentCard';
 
 function LivePreview({ control }: { control: CampaignControl }): ReactNode {
   const { t } = useLocale();

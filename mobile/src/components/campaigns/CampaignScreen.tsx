@@ -18,7 +18,7 @@ import {
 } from '../ui';
 import { CampaignEditor } from './CampaignEditor';
 import { CampaignPreview } from './CampaignPreview';
-import { CampaignStatusBadge } from './CampaignsScreen';
+import { CampaignStatusBadge } from './CampaignStatusBadge';
 
 const PROGRESS_POLL_INTERVAL_MS = 1000;
 

@@ -1,23 +1,11 @@
-import { joinParts, toLocalTime, type Campaign } from '@muselet/domain';
+import { joinParts, toLocalTime } from '@muselet/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import type { Tone } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
 import { useShop } from '../../context/ShopContext';
 import { useRouteQuery } from '../../hooks/useShopQuery';
-import { Badge, Button, CardList, EmptyState, Footer, ListRow, QueryContent, Screen } from '../ui';
-
-const STATUS_TONES: Record<Campaign['status'], Tone> = {
-  draft: 'neutral',
-  sending: 'warning',
-  sent: 'success',
-  failed: 'danger',
-};
-
-export function CampaignStatusBadge({ status }: Pick<Campaign, 'status'>): ReactNode {
-  const { t } = useLocale();
-  return <Badge tone={STATUS_TONES[status]} label={t(`campaigns.statuses.${status}`)} />;
-}
+import { Button, CardList, EmptyState, Footer, ListRow, QueryContent, Screen } from '../ui';
+import { CampaignStatusBadge } from './CampaignStatusBadge';
 
 export function CampaignsScreen(): ReactNode {
   const { t, format } = useLocale();

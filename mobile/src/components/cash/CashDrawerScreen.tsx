@@ -1,4 +1,4 @@
-import { joinParts, type CashMove, type DayReport } from '@muselet/domain';
+import { joinParts, type CashMove } from '@muselet/domain';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -6,12 +6,10 @@ import { useLocale } from '../../context/LocaleContext';
 import { useShopRuntime } from '../../context/ShopContext';
 import { useDayReport } from '../../hooks/useDayReport';
 import {
-  AmountRow,
   AppText,
   Button,
   Caption,
   Card,
-  Column,
   Footer,
   ListCard,
   ListRow,
@@ -22,25 +20,14 @@ import {
   ScrollBody,
   type IconName,
 } from '../ui';
-import { buildExpectedCashRows } from '../zReports/reportSections';
 import { CashMoveSheet } from './CashMoveSheet';
+import { ExpectedCashRows } from './ExpectedCashRows';
 
 const MOVE_ICONS: Record<CashMove['kind'], IconName> = {
   float: 'wallet-outline',
   in: 'add-circle-outline',
   out: 'remove-circle-outline',
 };
-
-export function ExpectedCashRows({ report }: { report: DayReport }): ReactNode {
-  const locale = useLocale();
-  return (
-    <Column gap="xs">
-      {buildExpectedCashRows(report, locale).map(({ label, value = '', emphasis }) => (
-        <AmountRow key={label} label={label} value={value} isStrong={emphasis !== undefined} />
-      ))}
-    </Column>
-  );
-}
 
 function CashMoveRow({ move }: { move: CashMove }): ReactNode {
   const { t, format } = useLocale();

@@ -1,8 +1,8 @@
 import { getStockLevel, isLowInStock, ITEM_TYPES, type Item, type ItemType } from '@muselet/domain';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { useLocale } from '../../context/LocaleContext';
 import { useCategories } from '../../hooks/useCatalogue';
-import { Centered, Chip, ChipBar, OptionSheet, type ChoiceProps } from '../ui';
+import { Centered, Chip, ChipBar, FilterChip } from '../ui';
 
 export interface CatalogueFilter {
   category: string | null;
@@ -23,31 +23,6 @@ export function filterItems<Entry extends Item>(
       (type === null || item.type === type) &&
       (state !== 'low' || isLowInStock(item)) &&
       (state !== 'out' || getStockLevel(item) === 'out'),
-  );
-}
-
-/** A chip that opens a list of options. Null is "all". */
-export function FilterChip<Value>({ label, options, value, onChange }: ChoiceProps<Value | null>): ReactNode {
-  const { t } = useLocale();
-  const [isOpen, setIsOpen] = useState(false);
-  return (
-    <>
-      <Chip
-        label={options.find((option) => option.value === value)?.label ?? label}
-        trailingIcon="chevron-down"
-        isSelected={value !== null}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <OptionSheet
-          label={label}
-          options={[{ value: null, label: t('common.all') }, ...options]}
-          value={value}
-          onChange={onChange}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
-    </>
   );
 }
 

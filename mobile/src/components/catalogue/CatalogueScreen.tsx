@@ -4,8 +4,9 @@ import { useLocale } from '../../context/LocaleContext';
 import { useAllItems } from '../../hooks/useCatalogue';
 import { describeStockCounts } from '../../utils/descriptions';
 import { ItemRow } from '../items/ItemRow';
+import { ItemSearch } from '../items/ItemSearch';
 import { Button, Screen } from '../ui';
-import { ItemBrowser, ItemSearch } from './ItemBrowser';
+import { ItemBrowser } from './ItemBrowser';
 
 export function CatalogueScreen(): ReactNode {
   const { t } = useLocale();

@@ -1,11 +1,9 @@
 import { filterByQuery } from '@muselet/domain';
 import { useDeferredValue, useState, type ReactElement, type ReactNode } from 'react';
-import { useLocale } from '../../context/LocaleContext';
 import type { CatalogueItem } from '../../stores/catalogue';
 import { DownloadProgress, useIsCatalogueDownloaded } from '../items/CatalogueDownload';
 import { EmptyCatalogue } from '../items/EmptyCatalogue';
-import { ScanButton } from '../scanner/ScanButton';
-import { CardList, NoResults, SearchField } from '../ui';
+import { CardList, NoResults } from '../ui';
 import { CatalogueFilters, EMPTY_CATALOGUE_FILTER, filterItems } from './CatalogueFilters';
 
 interface ItemBrowserProps {
@@ -38,23 +36,6 @@ export function ItemBrowser({ items, query, renderRow, renderHeader }: ItemBrows
           scrollKey={JSON.stringify([deferredQuery, filter])}
         />
       )}
-    </>
-  );
-}
-
-/** The search field of an item list, with a button that fills it from the camera. */
-export function ItemSearch({
-  query,
-  onChange,
-}: {
-  query: string;
-  onChange: (query: string) => void;
-}): ReactNode {
-  const { t } = useLocale();
-  return (
-    <>
-      <SearchField placeholder={t('items.searchPlaceholder')} query={query} onChange={onChange} />
-      <ScanButton onScan={onChange} />
     </>
   );
 }

@@ -3,8 +3,8 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLocale } from '../../context/LocaleContext';
 import { createAmountField } from '../../utils/formFields';
-import { ExpectedCashRows } from '../cash/CashDrawerScreen';
 import { CashMoveSheet } from '../cash/CashMoveSheet';
+import { ExpectedCashRows } from '../cash/ExpectedCashRows';
 import { AmountRow, Button, Card, Chip, Notice, Row, TextField } from '../ui';
 
 const DENOMINATIONS_CENTS = [50_000, 20_000, 10_000, 5000, 2000, 1000, 500, 200, 100, 50, 20, 10, 5, 2, 1];

@@ -1,14 +1,7 @@
-import {
-  customerFieldsSchema,
-  EMPTY_CUSTOMER_FIELDS,
-  phoneSchema,
-  pickChangedFields,
-  type CustomerFields,
-} from '@muselet/domain';
+import { EMPTY_CUSTOMER_FIELDS, phoneSchema, pickChangedFields, type CustomerFields } from '@muselet/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
-import { z } from 'zod';
 import { useLocale } from '../../context/LocaleContext';
 import { useIsOwner, useShopRuntime } from '../../context/ShopContext';
 import { useCustomer, useCustomerListings, usePriceLists } from '../../hooks/useCustomers';
@@ -17,7 +10,6 @@ import { attachCustomer } from '../../stores/cartEditing';
 import { addCustomer, editCustomer } from '../../stores/customerEditing';
 import { findDuplicateCustomer } from '../../stores/customers';
 import { describePriceList } from '../../utils/descriptions';
-import { createOptionalTextField } from '../../utils/formFields';
 import { goBack } from '../../utils/navigation';
 import {
   Button,
@@ -31,18 +23,7 @@ import {
   ScrollBody,
   showToast,
 } from '../ui';
-
-const { shape } = customerFieldsSchema;
-
-const customerFormSchema = customerFieldsSchema.extend({
-  email: createOptionalTextField(shape.email),
-  phone: createOptionalTextField(shape.phone),
-  company: createOptionalTextField(shape.company),
-  billingAddress: createOptionalTextField(shape.billingAddress),
-  legalId: createOptionalTextField(shape.legalId),
-  vatNumber: createOptionalTextField(shape.vatNumber),
-});
-type CustomerFormValues = z.input<typeof customerFormSchema>;
+import { customerFormSchema, toCustomerFormValues, type CustomerFormValues } from './customerFormSchema';
 
 type CustomerFormParameters = {
   /** The customer to edit. Without it, the form creates one. */
@@ -51,27 +32,6 @@ type CustomerFormParameters = {
   typed?: string;
   addTo?: 'cart';
 };
-
-function toFormValues({
-  name,
-  marketingConsent,
-  priceListId,
-  notes,
-  ...customer
-}: CustomerFields): CustomerFormValues {
-  return {
-    name,
-    marketingConsent,
-    priceListId,
-    notes,
-    email: customer.email ?? '',
-    phone: customer.phone ?? '',
-    company: customer.company ?? '',
-    billingAddress: customer.billingAddress ?? '',
-    legalId: customer.legalId ?? '',
-    vatNumber: customer.vatNumber ?? '',
-  };
-}
 
 function buildFieldsFromSearch(text: string): CustomerFields {
   if (text.includes('@')) return { ...EMPTY_CUSTOMER_FIELDS, email: text };
@@ -113,7 +73,7 @@ export function CustomerFormScreen(): ReactNode {
   const [customerId] = useState(() => openedCustomer?.id ?? runtime.createId());
   const { control, handleSubmit, liftGuard } = useGuardedForm(
     customerFormSchema,
-    toFormValues(openedCustomer ?? buildFieldsFromSearch(typed)),
+    toCustomerFormValues(openedCustomer ?? buildFieldsFromSearch(typed)),
   );
 
   function leaveWithCustomer(chosenId: string): void {

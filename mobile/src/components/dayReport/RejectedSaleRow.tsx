@@ -1,7 +1,7 @@
 import { joinParts, type RejectedSale, type TicketRow } from '@muselet/domain';
 import type { ReactNode } from 'react';
 import { useLocale, type Locale } from '../../context/LocaleContext';
-import { SyncStateBadge } from '../sales/SaleRow';
+import { SyncStateBadge } from '../sync/SyncStateBadge';
 import { ListRow } from '../ui';
 
 export function describeRejectedSale(sale: RejectedSale, { t, format }: Locale): TicketRow {

@@ -31,7 +31,7 @@ import {
   ScrollBody,
   showToast,
 } from '../ui';
-import { describeInvoice } from './InvoicesScreen';
+import { describeInvoice } from './InvoiceRow';
 
 function InvoiceButtons({ invoice, sale }: RouteOutput<'getInvoice'>): ReactNode {
   const locale = useLocale();

@@ -1,33 +1,10 @@
-import { formatInvoiceNumber, joinParts, toLocalTime, type Invoice } from '@muselet/domain';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useLocale, type Locale } from '../../context/LocaleContext';
-import { useShop } from '../../context/ShopContext';
+import { useLocale } from '../../context/LocaleContext';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { usePagedQuery } from '../../hooks/useShopQuery';
-import { Button, CardList, EmptyState, ListRow, NoResults, QueryContent, Screen, SearchField } from '../ui';
-
-export function describeInvoice(
-  { number, creditedNumber }: Pick<Invoice, 'number' | 'creditedNumber'>,
-  { t }: Locale,
-): string {
-  return `${creditedNumber === null ? t('invoices.invoice') : t('invoices.creditNote')} ${formatInvoiceNumber(number)}`;
-}
-
-export function InvoiceRow({ invoice }: { invoice: Invoice }): ReactNode {
-  const locale = useLocale();
-  const issuedOn = toLocalTime(invoice.issuedAt, useShop().timeZone).date;
-  return (
-    <ListRow
-      icon="document-text-outline"
-      tone={invoice.creditedNumber === null ? 'accent' : 'danger'}
-      title={invoice.buyer.name}
-      subtitle={joinParts([describeInvoice(invoice, locale), locale.format.date(issuedOn, 'medium')])}
-      value={locale.format.money(invoice.grossCents)}
-      onPress={() => router.push(`/invoices/${invoice.number}`)}
-    />
-  );
-}
+import { Button, CardList, EmptyState, NoResults, QueryContent, Screen, SearchField } from '../ui';
+import { InvoiceRow } from './InvoiceRow';
 
 export function InvoicesScreen(): ReactNode {
   const { t } = useLocale();

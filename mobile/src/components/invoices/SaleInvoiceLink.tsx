@@ -6,7 +6,7 @@ import { useIsOffline } from '../../context/ShopContext';
 import { useRouteQuery } from '../../hooks/useShopQuery';
 import type { SaleView } from '../../stores/saleHistory';
 import { ListCard, ListRow } from '../ui';
-import { InvoiceRow } from './InvoicesScreen';
+import { InvoiceRow } from './InvoiceRow';
 
 /** Links to the invoice or credit note of `sale`, or offers to issue its invoice. */
 export function SaleInvoiceLink({ sale }: { sale: SaleView }): ReactNode {

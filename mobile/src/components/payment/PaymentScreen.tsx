@@ -12,8 +12,8 @@ import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { AppText, Caption, Column, Screen } from '../ui';
 import { CardChargeSheet } from './CardChargeSheet';
 import { OrderRecap } from './OrderRecap';
-import { useRemovePayments } from './TakenPayments';
 import { TenderForm } from './TenderForm';
+import { useRemovePayments } from './useRemovePayments';
 
 function AmountDue({ cents }: { cents: number }): ReactNode {
   const { t, format } = useLocale();

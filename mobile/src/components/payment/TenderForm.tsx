@@ -7,107 +7,20 @@ import {
   type PaymentMethod,
 } from '@muselet/domain';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
-import { COLORS, SPACING } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
 import { SectionContext } from '../../context/SectionContext';
 import { useShopRuntime } from '../../context/ShopContext';
-import {
-  AppText,
-  Button,
-  Caption,
-  Card,
-  Chip,
-  Column,
-  EmptyState,
-  Footer,
-  Notice,
-  Row,
-  ScrollBody,
-} from '../ui';
+import { Chip, EmptyState, Footer, Notice, Row, ScrollBody } from '../ui';
 import { Keypad } from './Keypad';
 import { MethodTiles } from './MethodTiles';
+import { OfferedAmount } from './OfferedAmount';
 import { TakenPayments } from './TakenPayments';
+import { TenderButtons } from './TenderButtons';
 import { usePointsOffer } from './usePointsOffer';
 
 /** A bar's bill is often shared between two, three or four cards. */
 const SPLIT_SHARE_COUNTS = [2, 3, 4];
-
-interface Offer {
-  /** Null until a method or an amount is chosen. */
-  method: PaymentMethod | null;
-  offeredCents: number;
-  dueCents: number;
-}
-
-function OfferedAmount({ method, offeredCents, dueCents }: Offer): ReactNode {
-  const { t, format } = useLocale();
-  const hasChange = (method ?? 'cash') === 'cash' && offeredCents >= dueCents;
-  const differenceCents = Math.abs(offeredCents - dueCents);
-  const differenceColor = hasChange ? COLORS.success : COLORS.warning;
-  return (
-    <Card style={styles.offered}>
-      <Column accessible>
-        <Caption>{method === 'cash' ? t('payment.cashReceived') : t('common.amount')}</Caption>
-        <AppText variant="amountMedium" color={method === null ? COLORS.textSecondary : COLORS.text}>
-          {format.money(offeredCents)}
-        </AppText>
-      </Column>
-      <Column accessible align="flex-end" aria-live="polite" style={styles.difference}>
-        <Caption>{hasChange ? t('payment.change') : t('payment.remaining')}</Caption>
-        <AppText
-          variant="amountMedium"
-          color={differenceCents === 0 ? COLORS.textSecondary : differenceColor}
-        >
-          {format.money(differenceCents)}
-        </AppText>
-      </Column>
-    </Card>
-  );
-}
-
-function TenderButtons({ method, offeredCents, dueCents }: Offer): ReactNode {
-  const { t, format } = useLocale();
-  const { checkout } = useShopRuntime();
-
-  if (dueCents === 0)
-    return (
-      <Button
-        label={t('payment.complete')}
-        icon="checkmark-circle"
-        tone="success"
-        onPress={() => checkout.completeSale()}
-      />
-    );
-  if (method === null) {
-    return (
-      <Row>
-        <Button
-          label={t('common.methods.cash')}
-          icon="cash-outline"
-          tone="success"
-          isFlexible
-          onPress={() => checkout.takePayment('cash', dueCents)}
-        />
-        <Button
-          label={t('common.methods.card')}
-          icon="card-outline"
-          isFlexible
-          onPress={() => checkout.takePayment('card', dueCents)}
-        />
-      </Row>
-    );
-  }
-
-  const amount = format.money(offeredCents);
-  const props = { isDisabled: offeredCents === 0, onPress: () => checkout.takePayment(method, offeredCents) };
-  if (method === 'card')
-    return <Button {...props} label={t('payment.chargeCard', { amount })} icon="card-outline" />;
-  if (offeredCents < dueCents)
-    return <Button {...props} label={t('payment.addPayment', { amount })} icon="add" />;
-  return <Button {...props} label={t('payment.complete')} icon="checkmark-circle" tone="success" />;
-}
 
 /** Takes one tender: its method, its amount and the button that applies it. */
 export function TenderForm({ cart, totals }: { cart: Cart; totals: CartTotals }): ReactNode {
@@ -187,8 +100,3 @@ export function TenderForm({ cart, totals }: { cart: Cart; totals: CartTotals })
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  offered: { flexDirection: 'row', flexWrap: 'wrap', paddingVertical: SPACING.md },
-  difference: { flexGrow: 1 },
-});

@@ -2,8 +2,6 @@ import {
   computeUnitMargin,
   filterByQuery,
   formatItemName,
-  joinParts,
-  priceCentsSchema,
   resolveUnitPrice,
   type Item,
   type PriceList,
@@ -12,17 +10,13 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useLocale } from '../../context/LocaleContext';
 import { useStockedItems } from '../../hooks/useCatalogue';
-import { useCustomerListings, usePriceLists } from '../../hooks/useCustomers';
-import { useRouteMutation } from '../../hooks/useShopQuery';
+import { usePriceLists } from '../../hooks/useCustomers';
 import { describeMargin } from '../../utils/descriptions';
-import { createAmountField } from '../../utils/formFields';
-import { goBack } from '../../utils/navigation';
-import { ItemSearch } from '../catalogue/ItemBrowser';
 import { EmptyCatalogue } from '../items/EmptyCatalogue';
 import { ItemRow } from '../items/ItemRow';
+import { ItemSearch } from '../items/ItemSearch';
 import {
   Badge,
-  Button,
   CardList,
   Centered,
   Chip,
@@ -30,11 +24,10 @@ import {
   IconButton,
   NoResults,
   NotFoundState,
-  PromptSheet,
-  requestConfirmation,
   Screen,
-  showToast,
 } from '../ui';
+import { DeletePriceListButton } from './DeletePriceListButton';
+import { OverrideSheet } from './OverrideSheet';
 import { PriceListSheet } from './PriceListSheet';
 
 const PRICE_FILTERS = ['all', 'overridden', 'belowCost'] as const;
@@ -72,75 +65,6 @@ function PriceRow({
         )
       }
       onPress={onPress}
-    />
-  );
-}
-
-function OverrideSheet({
-  item,
-  priceList,
-  onClose,
-}: {
-  item: Item;
-  priceList: PriceList;
-  onClose: () => void;
-}): ReactNode {
-  const { t, format } = useLocale();
-  const mutate = useRouteMutation();
-  const saveOverride = (priceCents: number | null): Promise<void> =>
-    mutate('setPriceOverride', { id: priceList.id, itemId: item.id, priceCents });
-  return (
-    <PromptSheet
-      title={formatItemName(item)}
-      subtitle={joinParts([
-        t('priceLists.basePrice', { amount: format.money(item.basePriceCents) }),
-        `${t('items.cost')} ${format.money(item.costCents)}`,
-      ])}
-      field={{ label: t('items.price'), kind: 'decimal', unit: '€' }}
-      initialText={format.amountInput(resolveUnitPrice(item, priceList))}
-      schema={createAmountField(priceCentsSchema)}
-      submitLabel={t('priceLists.fixPrice')}
-      onSubmit={saveOverride}
-      onClose={onClose}
-    >
-      {item.id in priceList.overrides && (
-        <Button
-          label={t('priceLists.useRule')}
-          variant="plain"
-          isCompact
-          onPress={() => saveOverride(null).then(onClose)}
-        />
-      )}
-    </PromptSheet>
-  );
-}
-
-function DeletePriceListButton({ priceList: { id, name } }: { priceList: PriceList }): ReactNode {
-  const { t } = useLocale();
-  const mutate = useRouteMutation();
-  const count = useCustomerListings().filter(({ priceListId }) => priceListId === id).length;
-
-  async function deletePriceList(): Promise<void> {
-    if (count > 0) showToast({ tone: 'danger', message: t('priceLists.inUse', { count }) });
-    else if (
-      await requestConfirmation({
-        title: t('priceLists.deleteTitle', { name }),
-        message: t('priceLists.deleteMessage'),
-        confirmLabel: t('common.delete'),
-        isDestructive: true,
-      })
-    ) {
-      await mutate('deletePriceList', { id });
-      goBack();
-    }
-  }
-
-  return (
-    <IconButton
-      icon="trash-outline"
-      variant="header"
-      label={t('common.deleteNamed', { name })}
-      onPress={deletePriceList}
     />
   );
 }

@@ -1,39 +1,21 @@
-import { computeCartTotals, createTextSchema, joinParts, MAX_LABEL_LENGTH, type Cart } from '@muselet/domain';
+import { computeCartTotals, joinParts, type Cart } from '@muselet/domain';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useLocale } from '../../context/LocaleContext';
-import { useRegisterActions } from '../../context/RegisterActionsContext';
 import { useShopRuntime } from '../../context/ShopContext';
 import { useNow } from '../../hooks/useNow';
 import { describeAge } from '../../utils/descriptions';
-import { createOptionalTextField } from '../../utils/formFields';
 import {
   Column,
   IconButton,
   ListCard,
   ListRow,
   Notice,
-  PromptSheet,
   requestConfirmation,
   Row,
   Sheet,
   showToast,
 } from '../ui';
-
-export function ParkSheet({ onClose }: { onClose: () => void }): ReactNode {
-  const { t } = useLocale();
-  const { parkCart } = useRegisterActions();
-  return (
-    <PromptSheet
-      title={t('register.parkTitle')}
-      field={{ label: t('register.orderName'), placeholder: t('register.orderNameExample') }}
-      schema={createOptionalTextField(createTextSchema(MAX_LABEL_LENGTH).nullable())}
-      submitLabel={t('register.parkOrder')}
-      onSubmit={parkCart}
-      onClose={onClose}
-    />
-  );
-}
 
 function ParkedOrderRow({ cart, onResumed }: { cart: Cart; onResumed: () => void }): ReactNode {
   const { t, format } = useLocale();

@@ -14,7 +14,8 @@ import { CartDiscountSheet } from './CartDiscountSheet';
 import { CartLines } from './CartLines';
 import { CartSummary, CartTools } from './CartSummary';
 import { LineSheet } from './LineSheet';
-import { ParkedOrdersSheet, ParkSheet } from './ParkedOrdersSheet';
+import { ParkedOrdersSheet } from './ParkedOrdersSheet';
+import { ParkSheet } from './ParkSheet';
 import type { RegisterSheet } from './registerActions';
 import { ScannedLines } from './ScannedLines';
 

@@ -9,6 +9,7 @@ import { canCorrectPayment, canRefund, correctPayment } from '../../stores/refun
 import type { SaleView } from '../../stores/saleHistory';
 import { SaleInvoiceLink } from '../invoices/SaleInvoiceLink';
 import { useRegisterGate } from '../registers/useRegisterGate';
+import { SyncStateBadge } from '../sync/SyncStateBadge';
 import {
   Badge,
   Button,
@@ -25,7 +26,7 @@ import {
   TwoColumns,
 } from '../ui';
 import { ReceiptButtons } from './ReceiptButtons';
-import { describeSale, describeSaleStatus, SaleRow, SyncStateBadge } from './SaleRow';
+import { describeSale, describeSaleStatus, SaleRow } from './SaleRow';
 
 function SaleLinks({ sale }: { sale: SaleView }): ReactNode {
   const { t } = useLocale();

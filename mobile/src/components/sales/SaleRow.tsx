@@ -2,18 +2,10 @@ import { isRefund, joinParts, type Sale } from '@muselet/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { PAYMENT_METHOD_STYLES } from '../../constants/paymentMethods';
-import { COLORS, type Tone } from '../../constants/theme';
+import { COLORS } from '../../constants/theme';
 import { useLocale, type Locale } from '../../context/LocaleContext';
-import type { SyncState } from '../../services/sync/outbox';
 import type { SaleView } from '../../stores/saleHistory';
-import { Badge, ListRow } from '../ui';
-
-const SYNC_STATE_TONES: Record<SyncState, Tone> = { local: 'warning', synced: 'success', error: 'danger' };
-
-export function SyncStateBadge({ syncState }: { syncState: SyncState }): ReactNode {
-  const { t } = useLocale();
-  return <Badge tone={SYNC_STATE_TONES[syncState]} label={t(`sync.states.${syncState}`)} />;
-}
+import { ListRow } from '../ui';
 
 export function describeSaleStatus(
   sale: Pick<SaleView, 'originalSaleId' | 'status' | 'refunds'>,

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useLocale } from '../../context/LocaleContext';
 import { useToday } from '../../hooks/useNow';
 import { useRouteQuery } from '../../hooks/useShopQuery';
-import { PaymentBreakdown } from '../dayReport/TakingsCard';
+import { PaymentBreakdown } from '../dayReport/PaymentBreakdown';
 import {
   Button,
   Card,

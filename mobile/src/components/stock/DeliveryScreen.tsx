@@ -25,7 +25,8 @@ import {
   Skeleton,
 } from '../ui';
 import { DeliveryLineSheet } from './DeliveryLineSheet';
-import { DiscardDraftButton, DraftSearch } from './DraftSearch';
+import { DiscardDraftButton } from './DiscardDraftButton';
+import { DraftSearch } from './DraftSearch';
 
 function DeliveryEditor({ draft }: { draft: StockDraft }): ReactNode {
   const { t, format } = useLocale();

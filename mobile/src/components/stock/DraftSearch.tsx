@@ -1,18 +1,16 @@
 import type { Item } from '@muselet/domain';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useStore } from 'zustand';
 import { useLocale } from '../../context/LocaleContext';
 import { useServices } from '../../context/ServicesContext';
 import { useShopRuntime } from '../../context/ShopContext';
 import { useItem } from '../../hooks/useCatalogue';
 import { findOnlyItemByBarcode } from '../../stores/catalogue';
-import type { StockDraft } from '../../stores/stockDraft';
 import { describeError } from '../../utils/descriptions';
 import { BarcodeMatchSheet } from '../scanner/BarcodeMatchSheet';
 import { BarcodeSearchField } from '../scanner/BarcodeSearchField';
 import { ScannerOverlay } from '../scanner/ScannerOverlay';
-import { IconButton, ListCard, requestConfirmation, showToast } from '../ui';
+import { ListCard, showToast } from '../ui';
 
 interface DraftSearchProps {
   query: string;
@@ -87,26 +85,5 @@ export function DraftSearch({
         />
       )}
     </>
-  );
-}
-
-export function DiscardDraftButton({ draft }: { draft: StockDraft }): ReactNode {
-  const { t } = useLocale();
-  const count = useStore(draft.store, ({ entriesByItemId }) => entriesByItemId.size);
-
-  async function discardDraft(): Promise<void> {
-    const request = {
-      title: t('stock.discardTitle'),
-      message: t('stock.discardMessage'),
-      confirmLabel: t('stock.discard'),
-      isDestructive: true,
-    };
-    if (await requestConfirmation(request)) await draft.discard();
-  }
-
-  return (
-    count > 0 && (
-      <IconButton icon="trash-outline" variant="header" label={t('stock.discard')} onPress={discardDraft} />
-    )
   );
 }

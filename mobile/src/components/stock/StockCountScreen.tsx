@@ -1,4 +1,4 @@
-import { filterByQuery, formatItemName, joinParts, stockQtySchema, type Item } from '@muselet/domain';
+import { filterByQuery, joinParts, type Item } from '@muselet/domain';
 import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useLocale } from '../../context/LocaleContext';
@@ -7,8 +7,6 @@ import { useCategories, useItem, useStockedItems } from '../../hooks/useCatalogu
 import { useLoadedValue } from '../../hooks/useLoadedValue';
 import { ignoreError } from '../../services/appError';
 import { buildCountEntry, getDraftQty, loadStockDraft, type StockDraft } from '../../stores/stockDraft';
-import { createWholeNumberField } from '../../utils/formFields';
-import { FilterChip } from '../catalogue/CatalogueFilters';
 import { EmptyCatalogue } from '../items/EmptyCatalogue';
 import { ItemRow } from '../items/ItemRow';
 import {
@@ -18,14 +16,16 @@ import {
   Centered,
   Chip,
   ChipBar,
+  FilterChip,
   Footer,
   NoResults,
-  PromptSheet,
   Screen,
   Skeleton,
 } from '../ui';
 import { CountReview } from './CountReview';
-import { DiscardDraftButton, DraftSearch } from './DraftSearch';
+import { CountSheet } from './CountSheet';
+import { DiscardDraftButton } from './DiscardDraftButton';
+import { DraftSearch } from './DraftSearch';
 
 function CountRow({
   item,
@@ -56,48 +56,6 @@ function CountRow({
     );
   return (
     <ItemRow item={item} value={format.integer(getDraftQty(entry))} trailing={badge} onPress={onPress} />
-  );
-}
-
-function CountSheet({
-  item,
-  draft,
-  onClose,
-}: {
-  item: Item;
-  draft: StockDraft;
-  onClose: () => void;
-}): ReactNode {
-  const { t, format } = useLocale();
-  const runtime = useShopRuntime();
-  const entry = useStore(draft.store, ({ entriesByItemId }) => entriesByItemId.get(item.id));
-  // Confirming the same number is not a new count: it must not cancel the sales made since.
-  const saveCount = (qty: number): Promise<void> =>
-    draft.updateEntry(item.id, (previous) =>
-      previous && getDraftQty(previous) === qty
-        ? previous
-        : buildCountEntry(runtime, item.id, qty, item.stockQty),
-    );
-  return (
-    <PromptSheet
-      title={formatItemName(item)}
-      subtitle={t('register.inStock', { qty: format.integer(item.stockQty) })}
-      field={{ label: t('stock.countedQty'), kind: 'integer' }}
-      initialText={entry && String(getDraftQty(entry))}
-      schema={createWholeNumberField(stockQtySchema)}
-      submitLabel={t('common.save')}
-      onSubmit={saveCount}
-      onClose={onClose}
-    >
-      {entry && (
-        <Button
-          label={t('stock.markUncounted')}
-          variant="plain"
-          isCompact
-          onPress={() => draft.updateEntry(item.id, () => null).then(onClose)}
-        />
-      )}
-    </PromptSheet>
   );
 }
 

@@ -1,13 +1,15 @@
-import { computeStockValueCents, getStockLevel, sumBy, type Item } from '@muselet/domain';
+import { computeStockValueCents, sumBy, type Item } from '@muselet/domain';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useLocale } from '../../context/LocaleContext';
 import { useIsOwner } from '../../context/ShopContext';
 import { useAllItems } from '../../hooks/useCatalogue';
 import { describeStockCounts } from '../../utils/descriptions';
-import { ItemBrowser, ItemSearch } from '../catalogue/ItemBrowser';
+import { ItemBrowser } from '../catalogue/ItemBrowser';
 import { ItemRow } from '../items/ItemRow';
-import { Badge, Button, FigureCard, Footer, Row, Screen } from '../ui';
+import { ItemSearch } from '../items/ItemSearch';
+import { Button, FigureCard, Footer, Row, Screen } from '../ui';
+import { StockLevelBadge } from './StockLevelBadge';
 
 function StockFigures({ items }: { items: readonly Item[] }): ReactNode {
   const { t, format } = useLocale();
@@ -20,13 +22,6 @@ function StockFigures({ items }: { items: readonly Item[] }): ReactNode {
       <FigureCard label={t('stock.valueAtCost')} value={format.money(computeStockValueCents(items))} />
     </Row>
   );
-}
-
-export function StockLevelBadge({ item }: { item: Item }): ReactNode {
-  const { t } = useLocale();
-  const level = getStockLevel(item);
-  if (level === 'out') return <Badge tone="danger" label={t('items.out')} />;
-  return level === 'low' && <Badge tone="warning" label={t('items.states.low')} />;
 }
 
 export function StockScreen({ isTab }: { isTab?: boolean }): ReactNode {

@@ -7,7 +7,8 @@ import { useLocale } from '../../context/LocaleContext';
 import { useFilteredListProps } from '../../hooks/useFilteredListProps';
 import { Button } from './Button';
 import { SectionTitle } from './Card';
-import { Centered, useBottomInset, type ContentProps } from './Screen';
+import { useBottomInset } from './Screen';
+import { Centered, type ContentProps } from './ScreenBody';
 
 /** FlashList keeps the visible row in place by default, which would hide the rows that a new filter adds above it. */
 export const FREE_SCROLL_POSITION = { disabled: true };

@@ -5,7 +5,7 @@ import { COLORS, RADIUS, SPACING } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
 import { Card } from './Card';
 import { Column, Row } from './Layout';
-import { Centered } from './Screen';
+import { Centered } from './ScreenBody';
 
 const PULSE_DURATION_MS = 800;
 const LINE_WIDTHS = ['62%', '48%', '70%', '54%', '66%', '44%'] as const;

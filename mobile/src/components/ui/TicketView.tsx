@@ -8,7 +8,7 @@ import { AmountRow } from './AmountRow';
 import { AppText, Caption } from './AppText';
 import { Badge } from './Badge';
 import { Column } from './Layout';
-import { ScrollBody } from './Screen';
+import { ScrollBody } from './ScreenBody';
 
 const TOOTH_COUNT = 22;
 const TORN_EDGE_PATH = `M0 0${'l1 1l1 -1'.repeat(TOOTH_COUNT)}`;

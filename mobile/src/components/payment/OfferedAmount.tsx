@@ -1,0 +1,37 @@
+import { type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { COLORS, SPACING } from '../../constants/theme';
+import { useLocale } from '../../context/LocaleContext';
+import { AppText, Caption, Card, Column } from '../ui';
+import type { Offer } from './TenderButtons';
+
+export function OfferedAmount({ method, offeredCents, dueCents }: Offer): ReactNode {
+  const { t, format } = useLocale();
+  const hasChange = (method ?? 'cash') === 'cash' && offeredCents >= dueCents;
+  const differenceCents = Math.abs(offeredCents - dueCents);
+  const differenceColor = hasChange ? COLORS.success : COLORS.warning;
+  return (
+    <Card style={styles.offered}>
+      <Column accessible>
+        <Caption>{method === 'cash' ? t('payment.cashReceived') : t('common.amount')}</Caption>
+        <AppText variant="amountMedium" color={method === null ? COLORS.textSecondary : COLORS.text}>
+          {format.money(offeredCents)}
+        </AppText>
+      </Column>
+      <Column accessible align="flex-end" aria-live="polite" style={styles.difference}>
+        <Caption>{hasChange ? t('payment.change') : t('payment.remaining')}</Caption>
+        <AppText
+          variant="amountMedium"
+          color={differenceCents === 0 ? COLORS.textSecondary : differenceColor}
+        >
+          {format.money(differenceCents)}
+        </AppText>
+      </Column>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  offered: { flexDirection: 'row', flexWrap: 'wrap', paddingVertical: SPACING.md },
+  difference: { flexGrow: 1 },
+});
