@@ -17,13 +17,13 @@ function startAction(action: Action, onError: (error: unknown) => void): Promise
 }
 
 /** Runs a press handler. While its promise is pending, further calls are ignored. A failure is shown as a toast. */
-export function useAction(action: Action): { run: () => void; isPending: boolean } {
+export function useAction(action: Action): { runAction: () => void; isPending: boolean } {
   const { t } = useLocale();
   const [isPending, setIsPending] = useState(false);
   // A second tap can arrive before the render that follows the first.
   const isPendingRef = useRef(false);
 
-  function run(): void {
+  function runAction(): void {
     if (isPendingRef.current) return;
     const promise = startAction(action, (error) =>
       showToast({ message: describeError(error, t), tone: 'danger' }),
@@ -37,5 +37,5 @@ export function useAction(action: Action): { run: () => void; isPending: boolean
     });
   }
 
-  return { run, isPending };
+  return { runAction, isPending };
 }

@@ -21,7 +21,7 @@ interface Downloader {
   ) => Promise<void>;
   /** Null while nothing is being downloaded. */
   receivedBytes: number | null;
-  cancel: () => void;
+  cancelDownload: () => void;
 }
 
 /** Leaving the screen cancels the download. */
@@ -35,7 +35,7 @@ export function useDownload(): Downloader {
 
   return {
     receivedBytes,
-    cancel: () => controllerRef.current?.abort(),
+    cancelDownload: () => controllerRef.current?.abort(),
     shareFile(name, input, { nameParts, fileType }) {
       controllerRef.current = new AbortController();
       const { signal } = controllerRef.current;

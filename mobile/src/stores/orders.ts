@@ -46,7 +46,7 @@ export interface Orders {
   finishSale(sale: Sale, paidCartId: string): void;
   dismissCompletedSale(): void;
   /** Resolves once storage matches memory. */
-  flush(): Promise<void>;
+  flushCarts(): Promise<void>;
 }
 
 interface OrdersDependencies {
@@ -96,7 +96,7 @@ export async function loadOrders(dependencies: OrdersDependencies): Promise<Orde
     storedCarts.set(cart.id, cart);
   }
 
-  function flush(): Promise<void> {
+  function flushCarts(): Promise<void> {
     return runSerially(async () => {
       const { cart, parkedCarts } = store.getState();
       const carts = indexById(cart.lines.length > 0 ? [...parkedCarts, cart] : parkedCarts);
@@ -125,10 +125,10 @@ export async function loadOrders(dependencies: OrdersDependencies): Promise<Orde
 
   return {
     store,
-    flush,
+    flushCarts,
     editCart(edit) {
       store.setState({ cart: edit(getEditableCart()), completedSale: null });
-      flush().catch(ignoreError);
+      flushCarts().catch(ignoreError);
     },
     commitCart: (cart) =>
       runSerially(async () => {
@@ -137,11 +137,11 @@ export async function loadOrders(dependencies: OrdersDependencies): Promise<Orde
       }),
     async parkCart(name) {
       switchCart(createCart(createId()), name);
-      await flush();
+      await flushCarts();
     },
     async openCart(cart) {
       switchCart(cart);
-      await flush();
+      await flushCarts();
     },
     async openCartAfterRefund(cart, refundId, recordRefund) {
       await runSerially(async () => {
@@ -151,11 +151,11 @@ export async function loadOrders(dependencies: OrdersDependencies): Promise<Orde
         await recordRefund();
         switchCart(cart);
       });
-      await flush().catch(ignoreError);
+      await flushCarts().catch(ignoreError);
     },
     discardParkedCart(cartId) {
       store.setState(({ parkedCarts }) => ({ parkedCarts: parkedCarts.filter(({ id }) => id !== cartId) }));
-      return flush();
+      return flushCarts();
     },
     finishSale(sale, paidCartId) {
       store.setState(({ cart, parkedCarts }) => ({
@@ -163,7 +163,7 @@ export async function loadOrders(dependencies: OrdersDependencies): Promise<Orde
         parkedCarts: cart.id === paidCartId ? parkedCarts : parkedCarts.filter(({ id }) => id !== paidCartId),
         completedSale: sale,
       }));
-      flush().catch(ignoreError);
+      flushCarts().catch(ignoreError);
     },
     dismissCompletedSale: () => store.setState({ completedSale: null }),
   };

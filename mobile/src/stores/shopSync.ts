@@ -17,7 +17,7 @@ export async function runSyncCycle(runtime: ShopRuntime): Promise<void> {
   }
   const { revision } = puller.cursor.getState();
   // A cart or a draft entry must leave storage before its record leaves the outbox, or a restart would restore it.
-  await orders.flush();
+  await orders.flushCarts();
   await removeRecordedDraftEntries(runtime);
   await archive.compactOutbox(outbox, revision);
   await snapshots.refreshStale(profile.getState().shop.zCounter).catch(ignoreError);
@@ -33,7 +33,7 @@ export function startShopSync(
   customers.load().catch(ignoreError);
 
   const unsubscribers = [
-    sync.start(),
+    sync.startCycles(),
     outbox.store.subscribe(({ entries }, previous) => {
       if (entries.length > previous.entries.length) void sync.syncNow();
     }),

@@ -22,7 +22,7 @@ import {
 function PasskeyRow({ passkey }: { passkey: PasskeySummary }): ReactNode {
   const { t, format } = useLocale();
   const { timeZone } = useShop();
-  const mutate = useRouteMutation();
+  const sendMutation = useRouteMutation();
   const { id, name, createdAt, lastUsedAt } = passkey;
 
   async function removePasskey(): Promise<void> {
@@ -32,7 +32,7 @@ function PasskeyRow({ passkey }: { passkey: PasskeySummary }): ReactNode {
       confirmLabel: t('common.remove'),
       isDestructive: true,
     };
-    if (await requestConfirmation(request)) await mutate('removePasskey', { id });
+    if (await requestConfirmation(request)) await sendMutation('removePasskey', { id });
   }
 
   return (
@@ -62,12 +62,12 @@ export function SecurityScreen(): ReactNode {
   const { t } = useLocale();
   const { passkeys, deviceModel } = useServices();
   const { api } = useShopRuntime();
-  const mutate = useRouteMutation();
+  const sendMutation = useRouteMutation();
 
   async function addPasskey(): Promise<void> {
     const { challengeId, options } = await api.request('startPasskeyRegistration', {});
     const name = (deviceModel ?? t('account.passkey')).slice(0, MAX_LABEL_LENGTH);
-    await mutate('finishPasskeyRegistration', {
+    await sendMutation('finishPasskeyRegistration', {
       challengeId,
       credential: await passkeys.create(options),
       name,

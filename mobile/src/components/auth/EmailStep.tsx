@@ -28,7 +28,9 @@ export function EmailStep({ initialEmail, onSubmit }: EmailStepProps): ReactNode
     resolver: zodResolver(emailFormSchema),
   });
   const [error, setError] = useState<unknown>(null);
-  const submit = useAction(handleSubmit(({ email }) => onSubmit(email).catch(setError)));
+  const { runAction: submitForm, isPending } = useAction(
+    handleSubmit(({ email }) => onSubmit(email).catch(setError)),
+  );
 
   return (
     <>
@@ -47,13 +49,13 @@ export function EmailStep({ initialEmail, onSubmit }: EmailStepProps): ReactNode
         label={t('common.email')}
         autoComplete="email"
         enterKeyHint="send"
-        onSubmitEditing={submit.run}
+        onSubmitEditing={submitForm}
       />
       {error !== null && <FieldError message={describeError(error, t)} />}
       <Button
         label={isServerUnavailable(error) ? t('common.retry') : t('auth.sendCode')}
-        isBusy={submit.isPending}
-        onPress={submit.run}
+        isBusy={isPending}
+        onPress={submitForm}
       />
       <PasskeyButton onError={setError} />
     </>

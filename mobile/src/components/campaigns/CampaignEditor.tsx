@@ -47,14 +47,14 @@ export function CampaignEditor({
 }): ReactNode {
   const { t, format } = useLocale();
   const { api, profile } = useShopRuntime();
-  const mutate = useRouteMutation();
+  const sendMutation = useRouteMutation();
   const { control, handleSubmit, liftGuard } = useGuardedForm(
     campaignFormSchema,
     toCampaignFormValues(initialFields, format),
   );
 
   async function saveDraft(fields: CampaignFields): Promise<void> {
-    await mutate('saveCampaign', { ...fields, id });
+    await sendMutation('saveCampaign', { ...fields, id });
     showToast({ message: t('campaigns.draftSaved') });
     liftGuard();
     goBack();

@@ -24,7 +24,7 @@ const PROGRESS_POLL_INTERVAL_MS = 1000;
 
 function CampaignProgress({ campaign }: { campaign: Campaign }): ReactNode {
   const { t, format } = useLocale();
-  const mutate = useRouteMutation();
+  const sendMutation = useRouteMutation();
   const { id, status, recipients, sentCount, skippedCount, failure } = campaign;
   const remainingCount = recipients - sentCount - skippedCount;
   return (
@@ -53,7 +53,11 @@ function CampaignProgress({ campaign }: { campaign: Campaign }): ReactNode {
       </ScrollBody>
       {status === 'failed' && (
         <Footer>
-          <Button label={t('campaigns.resume')} icon="send" onPress={() => mutate('sendCampaign', { id })} />
+          <Button
+            label={t('campaigns.resume')}
+            icon="send"
+            onPress={() => sendMutation('sendCampaign', { id })}
+          />
         </Footer>
       )}
     </>

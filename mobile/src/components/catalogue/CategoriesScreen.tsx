@@ -8,13 +8,13 @@ import { Button, CardList, EmptyState, Icon, ListRow, PromptSheet, Screen } from
 
 export function CategoriesScreen(): ReactNode {
   const { t } = useLocale();
-  const mutate = useRouteMutation();
+  const sendMutation = useRouteMutation();
   const categories = useCategories();
   const itemsByCategory = groupBy(useItemListings(), (item) => item.category);
   const [renamedCategory, setRenamedCategory] = useState<string | null>(null);
 
   function renameCategory(name: string, typedName: string): Promise<void> {
-    return mutate('renameCategory', {
+    return sendMutation('renameCategory', {
       name,
       newName: resolveCategoryName(
         typedName,

@@ -33,7 +33,7 @@ function EditItemForm({ item }: { item: Item }): ReactNode {
   const { t, format } = useLocale();
   const runtime = useShopRuntime();
   const categories = useCategories();
-  const mutate = useRouteMutation();
+  const sendMutation = useRouteMutation();
   // Changes are measured against the item as it was opened, not as another device has edited it since.
   const [openedItem] = useState(item);
   const form = useGuardedForm(itemFormSchema, toItemFormValues(openedItem, format));
@@ -58,7 +58,7 @@ function EditItemForm({ item }: { item: Item }): ReactNode {
       isDestructive: true,
     };
     if (!(await requestConfirmation(request))) return;
-    await mutate('deleteItem', { id: item.id });
+    await sendMutation('deleteItem', { id: item.id });
     form.liftGuard();
     goBack();
   }

@@ -93,7 +93,7 @@ function ImportCounts({ preview }: { preview: ImportPreview }): ReactNode {
 /** Shows what the file would do, lets the columns be corrected, and imports it. */
 export function ImportReview({ kind, file, onPickFile, onImported }: ImportReviewProps): ReactNode {
   const { t } = useLocale();
-  const mutate = useRouteMutation();
+  const sendMutation = useRouteMutation();
   const [choices, setChoices] = useState<ImportChoices>({});
   const request = { kind, base64: file.base64, ...choices };
   const query = useShopQuery(
@@ -105,7 +105,9 @@ export function ImportReview({ kind, file, onPickFile, onImported }: ImportRevie
       meta: { isIndependentOfSync: true },
     },
   );
-  const runImport = useAction(async () => onImported(await mutate('runImport', request)));
+  const { runAction: runImport, isPending: isImporting } = useAction(async () =>
+    onImported(await sendMutation('runImport', request)),
+  );
 
   if (query.error !== null && !isServerUnavailable(query.error)) {
     return (
@@ -137,12 +139,12 @@ export function ImportReview({ kind, file, onPickFile, onImported }: ImportRevie
               renderRow={(refusal) => <RefusalRow refusal={refusal} preview={preview} />}
             />
             <Footer>
-              {runImport.isPending && <ImportProgress digest={preview.digest} />}
+              {isImporting && <ImportProgress digest={preview.digest} />}
               <Button
                 label={count === 0 ? t('imports.nothingToImport') : t('imports.importRows', { count })}
                 isDisabled={count === 0}
-                isBusy={runImport.isPending || query.isFetching}
-                onPress={runImport.run}
+                isBusy={isImporting || query.isFetching}
+                onPress={runImport}
               />
             </Footer>
           </>

@@ -36,7 +36,7 @@ const invoiceFormSchema = z.object({
 function InvoiceForm({ sale }: { sale: SaleView }): ReactNode {
   const { t, language } = useLocale();
   const runtime = useShopRuntime();
-  const mutate = useRouteMutation();
+  const sendMutation = useRouteMutation();
   const shop = useShop();
   const isOwner = useIsOwner();
   const customer = useCustomer(sale.customerId);
@@ -52,8 +52,8 @@ function InvoiceForm({ sale }: { sale: SaleView }): ReactNode {
   });
 
   async function issueInvoice({ buyer, seller }: z.output<typeof invoiceFormSchema>): Promise<void> {
-    if (lacksShopDetails) await mutate('updateShop', { ...shop, ...seller });
-    const { number } = await mutate('issueInvoice', { saleId: sale.id, buyer, language });
+    if (lacksShopDetails) await sendMutation('updateShop', { ...shop, ...seller });
+    const { number } = await sendMutation('issueInvoice', { saleId: sale.id, buyer, language });
     if (isOwner && customer?.billingAddress === null) {
       await editCustomer(runtime, customer.id, {
         billingAddress: buyer.address,

@@ -67,7 +67,7 @@ function WorkedExample({ rule }: { rule: LoyaltyRule | undefined }): ReactNode {
 
 export function LoyaltyScreen(): ReactNode {
   const { t, format } = useLocale();
-  const mutate = useRouteMutation();
+  const sendMutation = useRouteMutation();
   const rule = useLoyaltyRule();
   const categories = [...new Set([...useCategories(), ...rule.excludedCategories])];
   const { control, handleSubmit, setValue, liftGuard } = useGuardedForm(loyaltyFormSchema, {
@@ -87,7 +87,7 @@ export function LoyaltyScreen(): ReactNode {
   }
 
   async function saveRule(newRule: LoyaltyRule): Promise<void> {
-    await mutate('updateLoyaltyRule', newRule);
+    await sendMutation('updateLoyaltyRule', newRule);
     showToast({ message: t('common.saved') });
     liftGuard();
     goBack();

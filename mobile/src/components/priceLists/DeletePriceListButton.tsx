@@ -8,7 +8,7 @@ import { IconButton, requestConfirmation, showToast } from '../ui';
 
 export function DeletePriceListButton({ priceList: { id, name } }: { priceList: PriceList }): ReactNode {
   const { t } = useLocale();
-  const mutate = useRouteMutation();
+  const sendMutation = useRouteMutation();
   const count = useCustomerListings().filter(({ priceListId }) => priceListId === id).length;
 
   async function deletePriceList(): Promise<void> {
@@ -21,7 +21,7 @@ export function DeletePriceListButton({ priceList: { id, name } }: { priceList: 
         isDestructive: true,
       })
     ) {
-      await mutate('deletePriceList', { id });
+      await sendMutation('deletePriceList', { id });
       goBack();
     }
   }

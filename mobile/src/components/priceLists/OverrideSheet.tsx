@@ -22,9 +22,9 @@ export function OverrideSheet({
   onClose: () => void;
 }): ReactNode {
   const { t, format } = useLocale();
-  const mutate = useRouteMutation();
+  const sendMutation = useRouteMutation();
   const saveOverride = (priceCents: number | null): Promise<void> =>
-    mutate('setPriceOverride', { id: priceList.id, itemId: item.id, priceCents });
+    sendMutation('setPriceOverride', { id: priceList.id, itemId: item.id, priceCents });
   return (
     <PromptSheet
       title={formatItemName(item)}

@@ -25,7 +25,7 @@ interface PriceListSheetProps {
 /** Sets the name and the percent rule of a price list. */
 export function PriceListSheet({ priceList, onClose }: PriceListSheetProps): ReactNode {
   const { t, format } = useLocale();
-  const mutate = useRouteMutation();
+  const sendMutation = useRouteMutation();
   const { createId } = useShopRuntime();
   const [id] = useState(() => priceList?.id ?? createId());
   const defaultPercent = priceList?.defaultPercent ?? -10;
@@ -46,7 +46,7 @@ export function PriceListSheet({ priceList, onClose }: PriceListSheetProps): Rea
     });
 
   async function savePriceList({ name, sign, percent }: z.output<typeof priceListFormSchema>): Promise<void> {
-    await mutate('savePriceList', { id, name, defaultPercent: sign * percent });
+    await sendMutation('savePriceList', { id, name, defaultPercent: sign * percent });
     onClose();
     if (priceList === undefined) router.navigate(`/price-lists/${id}`);
   }

@@ -58,7 +58,7 @@ export function LineSheet({ line, onClose }: { line: CartLine; onClose: () => vo
   const changes = lineFormSchema.safeParse(useWatch({ control })).data;
   const qty = changes?.qty ?? line.qty;
   const setQty = (value: number): void => setValue('qty', String(value), { shouldValidate: true });
-  const submit = useAction(
+  const { runAction: submitForm } = useAction(
     handleSubmit((validChanges) => {
       saveLine(line, validChanges);
       onClose();
@@ -83,7 +83,7 @@ export function LineSheet({ line, onClose }: { line: CartLine; onClose: () => vo
         name="qty"
         kind="integer"
         label={t('common.quantity')}
-        onSubmitEditing={submit.run}
+        onSubmitEditing={submitForm}
         trailing={
           <>
             {CASE_SIZES.map((size) => (
@@ -112,7 +112,7 @@ export function LineSheet({ line, onClose }: { line: CartLine; onClose: () => vo
           unit="€"
           label={t('register.unitPrice')}
           isFlexible
-          onSubmitEditing={submit.run}
+          onSubmitEditing={submitForm}
         />
         <FormTextField
           control={control}
@@ -121,7 +121,7 @@ export function LineSheet({ line, onClose }: { line: CartLine; onClose: () => vo
           unit="%"
           label={t('register.discount')}
           isFlexible
-          onSubmitEditing={submit.run}
+          onSubmitEditing={submitForm}
         />
       </Row>
       <Row>
@@ -147,7 +147,7 @@ export function LineSheet({ line, onClose }: { line: CartLine; onClose: () => vo
         <Button
           label={isInCart ? t('common.apply') : t('register.addToCart')}
           isFlexible
-          onPress={submit.run}
+          onPress={submitForm}
         />
       </Row>
     </Sheet>

@@ -35,7 +35,7 @@ export function RegisterCard({
 }): ReactNode {
   const { t, format } = useLocale();
   const now = useNow();
-  const mutate = useRouteMutation();
+  const sendMutation = useRouteMutation();
   const confirmRetirement = useRetireRegister();
   const isThisDevice = useShopRuntime().deviceId === status.deviceId;
   const [isRenaming, setIsRenaming] = useState(false);
@@ -106,7 +106,7 @@ export function RegisterCard({
           initialText={status.name}
           schema={registerNameSchema}
           submitLabel={t('common.save')}
-          onSubmit={(name) => mutate('renameRegister', { deviceId: status.deviceId, name })}
+          onSubmit={(name) => sendMutation('renameRegister', { deviceId: status.deviceId, name })}
           onClose={() => setIsRenaming(false)}
         />
       )}

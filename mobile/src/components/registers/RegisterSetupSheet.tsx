@@ -44,7 +44,9 @@ export function RegisterSetupSheet({ onClose }: { onClose: () => void }): ReactN
     await sync.runExclusively(() => register.activate(finalName));
   }
 
-  const activate = useAction(handleSubmit(({ name }) => activateRegister(name).then(onClose, setError)));
+  const { runAction: submitForm, isPending } = useAction(
+    handleSubmit(({ name }) => activateRegister(name).then(onClose, setError)),
+  );
 
   function declineSelling(): void {
     register.store.save({ hasChosenUse: true }).catch(ignoreError);
@@ -56,15 +58,10 @@ export function RegisterSetupSheet({ onClose }: { onClose: () => void }): ReactN
       <AppText color={COLORS.textMuted}>
         {assignment?.isRetired ? t('registers.setupRetired') : t('registers.setupMessage')}
       </AppText>
-      <FormTextField
-        control={control}
-        name="name"
-        label={t('registers.name')}
-        onSubmitEditing={activate.run}
-      />
+      <FormTextField control={control} name="name" label={t('registers.name')} onSubmitEditing={submitForm} />
       {error !== null && <FieldError message={describeError(error, t)} />}
       <Column gap="xs">
-        <Button label={t('registers.sellHere')} isBusy={activate.isPending} onPress={activate.run} />
+        <Button label={t('registers.sellHere')} isBusy={isPending} onPress={submitForm} />
         {isOwner && (
           <Button label={t('registers.backOfficeOnly')} variant="plain" isCompact onPress={declineSelling} />
         )}

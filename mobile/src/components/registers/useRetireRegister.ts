@@ -6,7 +6,7 @@ import { requestConfirmation } from '../ui';
 /** Returns a function that retires a register after a confirmation that says what may be lost. */
 export function useRetireRegister(): (status: RegisterStatus) => Promise<void> {
   const { t } = useLocale();
-  const mutate = useRouteMutation();
+  const sendMutation = useRouteMutation();
   return async (status) => {
     const mayLoseSales = status.isSilent || countUnsyncedRecords(status) > 0;
     const isConfirmed = await requestConfirmation({
@@ -18,6 +18,6 @@ export function useRetireRegister(): (status: RegisterStatus) => Promise<void> {
       confirmLabel: t('registers.retire'),
       isDestructive: true,
     });
-    if (isConfirmed) await mutate('retireRegister', { deviceId: status.deviceId });
+    if (isConfirmed) await sendMutation('retireRegister', { deviceId: status.deviceId });
   };
 }

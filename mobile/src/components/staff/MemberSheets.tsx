@@ -37,7 +37,7 @@ function RoleChoice({ value, onChange }: { value: Role; onChange: (role: Role) =
 
 export function InvitationSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t, language } = useLocale();
-  const mutate = useRouteMutation();
+  const sendMutation = useRouteMutation();
   const { control, handleSubmit } = useForm({
     defaultValues: { email: '', role: 'cashier' as const },
     resolver: zodResolver(invitationFormSchema),
@@ -45,7 +45,7 @@ export function InvitationSheet({ onClose }: { onClose: () => void }): ReactNode
   const { field: roleField } = useController({ control, name: 'role' });
 
   async function inviteMember(fields: Pick<Member, 'email' | 'role'>): Promise<void> {
-    await mutate('inviteMember', { ...fields, language });
+    await sendMutation('inviteMember', { ...fields, language });
     showToast({ message: t('staff.invited', { email: fields.email }) });
     onClose();
   }
@@ -71,7 +71,7 @@ export function MemberSheet({
   onClose,
 }: MemberSheetProps): ReactNode {
   const { t } = useLocale();
-  const mutate = useRouteMutation();
+  const sendMutation = useRouteMutation();
   const { control, handleSubmit } = useForm({
     defaultValues: { name, role },
     resolver: zodResolver(memberFormSchema),
@@ -85,7 +85,7 @@ export function MemberSheet({
       confirmLabel: t('common.remove'),
       isDestructive: true,
     };
-    if (await requestConfirmation(request)) await mutate('removeMember', { id }).then(onClose);
+    if (await requestConfirmation(request)) await sendMutation('removeMember', { id }).then(onClose);
   }
 
   return (
@@ -103,7 +103,7 @@ export function MemberSheet({
         <Button
           label={t('common.save')}
           isFlexible
-          onPress={handleSubmit((fields) => mutate('updateMember', { ...fields, id }).then(onClose))}
+          onPress={handleSubmit((fields) => sendMutation('updateMember', { ...fields, id }).then(onClose))}
         />
       </Row>
     </Sheet>

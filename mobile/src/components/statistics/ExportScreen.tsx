@@ -42,7 +42,7 @@ export function ExportScreen(): ReactNode {
     linkedRange ? { unit: null, range: linkedRange } : buildPresetChoice('month', today),
   );
   const [type, setType] = useState<ExportType>('journal');
-  const { shareFile, receivedBytes, cancel } = useDownload();
+  const { shareFile, receivedBytes, cancelDownload } = useDownload();
   const { range } = choice;
   const query = useRouteQuery('listDayFigures', range);
   const figures = query.data?.days.length ? sumDayFigures(query.data.days) : undefined;
@@ -87,7 +87,7 @@ export function ExportScreen(): ReactNode {
             <Caption isFlexible>
               {t('statistics.downloaded', { size: format.integer(Math.round(receivedBytes / 1000)) })}
             </Caption>
-            <Button label={t('common.cancel')} variant="plain" isCompact onPress={cancel} />
+            <Button label={t('common.cancel')} variant="plain" isCompact onPress={cancelDownload} />
           </Row>
         )}
         <Button

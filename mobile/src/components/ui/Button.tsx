@@ -69,7 +69,7 @@ export function Button({
       aria-label={label}
       aria-busy={isPending}
       disabled={isDisabled}
-      onPress={isPending ? undefined : action.run}
+      onPress={isPending ? undefined : action.runAction}
       style={[
         styles.button,
         isCompact && styles.compact,
@@ -115,13 +115,13 @@ export function IconButton({
   style,
 }: IconButtonProps): ReactNode {
   const { backgroundColor, color } = getButtonColors(variant, useAccent(tone));
-  const { run, isPending } = useAction(onPress);
+  const { runAction, isPending } = useAction(onPress);
   return (
     <Touchable
       aria-label={label}
       aria-busy={isPending}
       disabled={isDisabled}
-      onPress={run}
+      onPress={runAction}
       style={[styles.iconButton, { backgroundColor }, style]}
     >
       {isPending ? (

@@ -20,7 +20,7 @@ export function ConfirmationHost(): ReactNode {
     cancelLabel,
     isDestructive,
     section = 'register',
-    answer,
+    resolveAnswer,
   } = confirmation;
   return (
     <Modal
@@ -29,7 +29,7 @@ export function ConfirmationHost(): ReactNode {
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       aria-label={title}
-      onRequestClose={() => answer(false)}
+      onRequestClose={() => resolveAnswer(false)}
     >
       <ScrollView style={styles.backdrop} contentContainerStyle={styles.centered}>
         <SectionContext value={section}>
@@ -43,13 +43,13 @@ export function ConfirmationHost(): ReactNode {
             <Button
               label={confirmLabel}
               tone={isDestructive ? 'danger' : 'accent'}
-              onPress={() => answer(true)}
+              onPress={() => resolveAnswer(true)}
             />
             <Button
               label={cancelLabel ?? t('common.cancel')}
               variant="tinted"
               tone="neutral"
-              onPress={() => answer(false)}
+              onPress={() => resolveAnswer(false)}
             />
           </Column>
         </SectionContext>

@@ -47,7 +47,7 @@ export function ListRow({
   hasChevron,
   isSelected,
 }: ListRowProps): ReactNode {
-  const { run, isPending } = useAction(() => onPress?.());
+  const { runAction, isPending } = useAction(() => onPress?.());
   const { main } = useAccent();
   const content = (
     <>
@@ -87,7 +87,7 @@ export function ListRow({
     <Touchable
       role={isSelected === undefined ? 'button' : 'radio'}
       aria-checked={isSelected}
-      onPress={run}
+      onPress={runAction}
       style={styles.row}
     >
       {content}

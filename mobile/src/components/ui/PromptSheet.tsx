@@ -38,7 +38,7 @@ export function PromptSheet<Value>({
     defaultValues: { text: initialText },
     resolver: zodResolver(z.object({ text: schema }), undefined, { raw: true }),
   });
-  const submit = useAction(
+  const { runAction: submitForm, isPending } = useAction(
     handleSubmit(async ({ text }) => {
       await onSubmit(schema.parse(text));
       onClose();
@@ -51,10 +51,10 @@ export function PromptSheet<Value>({
         name="text"
         autoFocus
         enterKeyHint="done"
-        onSubmitEditing={submit.run}
+        onSubmitEditing={submitForm}
         {...field}
       />
-      <Button label={submitLabel} isBusy={submit.isPending} onPress={submit.run} />
+      <Button label={submitLabel} isBusy={isPending} onPress={submitForm} />
       {children}
     </Sheet>
   );

@@ -12,7 +12,7 @@ interface ConfirmationRequest {
 }
 
 interface OpenConfirmation extends ConfirmationRequest {
-  answer: (isConfirmed: boolean) => void;
+  resolveAnswer: (isConfirmed: boolean) => void;
 }
 
 export const useConfirmationStore = create<{ confirmation: OpenConfirmation | null }>(() => ({
@@ -21,12 +21,12 @@ export const useConfirmationStore = create<{ confirmation: OpenConfirmation | nu
 
 /** Shows the confirmation dialog and resolves to the answer. A dialog that is already open is cancelled. */
 export function requestConfirmation(request: ConfirmationRequest): Promise<boolean> {
-  useConfirmationStore.getState().confirmation?.answer(false);
+  useConfirmationStore.getState().confirmation?.resolveAnswer(false);
   return new Promise((resolve) => {
-    const answer = (isConfirmed: boolean): void => {
+    const resolveAnswer = (isConfirmed: boolean): void => {
       useConfirmationStore.setState({ confirmation: null });
       resolve(isConfirmed);
     };
-    useConfirmationStore.setState({ confirmation: { ...request, answer } });
+    useConfirmationStore.setState({ confirmation: { ...request, resolveAnswer } });
   });
 }

@@ -21,15 +21,15 @@ function startScheduler(failureCount = 0) {
       throw new ApiError('unreachable', 'No response');
   }
   const scheduler = createSyncScheduler(runCycle, { subscribe }, { getTimestamp: () => TEST_TIMESTAMP });
-  const stop = scheduler.start();
-  return { scheduler, stop, cycleSeconds, setConnected: subscribe.mock.calls[0][0] };
+  const stopCycles = scheduler.startCycles();
+  return { scheduler, stopCycles, cycleSeconds, setConnected: subscribe.mock.calls[0][0] };
 }
 
 it('syncs every 10 seconds until it is stopped', async () => {
-  const { stop, cycleSeconds } = startScheduler();
+  const { stopCycles, cycleSeconds } = startScheduler();
 
   await vi.advanceTimersByTimeAsync(25_000);
-  stop();
+  stopCycles();
   await vi.advanceTimersByTimeAsync(60_000);
 
   expect(cycleSeconds).toEqual([0, 10, 20]);

@@ -23,7 +23,7 @@ export interface SyncScheduler {
   /** Runs `task` between cycles. */
   runExclusively<Result>(task: () => Promise<Result>): Promise<Result>;
   /** Syncs now, periodically and on reconnection, until the returned function is called. */
-  start(): () => void;
+  startCycles(): () => void;
   isStopped(): boolean;
 }
 
@@ -72,7 +72,7 @@ export function createSyncScheduler(
     return queuedCycle;
   }
 
-  function start(): () => void {
+  function startCycles(): () => void {
     lifecycle = 'started';
     const unsubscribe = connectivity.subscribe((isConnected) => {
       if (isConnected) void syncNow();
@@ -86,5 +86,5 @@ export function createSyncScheduler(
     };
   }
 
-  return { store, syncNow, runExclusively, start, isStopped: () => lifecycle === 'stopped' };
+  return { store, syncNow, runExclusively, startCycles, isStopped: () => lifecycle === 'stopped' };
 }
