@@ -11,14 +11,15 @@ export async function fetchDayReport(runtime: ShopRuntime): Promise<{ report: Da
   if (countPendingLedgerEntries(outbox.store.getState().entries) > 0) await tryServer(runtime, sync.syncNow);
   const { entries: entriesBeforeRequest } = outbox.store.getState();
   const serverReport = await tryServer(runtime, () => snapshots.fetchDayReport());
-  const report = serverReport ?? snapshots.dayReport.getState().report;
-  if (report === null) throw new ApiError('unreachable', 'No day report is stored on this device');
+  const isLocal = serverReport instanceof ApiError;
+  const report = isLocal ? snapshots.dayReport.getState().report : serverReport;
+  if (report === null) throw serverReport;
 
-  const entries = serverReport === null ? await archive.readWithOutbox(outbox) : entriesBeforeRequest;
+  const entries = isLocal ? await archive.readWithOutbox(outbox) : entriesBeforeRequest;
   const laterEntries = entries.filter((entry) => isAheadOfRevision(entry, report.revision));
   const localRecords = { sales: listSales(laterEntries), cashMoves: listCashMoves(laterEntries) };
   return {
     report: addLocalRecords(report, localRecords, profile.getState().shop.timeZone),
-    isLocal: serverReport === null,
+    isLocal,
   };
 }

@@ -26,8 +26,8 @@ export interface SaleView extends Sale, Pick<SaleDetail, 'status' | 'zNumber' | 
 export interface SalesPage {
   sales: SaleView[];
   nextCursor: number | null;
-  /** True if the server was unavailable, so that only this device's sales are listed. */
-  isLocal: boolean;
+  /** Why the server was unavailable, or null. With an error, only this device's sales are listed. */
+  serverError: ApiError | null;
 }
 
 type SaleFilter = RouteInput<'listSales'>;
@@ -84,9 +84,13 @@ export async function fetchSalesPage(runtime: ShopRuntime, filter: SaleFilter): 
   const isFirstPage = filter.before === undefined;
   const requestPage = (): Promise<RouteOutput<'listSales'>> => api.request('listSales', filter);
   const page = isFirstPage ? await tryServer(runtime, requestPage) : await requestPage();
-  if (page === null) {
+  if (page instanceof ApiError) {
     const sales = toLocalViews(runtime, await archive.readWithOutbox(outbox));
-    return { sales: sales.filter((sale) => matchesFilter(sale, filter)), nextCursor: null, isLocal: true };
+    return {
+      sales: sales.filter((sale) => matchesFilter(sale, filter)),
+      nextCursor: null,
+      serverError: page,
+    };
   }
 
   const localViews = toLocalViews(runtime, entries);
@@ -95,7 +99,11 @@ export async function fetchSalesPage(runtime: ShopRuntime, filter: SaleFilter): 
     (sale) =>
       isFirstPage && sale.syncState !== 'synced' && !serverViews.has(sale.id) && matchesFilter(sale, filter),
   );
-  return { sales: [...unsyncedViews, ...serverViews.values()], nextCursor: page.nextCursor, isLocal: false };
+  return {
+    sales: [...unsyncedViews, ...serverViews.values()],
+    nextCursor: page.nextCursor,
+    serverError: null,
+  };
 }
 
 /** Online, the server says what is still refundable. Offline, only a sale made on this device is found. */
@@ -104,12 +112,14 @@ export async function fetchSale(runtime: ShopRuntime, id: string): Promise<SaleV
   const { entries } = outbox.store.getState();
   const isUnsynced = entries.some((entry) => entry.record.data.id === id && entry.syncState !== 'synced');
   const serverSale = isUnsynced ? null : await tryServer(runtime, () => api.request('getSale', { id }));
-  if (serverSale !== null) return toServerView(serverSale, listSales(entries));
+  if (serverSale !== null && !(serverSale instanceof ApiError))
+    return toServerView(serverSale, listSales(entries));
 
   const relatedEntries = (await archive.readWithOutbox(outbox)).filter(
     ({ record }) => record.type === 'sale' && (record.data.id === id || record.data.originalSaleId === id),
   );
   const localSale = toLocalViews(runtime, relatedEntries).find((sale) => sale.id === id);
-  if (localSale === undefined) throw new ApiError('unreachable', `Sale ${id} is not stored on this device`);
+  if (localSale === undefined)
+    throw serverSale ?? new ApiError('not_found', `Sale ${id} is not stored on this device`);
   return localSale;
 }

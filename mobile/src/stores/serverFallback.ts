@@ -1,16 +1,21 @@
+import { ApiError } from '@muselet/domain';
 import { isServerUnavailable } from '../services/sync/syncScheduler';
 import type { ShopRuntime } from './shopRuntime';
 
-/** Resolves to null if the server is unavailable, without waiting when that is already known. */
+/** Resolves to the cause if the server is unavailable, without waiting when that is already known. */
 export async function tryServer<Result>(
   { sync }: ShopRuntime,
-  request: () => Promise<Result>,
-): Promise<Result | null> {
-  if (sync.store.getState().isOffline) return null;
+  sendRequest: () => Promise<Result>,
+): Promise<Result | ApiError> {
+  const status = sync.store.getState();
+  if (status.isOffline)
+    return isServerUnavailable(status.error)
+      ? status.error
+      : new ApiError('unreachable', 'The device has no network');
   try {
-    return await request();
+    return await sendRequest();
   } catch (error) {
-    if (isServerUnavailable(error)) return null;
+    if (isServerUnavailable(error)) return error;
     throw error;
   }
 }

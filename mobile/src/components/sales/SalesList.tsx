@@ -5,8 +5,21 @@ import { useLocale } from '../../context/LocaleContext';
 import { usePagedQuery } from '../../hooks/useShopQuery';
 import { fetchSalesPage } from '../../stores/saleHistory';
 import { SyncStateBadge } from '../sync/SyncStateBadge';
-import { Button, CardList, EmptyState, insertGroupTitles, Notice, QueryContent } from '../ui';
+import { Button, CardList, EmptyState, insertGroupTitles, Notice, QueryContent, QueryError } from '../ui';
 import { describeSaleStatus, SaleRow } from './SaleRow';
+
+function NoSales({ isFiltered }: { isFiltered: boolean }): ReactNode {
+  const { t } = useLocale();
+  return (
+    <EmptyState
+      icon="receipt-outline"
+      title={t('sales.emptyTitle')}
+      message={isFiltered ? t('sales.noMatchMessage') : t('sales.emptyMessage')}
+    >
+      {!isFiltered && <Button label={t('common.openRegister')} onPress={() => router.dismissTo('/')} />}
+    </EmptyState>
+  );
+}
 
 export function SalesList({ filter }: { filter: RouteInput<'listSales'> }): ReactNode {
   const locale = useLocale();
@@ -18,30 +31,9 @@ export function SalesList({ filter }: { filter: RouteInput<'listSales'> }): Reac
     <QueryContent query={query}>
       {({ pages }) => {
         const sales = [...indexById(pages.flatMap((page) => page.sales)).values()];
-        const isLocal = pages.some((page) => page.isLocal);
-        if (sales.length === 0 && isLocal) {
-          return (
-            <EmptyState
-              icon="cloud-offline-outline"
-              tone="warning"
-              title={t('common.offlineTitle')}
-              message={t('sales.offlineNotice')}
-            >
-              <Button label={t('common.retry')} icon="refresh" onPress={() => query.refetch()} />
-            </EmptyState>
-          );
-        }
-        if (sales.length === 0) {
-          const emptyMessage =
-            Object.keys(filter).length === 0 ? t('sales.emptyMessage') : t('sales.noMatchMessage');
-          return (
-            <EmptyState icon="receipt-outline" title={t('sales.emptyTitle')} message={emptyMessage}>
-              {Object.keys(filter).length === 0 && (
-                <Button label={t('common.openRegister')} onPress={() => router.dismissTo('/')} />
-              )}
-            </EmptyState>
-          );
-        }
+        const serverError = pages[0]?.serverError ?? null;
+        if (sales.length === 0 && serverError !== null)
+          return <QueryError error={serverError} refetch={query.refetch} />;
         return (
           <CardList
             rows={insertGroupTitles(sales, (sale) => format.dateTitle(sale.businessDay, 'full'))}
@@ -53,7 +45,8 @@ export function SalesList({ filter }: { filter: RouteInput<'listSales'> }): Reac
                 trailing={<SyncStateBadge syncState={sale.syncState} />}
               />
             )}
-            header={isLocal ? <Notice message={t('sales.offlineNotice')} /> : undefined}
+            emptyState={<NoSales isFiltered={Object.keys(filter).length > 0} />}
+            header={serverError ? <Notice message={t('sales.offlineNotice')} /> : undefined}
             pager={query}
           />
         );

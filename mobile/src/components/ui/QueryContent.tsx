@@ -15,12 +15,17 @@ interface QueryContentProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
+/** Retry syncs first, since some queries do not ask a server that the last sync found unavailable. */
+export function QueryError({ error, refetch }: Omit<QueryContentProps<unknown>['query'], 'data'>): ReactNode {
+  const { sync } = useShopRuntime();
+  return <ErrorState error={error} onRetry={() => sync.syncNow().then(() => refetch())} />;
+}
+
 /** Shows the loading state, the error state or the data of `query`. */
 export function QueryContent<Data>({ query, skeleton, children }: QueryContentProps<Data>): ReactNode {
-  const { sync } = useShopRuntime();
   if (query.data !== undefined) return children(query.data);
   if (query.error === null) return <Skeleton kind={skeleton} />;
-  return <ErrorState error={query.error} onRetry={() => sync.syncNow().then(() => query.refetch())} />;
+  return <QueryError error={query.error} refetch={query.refetch} />;
 }
 
 /** The state of a `query` that fills only part of a screen. `emptyMessage` is shown once the query has data. */

@@ -34,7 +34,7 @@ export function getRetryDelayMs(failureCount: number, random: number): number {
 }
 
 /** True when there is no route to the backend, and also when it answers but cannot work. */
-export function isServerUnavailable(error: unknown): boolean {
+export function isServerUnavailable(error: unknown): error is ApiError {
   return error instanceof ApiError && (error.code === 'unreachable' || error.status >= 500);
 }
 
