@@ -11,6 +11,7 @@ import { addCustomer, editCustomer } from '../../stores/customerEditing';
 import { findDuplicateCustomer } from '../../stores/customers';
 import { describePriceList } from '../../utils/descriptions';
 import { goBack } from '../../utils/navigation';
+import { BusinessIdFields } from '../shop/BusinessIdFields';
 import {
   Button,
   Card,
@@ -147,8 +148,7 @@ export function CustomerFormScreen(): ReactNode {
             label={t('customers.billingAddress')}
             multiline
           />
-          <FormTextField control={control} name="legalId" kind="code" label={t('shop.legalId')} />
-          <FormTextField control={control} name="vatNumber" kind="code" label={t('shop.vatNumber')} />
+          <BusinessIdFields control={control} />
         </Card>
       </ScrollBody>
       <Footer>

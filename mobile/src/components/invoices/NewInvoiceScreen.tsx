@@ -1,7 +1,7 @@
 import { invoicePartySchema, invoiceSellerSchema, joinParts } from '@muselet/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { z } from 'zod';
+import type { z } from 'zod';
 import { useLocale } from '../../context/LocaleContext';
 import { useIsOwner, useShop, useShopRuntime } from '../../context/ShopContext';
 import { useCustomer } from '../../hooks/useCustomers';
@@ -12,6 +12,7 @@ import { editCustomer } from '../../stores/customerEditing';
 import type { SaleView } from '../../stores/saleHistory';
 import { createOptionalTextField } from '../../utils/formFields';
 import { describeSale } from '../sales/SaleRow';
+import { BusinessIdFields } from '../shop/BusinessIdFields';
 import {
   Button,
   Caption,
@@ -25,11 +26,9 @@ import {
   ScrollBody,
 } from '../ui';
 
-const invoiceFormSchema = z.object({
-  buyer: invoicePartySchema.extend({
-    legalId: createOptionalTextField(invoicePartySchema.shape.legalId),
-    vatNumber: createOptionalTextField(invoicePartySchema.shape.vatNumber),
-  }),
+const invoiceFormSchema = invoicePartySchema.extend({
+  legalId: createOptionalTextField(invoicePartySchema.shape.legalId),
+  vatNumber: createOptionalTextField(invoicePartySchema.shape.vatNumber),
   seller: invoiceSellerSchema.pick({ address: true, vatNumber: true }),
 });
 
@@ -42,16 +41,14 @@ function InvoiceForm({ sale }: { sale: SaleView }): ReactNode {
   const customer = useCustomer(sale.customerId);
   const [lacksShopDetails] = useState(!invoiceSellerSchema.safeParse(shop).success);
   const { control, handleSubmit, liftGuard } = useGuardedForm(invoiceFormSchema, {
-    buyer: {
-      name: customer?.company ?? customer?.name ?? '',
-      address: customer?.billingAddress ?? '',
-      legalId: customer?.legalId ?? '',
-      vatNumber: customer?.vatNumber ?? '',
-    },
+    name: customer?.company ?? customer?.name ?? '',
+    address: customer?.billingAddress ?? '',
+    legalId: customer?.legalId ?? '',
+    vatNumber: customer?.vatNumber ?? '',
     seller: { address: shop.address ?? '', vatNumber: shop.vatNumber ?? '' },
   });
 
-  async function issueInvoice({ buyer, seller }: z.output<typeof invoiceFormSchema>): Promise<void> {
+  async function issueInvoice({ seller, ...buyer }: z.output<typeof invoiceFormSchema>): Promise<void> {
     if (lacksShopDetails) await sendMutation('updateShop', { ...shop, ...seller });
     const { number } = await sendMutation('issueInvoice', { saleId: sale.id, buyer, language });
     if (isOwner && customer?.billingAddress === null) {
@@ -78,27 +75,9 @@ function InvoiceForm({ sale }: { sale: SaleView }): ReactNode {
     <>
       <ScrollBody>
         <Card title={t('invoices.billedTo')} gap="md">
-          <FormTextField control={control} name="buyer.name" kind="name" label={t('invoices.buyerName')} />
-          <FormTextField
-            control={control}
-            name="buyer.address"
-            label={t('customers.billingAddress')}
-            multiline
-          />
-          <FormTextField
-            control={control}
-            name="buyer.legalId"
-            kind="code"
-            label={t('shop.legalId')}
-            placeholder={t('invoices.forBusinesses')}
-          />
-          <FormTextField
-            control={control}
-            name="buyer.vatNumber"
-            kind="code"
-            label={t('shop.vatNumber')}
-            placeholder={t('invoices.forBusinesses')}
-          />
+          <FormTextField control={control} name="name" kind="name" label={t('invoices.buyerName')} />
+          <FormTextField control={control} name="address" label={t('customers.billingAddress')} multiline />
+          <BusinessIdFields control={control} />
         </Card>
         {lacksShopDetails && (
           <Card title={t('invoices.shopDetails')} gap="md">

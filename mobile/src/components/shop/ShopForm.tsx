@@ -6,6 +6,7 @@ import { useVatRateOptions } from '../../hooks/useVatRateOptions';
 import { getDeviceTimeZone } from '../../utils/deviceTimeZone';
 import { createOptionalTextField } from '../../utils/formFields';
 import { Button, Card, Column, Footer, FormChoice, FormTextField, Row, ScrollBody } from '../ui';
+import { BusinessIdFields } from './BusinessIdFields';
 
 const shopFormSchema = shopFieldsSchema.extend({
   address: createOptionalTextField(shopFieldsSchema.shape.address),
@@ -60,14 +61,7 @@ export function ShopForm({ initialFields, submitLabel, onSubmit, onSaved }: Shop
             label={t('shop.businessType')}
             options={BUSINESS_TYPES.map((value) => ({ value, label: t(`shop.businessTypes.${value}`) }))}
           />
-          <FormTextField control={control} name="legalId" kind="code" label={t('shop.legalId')} />
-          <FormTextField
-            control={control}
-            name="vatNumber"
-            kind="code"
-            label={t('shop.vatNumber')}
-            placeholder={t('common.optional')}
-          />
+          <BusinessIdFields control={control} isLegalIdRequired />
           <FormTextField
             control={control}
             name="address"
