@@ -39,6 +39,7 @@ function DeliveryEditor({ draft }: { draft: StockDraft }): ReactNode {
 
   const moves = [...entriesByItemId.values()].map(({ move }) => move);
   const unitCount = sumBy(moves, (move) => move.delta);
+  const titles = { received: t('stock.inDelivery'), other: t('shell.tabs.catalogue') };
   const matches = filterByQuery(items, query);
   const isReceived = (item: Item): boolean => entriesByItemId.has(item.id);
 
@@ -91,7 +92,7 @@ function DeliveryEditor({ draft }: { draft: StockDraft }): ReactNode {
         <CardList
           rows={insertGroupTitles(
             [...matches.filter(isReceived), ...matches.filter((item) => !isReceived(item))],
-            (item) => (isReceived(item) ? t('stock.inDelivery') : t('shell.tabs.catalogue')),
+            (item) => (isReceived(item) ? titles.received : titles.other),
           )}
           getKey={(item) => item.id}
           renderRow={renderRow}
