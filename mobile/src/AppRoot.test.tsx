@@ -154,6 +154,41 @@ describe('closing the day', () => {
   });
 });
 
+describe('an edited form', () => {
+  async function editLineSheet() {
+    await openRegister();
+    await userEvent.longPress(screen.getByRole('button', { name: /Morgon/ }));
+    await userEvent.press(await screen.findByRole('radio', { name: '×6' }));
+    await pressButton('Close');
+  }
+
+  it('stays in its sheet when the user keeps editing', async () => {
+    await editLineSheet();
+
+    await pressButton('Keep editing');
+
+    expect(screen.getByLabelText('Quantity')).toHaveDisplayValue('6');
+  });
+
+  it('closes its sheet once the changes are discarded', async () => {
+    await editLineSheet();
+
+    await pressButton('Discard changes');
+
+    expect(screen.queryByLabelText('Quantity')).toBeNull();
+  });
+
+  it('asks before a cash count is left', async () => {
+    await openRegister();
+    await openRoute('/close-day');
+    await replaceText('Cash counted', '110');
+
+    await pressButton('Back');
+
+    expect(await screen.findByText('Leave without saving?')).toBeOnTheScreen();
+  });
+});
+
 describe('a cashier', () => {
   beforeEach(() => openRegister('cashier'));
 

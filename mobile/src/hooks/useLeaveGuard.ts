@@ -1,7 +1,7 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef } from 'react';
-import { requestConfirmation } from '../components/ui/confirmation';
+import { confirmDiscard } from '../components/ui/confirmation';
 import { useLocale } from '../context/LocaleContext';
 
 /**
@@ -25,13 +25,5 @@ export function useLeaveGuard(isActive: boolean, confirmLeave: () => Promise<boo
 /** Asks before an edited form is left. */
 export function useDiscardGuard(isDirty: boolean): () => void {
   const { t } = useLocale();
-  return useLeaveGuard(isDirty, () =>
-    requestConfirmation({
-      title: t('common.discardTitle'),
-      message: t('common.discardMessage'),
-      confirmLabel: t('common.discard'),
-      cancelLabel: t('common.keepEditing'),
-      isDestructive: true,
-    }),
-  );
+  return useLeaveGuard(isDirty, () => confirmDiscard(t));
 }

@@ -7,7 +7,7 @@ import { useLocale } from '../../context/LocaleContext';
 import { useShopRuntime } from '../../context/ShopContext';
 import { recordCashMove } from '../../stores/moves';
 import { createAmountField } from '../../utils/formFields';
-import { Button, FormTextField, Sheet } from '../ui';
+import { Button, FormSheet, FormTextField } from '../ui';
 
 const cashMoveFormSchema = z
   .object({ ...cashMoveFieldsSchema.shape, amountCents: createAmountField(cashAmountSchema) })
@@ -27,7 +27,12 @@ export function CashMoveSheet({ kind, onClose }: { kind: CashMove['kind']; onClo
   }
 
   return (
-    <Sheet title={t(`cash.kinds.${kind}`)} subtitle={t(`cash.hints.${kind}`)} onClose={onClose}>
+    <FormSheet
+      control={control}
+      title={t(`cash.kinds.${kind}`)}
+      subtitle={t(`cash.hints.${kind}`)}
+      onClose={onClose}
+    >
       <FormTextField
         control={control}
         name="amountCents"
@@ -45,6 +50,6 @@ export function CashMoveSheet({ kind, onClose }: { kind: CashMove['kind']; onClo
         />
       )}
       <Button label={t('common.save')} onPress={handleSubmit(saveMove)} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useLocale } from '../../context/LocaleContext';
 import { useServices } from '../../context/ServicesContext';
 import { useIsOffline, useShopRuntime } from '../../context/ShopContext';
+import { useDiscardGuard } from '../../hooks/useLeaveGuard';
 import { useShopQuery } from '../../hooks/useShopQuery';
 import type { ShopRuntime } from '../../stores/shopRuntime';
 import { TakingsCard } from '../dayReport/TakingsCard';
@@ -55,6 +56,8 @@ function CloseDayForm({
   const { lastLedgerSequence, lastZNumber, expectedCashCents } = report;
   const review = { lastLedgerSequence, lastZNumber, expectedCashCents, ...acknowledgements };
   const blockers = findCloseBlockers(report, review);
+  const isClosed = lastZNumber >= attemptedZNumber;
+  const liftGuard = useDiscardGuard(countedCashCents !== null && !isClosed);
 
   async function showRefusal(error: unknown): Promise<void> {
     if (!hasErrorCode(error, 'close_blocked')) throw error;
@@ -66,6 +69,7 @@ function CloseDayForm({
   function showZReport({ number }: ZReport): void {
     haptics.play('success');
     void sync.syncNow();
+    liftGuard();
     router.replace(`/z-reports/${number}`);
   }
 
@@ -89,7 +93,7 @@ function CloseDayForm({
   }
 
   // The close went through, and only its response was lost.
-  if (lastZNumber >= attemptedZNumber) return <Redirect href={`/z-reports/${attemptedZNumber}`} />;
+  if (isClosed) return <Redirect href={`/z-reports/${attemptedZNumber}`} />;
   return (
     <>
       <ScrollBody width="wide">

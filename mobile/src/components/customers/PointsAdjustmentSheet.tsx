@@ -14,7 +14,7 @@ import { useLocale } from '../../context/LocaleContext';
 import { useShopRuntime } from '../../context/ShopContext';
 import { recordPointsAdjustment } from '../../stores/moves';
 import { createWholeNumberField } from '../../utils/formFields';
-import { Button, FormChoice, FormTextField, Sheet } from '../ui';
+import { Button, FormChoice, FormSheet, FormTextField } from '../ui';
 
 const pointsFormSchema = z.object({
   sign: z.literal([1, -1]),
@@ -42,7 +42,8 @@ export function PointsAdjustmentSheet({
   }
 
   return (
-    <Sheet
+    <FormSheet
+      control={control}
       title={t('customers.adjustPoints')}
       subtitle={joinParts([customer.name, t('customers.pointCount', { count: customer.points })])}
       onClose={onClose}
@@ -64,6 +65,6 @@ export function PointsAdjustmentSheet({
         placeholder={t('customers.adjustmentExample')}
       />
       <Button label={t('common.save')} onPress={handleSubmit(saveAdjustment)} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -8,7 +8,7 @@ import { useLocale } from '../../context/LocaleContext';
 import { useShopRuntime } from '../../context/ShopContext';
 import { useRouteMutation } from '../../hooks/useShopQuery';
 import { createPercentField } from '../../utils/formFields';
-import { Button, FormChoice, FormTextField, Sheet } from '../ui';
+import { Button, FormChoice, FormSheet, FormTextField } from '../ui';
 
 // The keypad of a decimal field has no minus key on iOS, so the sign is a choice.
 const priceListFormSchema = priceListFieldsSchema
@@ -52,7 +52,11 @@ export function PriceListSheet({ priceList, onClose }: PriceListSheetProps): Rea
   }
 
   return (
-    <Sheet title={priceList ? t('priceLists.edit') : t('priceLists.new')} onClose={onClose}>
+    <FormSheet
+      control={control}
+      title={priceList ? t('priceLists.edit') : t('priceLists.new')}
+      onClose={onClose}
+    >
       <FormTextField
         control={control}
         name="name"
@@ -77,6 +81,6 @@ export function PriceListSheet({ priceList, onClose }: PriceListSheetProps): Rea
         hint={example}
       />
       <Button label={t('common.save')} onPress={handleSubmit(savePriceList)} />
-    </Sheet>
+    </FormSheet>
   );
 }

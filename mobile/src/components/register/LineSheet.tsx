@@ -21,10 +21,11 @@ import { useIsOwner } from '../../context/ShopContext';
 import { useAction } from '../../hooks/useAction';
 import { useCart } from '../../hooks/useCart';
 import { createAmountField, createPercentField, createWholeNumberField } from '../../utils/formFields';
-import { AmountRow, Button, Chip, FormTextField, IconButton, Row, Sheet } from '../ui';
+import { AmountRow, Button, Chip, FormSheet, FormTextField, IconButton, Row } from '../ui';
 
 const CASE_SIZES = [6, 12];
 const QUICK_DISCOUNTS_PCT = [0, 5, 10, 20];
+const EDIT_OPTIONS = { shouldDirty: true, shouldValidate: true };
 
 const lineFormSchema = z.object({
   qty: createWholeNumberField(lineQtySchema),
@@ -57,7 +58,7 @@ export function LineSheet({ line, onClose }: { line: CartLine; onClose: () => vo
   });
   const changes = lineFormSchema.safeParse(useWatch({ control })).data;
   const qty = changes?.qty ?? line.qty;
-  const setQty = (value: number): void => setValue('qty', String(value), { shouldValidate: true });
+  const setQty = (value: number): void => setValue('qty', String(value), EDIT_OPTIONS);
   const { runAction: submitForm } = useAction(
     handleSubmit((validChanges) => {
       saveLine(line, validChanges);
@@ -71,7 +72,8 @@ export function LineSheet({ line, onClose }: { line: CartLine; onClose: () => vo
   }
 
   return (
-    <Sheet
+    <FormSheet
+      control={control}
       title={formatItemName(line)}
       subtitle={
         line.hasOpenPrice ? undefined : t('register.listPrice', { amount: format.money(line.listPriceCents) })
@@ -131,7 +133,7 @@ export function LineSheet({ line, onClose }: { line: CartLine; onClose: () => vo
             label={format.percent(negate(percent))}
             isFlexible
             isSelected={changes?.discountPct === percent}
-            onPress={() => setValue('discountPct', String(percent), { shouldValidate: true })}
+            onPress={() => setValue('discountPct', String(percent), EDIT_OPTIONS)}
           />
         ))}
       </Row>
@@ -150,6 +152,6 @@ export function LineSheet({ line, onClose }: { line: CartLine; onClose: () => vo
           onPress={submitForm}
         />
       </Row>
-    </Sheet>
+    </FormSheet>
   );
 }

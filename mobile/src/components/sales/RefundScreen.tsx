@@ -13,6 +13,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useLocale } from '../../context/LocaleContext';
 import { useShopRuntime } from '../../context/ShopContext';
+import { useDiscardGuard } from '../../hooks/useLeaveGuard';
 import { useSale } from '../../hooks/useSale';
 import { refundSale } from '../../stores/refunds';
 import type { SaleView } from '../../stores/saleHistory';
@@ -91,13 +92,17 @@ function RefundForm({ sale }: { sale: SaleView }): ReactNode {
   const { t, format } = useLocale();
   const runtime = useShopRuntime();
   const isSingleUnit = sumBy(sale.lines, (line) => getRefundableQty(line, sale.refunds)) === 1;
-  const [request, setRequest] = useState<RefundRequest>({
+  const [changes, setChanges] = useState<Partial<RefundRequest>>({});
+  const liftGuard = useDiscardGuard(Object.keys(changes).length > 0);
+  const request: RefundRequest = {
     qtyByLineId: isSingleUnit ? listRefundableQty(sale) : {},
     reason: 'returned',
     shouldRestock: true,
     method: null,
-  });
-  const updateRequest = (changes: Partial<RefundRequest>): void => setRequest({ ...request, ...changes });
+    ...changes,
+  };
+  const updateRequest = (newChanges: Partial<RefundRequest>): void =>
+    setChanges({ ...changes, ...newChanges });
   const preview = buildRefund({ original: sale, refunds: sale.refunds }, request, () => sale.id);
   const amount = format.money(negate(preview.grossCents));
 
@@ -111,6 +116,7 @@ function RefundForm({ sale }: { sale: SaleView }): ReactNode {
     if (!isConfirmed) return;
     const refund = await refundSale(runtime, sale, request);
     showToast({ message: t('sales.refundDone', { amount }) });
+    liftGuard();
     router.replace(`/sales/${refund.id}?issue=first`);
   }
 

@@ -8,12 +8,12 @@ import {
   Button,
   Caption,
   Column,
+  FormSheet,
   FormTextField,
   Notice,
   requestConfirmation,
   Row,
   SelectField,
-  Sheet,
   showToast,
 } from '../ui';
 
@@ -51,11 +51,11 @@ export function InvitationSheet({ onClose }: { onClose: () => void }): ReactNode
   }
 
   return (
-    <Sheet title={t('staff.invite')} onClose={onClose}>
+    <FormSheet control={control} title={t('staff.invite')} onClose={onClose}>
       <FormTextField control={control} name="email" kind="email" label={t('common.email')} autoFocus />
       <RoleChoice value={roleField.value} onChange={roleField.onChange} />
       <Button label={t('staff.sendInvitation')} onPress={handleSubmit(inviteMember)} />
-    </Sheet>
+    </FormSheet>
   );
 }
 
@@ -89,7 +89,7 @@ export function MemberSheet({
   }
 
   return (
-    <Sheet title={name} subtitle={email} onClose={onClose}>
+    <FormSheet control={control} title={name} subtitle={email} onClose={onClose}>
       <FormTextField control={control} name="name" kind="name" label={t('staff.receiptName')} />
       {isLastOwner ? (
         <Notice tone="neutral" message={t('staff.lastOwner')} />
@@ -106,6 +106,6 @@ export function MemberSheet({
           onPress={handleSubmit((fields) => sendMutation('updateMember', { ...fields, id }).then(onClose))}
         />
       </Row>
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -7,7 +7,7 @@ import { useLocale } from '../../context/LocaleContext';
 import { useShopRuntime } from '../../context/ShopContext';
 import { recordStockMove } from '../../stores/moves';
 import { createWholeNumberField } from '../../utils/formFields';
-import { AmountRow, Button, FormChoice, FormTextField, Sheet } from '../ui';
+import { AmountRow, Button, FormChoice, FormSheet, FormTextField } from '../ui';
 
 const ADJUSTMENT_REASONS = ['breakage', 'tasting', 'count'] as const;
 const adjustmentFormSchema = z.object({
@@ -39,7 +39,12 @@ export function AdjustmentSheet({ item, onClose }: { item: Item; onClose: () => 
   }
 
   return (
-    <Sheet title={t('stock.adjustTitle')} subtitle={formatItemName(item)} onClose={onClose}>
+    <FormSheet
+      control={control}
+      title={t('stock.adjustTitle')}
+      subtitle={formatItemName(item)}
+      onClose={onClose}
+    >
       <FormChoice
         control={control}
         name="reason"
@@ -58,6 +63,6 @@ export function AdjustmentSheet({ item, onClose }: { item: Item; onClose: () => 
         isStrong
       />
       <Button label={t('common.save')} onPress={handleSubmit(saveAdjustment)} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -8,7 +8,7 @@ import { useLocale } from '../../context/LocaleContext';
 import { useShopRuntime } from '../../context/ShopContext';
 import { buildDeliveryEntry, type DraftEntry, type StockDraft } from '../../stores/stockDraft';
 import { createAmountField, createWholeNumberField } from '../../utils/formFields';
-import { AmountRow, Button, FormChoice, FormTextField, Row, Sheet } from '../ui';
+import { AmountRow, Button, FormChoice, FormSheet, FormTextField, Row } from '../ui';
 
 const PACK_SIZES = [1, 6, 12, 24];
 
@@ -46,7 +46,8 @@ export function DeliveryLineSheet({ item, draft, onClose }: DeliveryLineSheetPro
   }
 
   return (
-    <Sheet
+    <FormSheet
+      control={control}
       title={formatItemName(item)}
       subtitle={t('register.inStock', { qty: format.integer(item.stockQty) })}
       onClose={onClose}
@@ -94,6 +95,6 @@ export function DeliveryLineSheet({ item, draft, onClose }: DeliveryLineSheetPro
           )}
         />
       </Row>
-    </Sheet>
+    </FormSheet>
   );
 }

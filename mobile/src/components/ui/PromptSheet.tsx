@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { useAction } from '../../hooks/useAction';
 import { Button } from './Button';
 import { FormTextField } from './FormFields';
-import { Sheet } from './Sheet';
+import { FormSheet } from './FormSheet';
 import type { TextFieldProps } from './TextField';
 
 interface PromptSheetProps<Value> {
@@ -45,7 +45,7 @@ export function PromptSheet<Value>({
     }),
   );
   return (
-    <Sheet title={title} subtitle={subtitle} onClose={onClose}>
+    <FormSheet control={control} title={title} subtitle={subtitle} onClose={onClose}>
       <FormTextField
         control={control}
         name="text"
@@ -56,6 +56,6 @@ export function PromptSheet<Value>({
       />
       <Button label={submitLabel} isBusy={isPending} onPress={submitForm} />
       {children}
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -7,17 +7,20 @@ import { useLocale } from '../../context/LocaleContext';
 import { AppText, Caption } from './AppText';
 import { IsInSheetContext } from './BaseInput';
 import { IconButton } from './Button';
+import { confirmDiscard } from './confirmation';
 import { Column, Row } from './Layout';
 import { Overlay } from './Overlay';
 
 const SHEET_MAX_WIDTH = 520;
 const ANIMATION_CONFIG = { duration: 180 };
 
-interface SheetProps {
+export interface SheetProps {
   title: string;
   subtitle?: string;
   /** Null makes the sheet wait for one of its own buttons. */
   onClose: (() => void) | null;
+  /** An edited sheet asks before it closes, and cannot be swiped away. */
+  isEdited?: boolean;
   headerAction?: ReactNode;
   /** Stays in view while `children` scroll. */
   footer?: ReactNode;
@@ -34,20 +37,32 @@ function SheetBackground(): ReactNode {
 }
 
 /** A bottom sheet as tall as its content. It is open while it is mounted. */
-export function Sheet({ title, subtitle, onClose, headerAction, footer, children }: SheetProps): ReactNode {
+export function Sheet({
+  title,
+  subtitle,
+  onClose,
+  isEdited,
+  headerAction,
+  footer,
+  children,
+}: SheetProps): ReactNode {
   const { t } = useLocale();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const [footerHeight, setFooterHeight] = useState(0);
-  const close = (): void => onClose?.();
   const bottomPadding = insets.bottom + SPACING.lg;
 
+  function requestClose(): void {
+    if (isEdited) void confirmDiscard(t).then((isConfirmed) => isConfirmed && onClose?.());
+    else onClose?.();
+  }
+
   return (
-    <Overlay label={title} onRequestClose={close}>
+    <Overlay label={title} onRequestClose={requestClose}>
       <Pressable
         aria-hidden
         tabIndex={-1}
-        onPress={close}
+        onPress={requestClose}
         style={[StyleSheet.absoluteFill, styles.backdrop]}
       />
       <BottomSheet
@@ -56,12 +71,12 @@ export function Sheet({ title, subtitle, onClose, headerAction, footer, children
         accessibilityRole={null}
         topInset={insets.top + SPACING.xl}
         animationConfigs={ANIMATION_CONFIG}
-        enablePanDownToClose={onClose !== null}
+        enablePanDownToClose={onClose !== null && !isEdited}
         enableContentPanningGesture={false}
         enableOverDrag={false}
         overDragResistanceFactor={0}
         keyboardBlurBehavior="restore"
-        onClose={close}
+        onClose={requestClose}
         handleComponent={SheetHandle}
         backgroundComponent={SheetBackground}
         style={{ marginHorizontal: Math.max(0, (width - SHEET_MAX_WIDTH) / 2) }}
@@ -85,7 +100,7 @@ export function Sheet({ title, subtitle, onClose, headerAction, footer, children
                     icon="close"
                     tone="neutral"
                     label={t('common.close')}
-                    onPress={onClose}
+                    onPress={requestClose}
                     style={styles.close}
                   />
                 )}

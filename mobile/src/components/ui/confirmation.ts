@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import { create } from 'zustand';
 import type { Section } from '../../constants/theme';
 
@@ -28,5 +29,16 @@ export function requestConfirmation(request: ConfirmationRequest): Promise<boole
       resolve(isConfirmed);
     };
     useConfirmationStore.setState({ confirmation: { ...request, resolveAnswer } });
+  });
+}
+
+/** Asks whether the edits of a form may be lost. */
+export function confirmDiscard(t: TFunction): Promise<boolean> {
+  return requestConfirmation({
+    title: t('common.discardTitle'),
+    message: t('common.discardMessage'),
+    confirmLabel: t('common.discard'),
+    cancelLabel: t('common.keepEditing'),
+    isDestructive: true,
   });
 }

@@ -15,6 +15,7 @@ export * from './EmptyState';
 export * from './Field';
 export * from './FilterChip';
 export * from './FormFields';
+export * from './FormSheet';
 export * from './Header';
 export * from './Icon';
 export * from './Layout';
