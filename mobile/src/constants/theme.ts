@@ -53,6 +53,8 @@ export const RADIUS = { sm: 8, md: 12, lg: 20, pill: 999 };
 export const MIN_TOUCH_SIZE = 44;
 export const CONTROL_HEIGHT = 52;
 export const TABLET_MIN_WIDTH = 768;
+/** From this width, a long list is a table. */
+export const WIDE_MIN_WIDTH = 1000;
 /** Below either size, a phone gets tighter layouts. */
 export const COMPACT_WINDOW = { width: 360, height: 720 };
 export const CONTENT_MAX_WIDTHS = { narrow: 460, form: 680, wide: 1080 };

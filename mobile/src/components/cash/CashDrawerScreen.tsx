@@ -18,6 +18,7 @@ import {
   Row,
   Screen,
   ScrollBody,
+  TwoColumns,
   type IconName,
 } from '../ui';
 import { CashMoveSheet } from './CashMoveSheet';
@@ -58,28 +59,36 @@ export function CashDrawerScreen(): ReactNode {
       <QueryContent query={useDayReport()} skeleton="report">
         {({ report }) => (
           <>
-            <ScrollBody>
-              <Card gap="md">
-                <View>
-                  <Caption>{t('cash.expectedInDrawer')}</Caption>
-                  <AppText variant="amountLarge">{format.money(report.expectedCashCents)}</AppText>
-                </View>
-                <ExpectedCashRows report={report} />
-                <Button
-                  label={t('cash.setFloat')}
-                  variant="tinted"
-                  isCompact
-                  onPress={() => setMoveKind('float')}
-                />
-              </Card>
-              {report.cashMoves.length === 0 && (
-                <Notice tone="neutral" title={t('cash.emptyTitle')} message={t('cash.emptyMessage')} />
-              )}
-              <ListCard title={t('cash.moves')}>
-                {[...report.cashMoves].reverse().map((move) => (
-                  <CashMoveRow key={move.id} move={move} />
-                ))}
-              </ListCard>
+            <ScrollBody width="wide">
+              <TwoColumns
+                first={
+                  <Card gap="md">
+                    <View>
+                      <Caption>{t('cash.expectedInDrawer')}</Caption>
+                      <AppText variant="amountLarge">{format.money(report.expectedCashCents)}</AppText>
+                    </View>
+                    <ExpectedCashRows report={report} />
+                    <Button
+                      label={t('cash.setFloat')}
+                      variant="tinted"
+                      isCompact
+                      onPress={() => setMoveKind('float')}
+                    />
+                  </Card>
+                }
+                second={
+                  <>
+                    {report.cashMoves.length === 0 && (
+                      <Notice tone="neutral" title={t('cash.emptyTitle')} message={t('cash.emptyMessage')} />
+                    )}
+                    <ListCard title={t('cash.moves')}>
+                      {[...report.cashMoves].reverse().map((move) => (
+                        <CashMoveRow key={move.id} move={move} />
+                      ))}
+                    </ListCard>
+                  </>
+                }
+              />
             </ScrollBody>
             <Footer>
               <Row>

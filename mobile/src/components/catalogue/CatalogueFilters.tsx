@@ -35,7 +35,7 @@ export function CatalogueFilters({
 }): ReactNode {
   const { t } = useLocale();
   return (
-    <Centered>
+    <Centered width="wide">
       <ChipBar>
         <Chip
           label={t('common.all')}

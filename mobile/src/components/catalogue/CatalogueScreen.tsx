@@ -1,3 +1,4 @@
+import type { Item } from '@muselet/domain';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useLocale } from '../../context/LocaleContext';
@@ -6,10 +7,16 @@ import { describeStockCounts } from '../../utils/descriptions';
 import { ItemRow } from '../items/ItemRow';
 import { ItemSearch } from '../items/ItemSearch';
 import { Button, Screen } from '../ui';
+import { buildCatalogueTable } from './catalogueTable';
 import { ItemBrowser } from './ItemBrowser';
 
+function openItem({ id }: Item): void {
+  router.navigate(`/items/${id}`);
+}
+
 export function CatalogueScreen(): ReactNode {
-  const { t } = useLocale();
+  const locale = useLocale();
+  const { t } = locale;
   const items = useAllItems();
   const [query, setQuery] = useState('');
   return (
@@ -32,7 +39,8 @@ export function CatalogueScreen(): ReactNode {
       <ItemBrowser
         items={items}
         query={query}
-        renderRow={(item) => <ItemRow item={item} onPress={() => router.navigate(`/items/${item.id}`)} />}
+        table={buildCatalogueTable(locale, openItem)}
+        renderRow={(item) => <ItemRow item={item} onPress={() => openItem(item)} />}
       />
     </Screen>
   );

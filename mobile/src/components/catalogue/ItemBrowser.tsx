@@ -3,18 +3,19 @@ import { useDeferredValue, useState, type ReactElement, type ReactNode } from 'r
 import type { CatalogueItem } from '../../stores/catalogue';
 import { DownloadProgress, useIsCatalogueDownloaded } from '../items/CatalogueDownload';
 import { EmptyCatalogue } from '../items/EmptyCatalogue';
-import { CardList, NoResults } from '../ui';
+import { NoResults, TableList, type Table } from '../ui';
 import { CatalogueFilters, EMPTY_CATALOGUE_FILTER, filterItems } from './CatalogueFilters';
 
 interface ItemBrowserProps {
   items: readonly CatalogueItem[];
   query: string;
+  table: Table<CatalogueItem>;
   renderRow: (item: CatalogueItem) => ReactNode;
   renderHeader?: (visibleItems: readonly CatalogueItem[]) => ReactElement;
 }
 
 /** The filters and the list that the Catalogue and Stock screens share. */
-export function ItemBrowser({ items, query, renderRow, renderHeader }: ItemBrowserProps): ReactNode {
+export function ItemBrowser({ items, query, table, renderRow, renderHeader }: ItemBrowserProps): ReactNode {
   const [filter, setFilter] = useState(EMPTY_CATALOGUE_FILTER);
   const isDownloaded = useIsCatalogueDownloaded();
   const deferredQuery = useDeferredValue(query);
@@ -25,17 +26,15 @@ export function ItemBrowser({ items, query, renderRow, renderHeader }: ItemBrows
     <>
       {!isDownloaded && <DownloadProgress />}
       <CatalogueFilters filter={filter} onChange={setFilter} />
-      {visibleItems.length === 0 ? (
-        <NoResults />
-      ) : (
-        <CardList
-          rows={visibleItems}
-          getKey={(item) => item.id}
-          renderRow={renderRow}
-          header={renderHeader?.(visibleItems)}
-          scrollKey={JSON.stringify([deferredQuery, filter])}
-        />
-      )}
+      <TableList
+        rows={visibleItems}
+        getKey={(item) => item.id}
+        renderRow={renderRow}
+        table={table}
+        header={renderHeader?.(visibleItems)}
+        scrollKey={JSON.stringify([deferredQuery, filter])}
+        emptyState={<NoResults />}
+      />
     </>
   );
 }

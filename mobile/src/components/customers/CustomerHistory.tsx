@@ -7,7 +7,7 @@ import { useLocale } from '../../context/LocaleContext';
 import { useShopRuntime } from '../../context/ShopContext';
 import { usePagedQuery } from '../../hooks/useShopQuery';
 import { SaleRow } from '../sales/SaleRow';
-import { CardList, Chip, InlineQueryStatus, ListRow, Row } from '../ui';
+import { Chip, HistoryList, InlineQueryStatus, ListRow, Row } from '../ui';
 import { CustomerProfile } from './CustomerProfile';
 import { FavoriteItems } from './FavoriteItems';
 
@@ -47,11 +47,15 @@ export function CustomerHistory({ customer }: { customer: Customer }): ReactNode
   const rows = query.data?.pages.flatMap((page) => page.rows) ?? [];
 
   return (
-    <CardList
-      header={
+    <HistoryList
+      summary={
         <>
           <CustomerProfile customer={customer} />
           <FavoriteItems customerId={id} />
+        </>
+      }
+      header={
+        <>
           <Row>
             <Chip
               label={t('customers.purchases')}

@@ -1,31 +1,12 @@
-import { filterCustomers, joinParts } from '@muselet/domain';
+import { filterCustomers } from '@muselet/domain';
 import { useDeferredValue, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useLocale } from '../../context/LocaleContext';
 import { useShopRuntime } from '../../context/ShopContext';
-import { useCustomer, useCustomerListings, usePriceLists } from '../../hooks/useCustomers';
+import { useCustomerListings } from '../../hooks/useCustomers';
 import { AfterDownload } from '../items/CatalogueDownload';
-import { Avatar, Badge, Button, CardList, EmptyState, ListRow, NoResults, Skeleton } from '../ui';
-
-function CustomerRow({ customerId, onPress }: { customerId: string; onPress: () => void }): ReactNode {
-  const { t } = useLocale();
-  const customer = useCustomer(customerId);
-  const priceList = usePriceLists().find(({ id }) => id === customer?.priceListId);
-  if (customer === undefined) return null;
-  return (
-    <ListRow
-      leading={<Avatar name={customer.name} />}
-      title={customer.name}
-      subtitle={joinParts([customer.phone ?? customer.email, priceList?.name])}
-      trailing={
-        customer.points !== 0 && (
-          <Badge tone="accent" label={t('customers.shortPoints', { count: customer.points })} />
-        )
-      }
-      onPress={onPress}
-    />
-  );
-}
+import { Button, EmptyState, NoResults, Skeleton, TableList } from '../ui';
+import { CustomerRow, useCustomerTable } from './CustomerRow';
 
 interface CustomerListProps {
   query: string;
@@ -39,6 +20,7 @@ export function CustomerList({ query, onSelect, onCreate, emptyAction }: Custome
   const { t } = useLocale();
   const listings = useCustomerListings();
   const isLoaded = useStore(useShopRuntime().customers.store, (state) => state.isLoaded);
+  const table = useCustomerTable(onSelect);
   const deferredQuery = useDeferredValue(query);
   const createButton = <Button label={t('customers.create')} icon="add" onPress={onCreate} />;
 
@@ -58,10 +40,11 @@ export function CustomerList({ query, onSelect, onCreate, emptyAction }: Custome
     );
   }
   return (
-    <CardList
+    <TableList
+      table={table}
       rows={filterCustomers(listings, deferredQuery)}
       getKey={({ id }) => id}
-      renderRow={({ id }) => <CustomerRow customerId={id} onPress={() => onSelect(id)} />}
+      renderRow={(customer) => <CustomerRow customer={customer} onPress={() => onSelect(customer.id)} />}
       scrollKey={deferredQuery}
       emptyState={<NoResults>{createButton}</NoResults>}
     />

@@ -30,6 +30,7 @@ import {
   Screen,
   ScrollBody,
   showToast,
+  TwoColumns,
 } from '../ui';
 import { describeInvoice } from './InvoiceRow';
 
@@ -85,35 +86,43 @@ function InvoiceSummary({ invoice, sale }: RouteOutput<'getInvoice'>): ReactNode
   const { t, format, language } = locale;
   const { buyer, creditedNumber } = invoice;
   return (
-    <ScrollBody>
-      <Card gap="xs">
-        <Caption>{t('invoices.billedTo')}</Caption>
-        <AppText variant="heading">{buyer.name}</AppText>
-        <Caption color={COLORS.textMuted}>{listIdentityLines(buyer, language).join('\n')}</Caption>
-      </Card>
-      <Card>
-        {sale.lines.map((line) => (
-          <AmountRow
-            key={line.id}
-            label={`${format.integer(line.qty)} × ${formatItemName(line)}`}
-            value={format.money(getLineNetCents(line))}
-          />
-        ))}
-        <Divider />
-        <VatSummaryRows vatRows={groupVatByRate(sale.lines)} />
-        <AmountRow label={t('invoices.total')} value={format.money(sale.grossCents)} isStrong />
-      </Card>
-      <ListCard>
-        <SaleRow sale={sale} hasDate />
-        {creditedNumber !== null && (
-          <ListRow
-            icon="document-text-outline"
-            title={describeInvoice({ number: creditedNumber, creditedNumber: null }, locale)}
-            hasChevron
-            onPress={() => router.push(`/invoices/${creditedNumber}`)}
-          />
-        )}
-      </ListCard>
+    <ScrollBody width="wide">
+      <TwoColumns
+        first={
+          <Card gap="xs">
+            <Caption>{t('invoices.billedTo')}</Caption>
+            <AppText variant="heading">{buyer.name}</AppText>
+            <Caption color={COLORS.textMuted}>{listIdentityLines(buyer, language).join('\n')}</Caption>
+          </Card>
+        }
+        second={
+          <>
+            <Card>
+              {sale.lines.map((line) => (
+                <AmountRow
+                  key={line.id}
+                  label={`${format.integer(line.qty)} × ${formatItemName(line)}`}
+                  value={format.money(getLineNetCents(line))}
+                />
+              ))}
+              <Divider />
+              <VatSummaryRows vatRows={groupVatByRate(sale.lines)} />
+              <AmountRow label={t('invoices.total')} value={format.money(sale.grossCents)} isStrong />
+            </Card>
+            <ListCard>
+              <SaleRow sale={sale} hasDate />
+              {creditedNumber !== null && (
+                <ListRow
+                  icon="document-text-outline"
+                  title={describeInvoice({ number: creditedNumber, creditedNumber: null }, locale)}
+                  hasChevron
+                  onPress={() => router.push(`/invoices/${creditedNumber}`)}
+                />
+              )}
+            </ListCard>
+          </>
+        }
+      />
     </ScrollBody>
   );
 }

@@ -11,7 +11,7 @@ import { useRouteMutation } from '../../hooks/useShopQuery';
 import { editCustomer } from '../../stores/customerEditing';
 import type { SaleView } from '../../stores/saleHistory';
 import { createOptionalTextField } from '../../utils/formFields';
-import { describeSale } from '../sales/SaleRow';
+import { describeSale } from '../sales/saleDescriptions';
 import { BusinessIdFields } from '../shop/BusinessIdFields';
 import {
   Button,

@@ -5,6 +5,7 @@ import { PAYMENT_METHOD_STYLES } from '../../constants/paymentMethods';
 import { COLORS, RADIUS } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
 import { useAccent } from '../../context/SectionContext';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { AppText, Icon, Row, showToast, Touchable } from '../ui';
 import type { PointsOffer } from './usePointsOffer';
 
@@ -17,6 +18,7 @@ interface MethodTilesProps {
 export function MethodTiles({ selectedMethod, onSelect, pointsObstacle }: MethodTilesProps): ReactNode {
   const { t } = useLocale();
   const { main, tint } = useAccent();
+  const isCompact = useIsCompact();
   return (
     <Row role="radiogroup" aria-label={t('payment.method')} style={styles.tiles}>
       {PAYMENT_METHODS.map((method) => {
@@ -33,6 +35,7 @@ export function MethodTiles({ selectedMethod, onSelect, pointsObstacle }: Method
             }
             style={[
               styles.tile,
+              isCompact && styles.compactTile,
               obstacle && styles.unavailable,
               isSelected && { borderWidth: 2, borderColor: main, backgroundColor: tint },
             ]}
@@ -55,6 +58,7 @@ export function MethodTiles({ selectedMethod, onSelect, pointsObstacle }: Method
 
 const styles = StyleSheet.create({
   tiles: { gap: 6 },
+  compactTile: { height: 50 },
   unavailable: { gap: 0, backgroundColor: COLORS.fill },
   reason: { fontSize: 10, lineHeight: 13, letterSpacing: -0.3 },
   tile: {

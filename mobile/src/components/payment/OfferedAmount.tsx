@@ -2,16 +2,18 @@ import { type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { COLORS, SPACING } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { AppText, Caption, Card, Column } from '../ui';
 import type { Offer } from './TenderButtons';
 
 export function OfferedAmount({ method, offeredCents, dueCents }: Offer): ReactNode {
   const { t, format } = useLocale();
+  const isCompact = useIsCompact();
   const hasChange = (method ?? 'cash') === 'cash' && offeredCents >= dueCents;
   const differenceCents = Math.abs(offeredCents - dueCents);
   const differenceColor = hasChange ? COLORS.success : COLORS.warning;
   return (
-    <Card style={styles.offered}>
+    <Card style={[styles.offered, isCompact && styles.compact]}>
       <Column accessible>
         <Caption>{method === 'cash' ? t('payment.cashReceived') : t('common.amount')}</Caption>
         <AppText variant="amountMedium" color={method === null ? COLORS.textSecondary : COLORS.text}>
@@ -33,5 +35,6 @@ export function OfferedAmount({ method, offeredCents, dueCents }: Offer): ReactN
 
 const styles = StyleSheet.create({
   offered: { flexDirection: 'row', flexWrap: 'wrap', paddingVertical: SPACING.md },
+  compact: { paddingVertical: SPACING.xs },
   difference: { flexGrow: 1 },
 });

@@ -1,7 +1,6 @@
 import {
   computeUnitMargin,
   filterByQuery,
-  formatItemName,
   resolveUnitPrice,
   type Item,
   type PriceList,
@@ -11,24 +10,13 @@ import { useState, type ReactNode } from 'react';
 import { useLocale } from '../../context/LocaleContext';
 import { useStockedItems } from '../../hooks/useCatalogue';
 import { usePriceLists } from '../../hooks/useCustomers';
-import { describeMargin } from '../../utils/descriptions';
 import { EmptyCatalogue } from '../items/EmptyCatalogue';
-import { ItemRow } from '../items/ItemRow';
 import { ItemSearch } from '../items/ItemSearch';
-import {
-  Badge,
-  CardList,
-  Centered,
-  Chip,
-  ChipBar,
-  IconButton,
-  NoResults,
-  NotFoundState,
-  Screen,
-} from '../ui';
+import { Centered, Chip, ChipBar, IconButton, NoResults, NotFoundState, Screen, TableList } from '../ui';
 import { DeletePriceListButton } from './DeletePriceListButton';
 import { OverrideSheet } from './OverrideSheet';
 import { PriceListSheet } from './PriceListSheet';
+import { buildPriceTable, PriceRow } from './PriceRow';
 
 const PRICE_FILTERS = ['all', 'overridden', 'belowCost'] as const;
 type PriceFilter = (typeof PRICE_FILTERS)[number];
@@ -38,39 +26,9 @@ function matchesPriceFilter(item: Item, priceList: PriceList, filter: PriceFilte
   return filter === 'all' || item.id in priceList.overrides;
 }
 
-function PriceRow({
-  item,
-  priceList,
-  onPress,
-}: {
-  item: Item;
-  priceList: PriceList;
-  onPress: () => void;
-}): ReactNode {
+export function PriceListScreen(): ReactNode {
   const locale = useLocale();
   const { t, format } = locale;
-  const priceCents = resolveUnitPrice(item, priceList);
-  const margin = computeUnitMargin(priceCents, item);
-  return (
-    <ItemRow
-      item={item}
-      title={formatItemName(item)}
-      subtitle={`${t('priceLists.basePrice', { amount: format.money(item.basePriceCents) })}\n${describeMargin(margin, locale)}`}
-      value={format.money(priceCents)}
-      trailing={
-        margin.cents < 0 ? (
-          <Badge tone="danger" label={t('priceLists.filters.belowCost')} />
-        ) : (
-          item.id in priceList.overrides && <Badge tone="accent" label={t('priceLists.fixedPrice')} />
-        )
-      }
-      onPress={onPress}
-    />
-  );
-}
-
-export function PriceListScreen(): ReactNode {
-  const { t, format } = useLocale();
   const { id } = useLocalSearchParams<{ id: string }>();
   const priceList = usePriceLists().find((list) => list.id === id);
   const items = useStockedItems();
@@ -103,7 +61,7 @@ export function PriceListScreen(): ReactNode {
       }
       search={<ItemSearch query={query} onChange={setQuery} />}
     >
-      <Centered>
+      <Centered width="wide">
         <ChipBar>
           {PRICE_FILTERS.map((value) => (
             <Chip
@@ -115,7 +73,8 @@ export function PriceListScreen(): ReactNode {
           ))}
         </ChipBar>
       </Centered>
-      <CardList
+      <TableList
+        table={buildPriceTable(priceList, locale, setEditedItem)}
         rows={filterByQuery(items, query).filter((item) => matchesPriceFilter(item, priceList, filter))}
         getKey={(item) => item.id}
         renderRow={(item) => (

@@ -36,7 +36,7 @@ import {
   Stepper,
   SwitchField,
 } from '../ui';
-import { describeSale } from './SaleRow';
+import { describeSale } from './saleDescriptions';
 
 const SELECTABLE_REASONS = REFUND_REASONS.filter((reason) => reason !== 'payment_correction');
 const UNSELLABLE_REASONS: readonly RefundReason[] = ['corked', 'damaged'];

@@ -26,7 +26,8 @@ import {
   TwoColumns,
 } from '../ui';
 import { ReceiptButtons } from './ReceiptButtons';
-import { describeSale, describeSaleStatus, SaleRow } from './SaleRow';
+import { describeSale, describeSaleStatus } from './saleDescriptions';
+import { SaleRow } from './SaleRow';
 
 function SaleLinks({ sale }: { sale: SaleView }): ReactNode {
   const { t } = useLocale();

@@ -35,7 +35,7 @@ export function SalesHistoryScreen(): ReactNode {
       }
     >
       {number === 0 && (
-        <Centered>
+        <Centered width="wide">
           <ChipBar>
             <Chip label={t('common.all')} isSelected={day === null} onPress={() => setDay(null)} />
             <Chip label={t('common.today')} isSelected={day === today} onPress={() => setDay(today)} />

@@ -5,8 +5,10 @@ import { useLocale } from '../../context/LocaleContext';
 import { usePagedQuery } from '../../hooks/useShopQuery';
 import { fetchSalesPage } from '../../stores/saleHistory';
 import { SyncStateBadge } from '../sync/SyncStateBadge';
-import { Button, CardList, EmptyState, insertGroupTitles, Notice, QueryContent, QueryError } from '../ui';
-import { describeSaleStatus, SaleRow } from './SaleRow';
+import { Button, EmptyState, insertGroupTitles, Notice, QueryContent, QueryError, TableList } from '../ui';
+import { describeSaleStatus } from './saleDescriptions';
+import { SaleRow } from './SaleRow';
+import { useSalesTable } from './useSalesTable';
 
 function NoSales({ isFiltered }: { isFiltered: boolean }): ReactNode {
   const { t } = useLocale();
@@ -24,6 +26,7 @@ function NoSales({ isFiltered }: { isFiltered: boolean }): ReactNode {
 export function SalesList({ filter }: { filter: RouteInput<'listSales'> }): ReactNode {
   const locale = useLocale();
   const { t, format } = locale;
+  const table = useSalesTable();
   const query = usePagedQuery(['sales', filter], (runtime, before) =>
     fetchSalesPage(runtime, { ...filter, before }),
   );
@@ -35,7 +38,8 @@ export function SalesList({ filter }: { filter: RouteInput<'listSales'> }): Reac
         if (sales.length === 0 && serverError !== null)
           return <QueryError error={serverError} refetch={query.refetch} />;
         return (
-          <CardList
+          <TableList
+            table={table}
             rows={insertGroupTitles(sales, (sale) => format.dateTitle(sale.businessDay, 'full'))}
             getKey={(sale) => sale.id}
             renderRow={(sale) => (

@@ -24,6 +24,7 @@ import {
   Row,
   Screen,
   ScrollBody,
+  TwoColumns,
   type IconName,
 } from '../ui';
 import { buildPresetChoice, RangePicker, type RangeChoice } from './RangePicker';
@@ -55,31 +56,49 @@ export function ExportScreen(): ReactNode {
 
   return (
     <Screen section="reports" title={t('statistics.exportTitle')}>
-      <Centered>
+      <Centered width="wide">
         <RangePicker choice={choice} onChange={setChoice} />
       </Centered>
-      <ScrollBody>
-        <ListCard>
-          {EXPORT_TYPES.map((value) => (
-            <ListRow
-              key={value}
-              icon={EXPORT_ICONS[value]}
-              title={EXPORT_LABELS[language][value]}
-              subtitle={t(`statistics.exportHints.${value}`)}
-              isSelected={value === type}
-              onPress={() => setType(value)}
-            />
-          ))}
-        </ListCard>
-        <InlineQueryStatus query={query} emptyMessage={figures === undefined && t('statistics.emptyTitle')} />
-        {figures && (
-          <Card>
-            <AmountRow label={t('statistics.sales')} value={format.integer(figures.salesCount)} />
-            <AmountRow label={t('common.net')} value={format.money(figures.netCents)} />
-            <AmountRow label={t('common.vat')} value={format.money(figures.grossCents - figures.netCents)} />
-            <AmountRow label={t('dayReport.takings')} value={format.money(figures.grossCents)} isStrong />
-          </Card>
-        )}
+      <ScrollBody width="wide">
+        <TwoColumns
+          first={
+            <ListCard>
+              {EXPORT_TYPES.map((value) => (
+                <ListRow
+                  key={value}
+                  icon={EXPORT_ICONS[value]}
+                  title={EXPORT_LABELS[language][value]}
+                  subtitle={t(`statistics.exportHints.${value}`)}
+                  isSelected={value === type}
+                  onPress={() => setType(value)}
+                />
+              ))}
+            </ListCard>
+          }
+          second={
+            <>
+              <InlineQueryStatus
+                query={query}
+                emptyMessage={figures === undefined && t('statistics.emptyTitle')}
+              />
+              {figures && (
+                <Card>
+                  <AmountRow label={t('statistics.sales')} value={format.integer(figures.salesCount)} />
+                  <AmountRow label={t('common.net')} value={format.money(figures.netCents)} />
+                  <AmountRow
+                    label={t('common.vat')}
+                    value={format.money(figures.grossCents - figures.netCents)}
+                  />
+                  <AmountRow
+                    label={t('dayReport.takings')}
+                    value={format.money(figures.grossCents)}
+                    isStrong
+                  />
+                </Card>
+              )}
+            </>
+          }
+        />
       </ScrollBody>
       <Footer>
         {receivedBytes !== null && (

@@ -7,9 +7,9 @@ import {
   type PeriodFigures,
 } from '@muselet/domain';
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
-import { COLORS, CONTENT_MAX_WIDTHS } from '../../constants/theme';
+import { COLORS } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
+import { useIsWide } from '../../hooks/useIsWide';
 import { useRouteQuery } from '../../hooks/useShopQuery';
 import { Caption, Column, FigureCard, Icon, Row, TwoColumns } from '../ui';
 import { describeRange, type RangeChoice } from './RangePicker';
@@ -33,7 +33,7 @@ export function Headlines({ choice, days }: { choice: RangeChoice; days: readonl
   const previousRange = getPreviousRange(choice.range, choice.unit);
   const previousDays = useRouteQuery('listDayFigures', previousRange, { meta: { isIndependentOfSync: true } })
     .data?.days;
-  const isWide = useWindowDimensions().width >= CONTENT_MAX_WIDTHS.wide;
+  const isWide = useIsWide();
   const figures = sumDayFigures(days);
   const previousFigures = previousDays && sumDayFigures(previousDays);
 

@@ -7,7 +7,7 @@ import { useLocale } from '../../context/LocaleContext';
 import { useShopRuntime } from '../../context/ShopContext';
 import { usePagedQuery } from '../../hooks/useShopQuery';
 import type { OutboxEntry } from '../../services/sync/outbox';
-import { CardList, InlineQueryStatus, insertGroupTitles, ListRow, type IconName } from '../ui';
+import { HistoryList, InlineQueryStatus, insertGroupTitles, ListRow, type IconName } from '../ui';
 import { StockSummary } from './StockSummary';
 
 const MOVE_ICONS: Record<StockHistoryEntry['reason'], IconName> = {
@@ -62,8 +62,8 @@ export function StockHistory({ item }: { item: Item }): ReactNode {
     ...(query.data?.pages.flatMap((page) => page.moves) ?? []),
   ]);
   return (
-    <CardList
-      header={
+    <HistoryList
+      summary={
         <>
           <StockSummary item={item} />
           <InlineQueryStatus query={query} emptyMessage={moves.size === 0 && t('stock.noMoves')} />

@@ -10,6 +10,7 @@ import { ItemRow } from '../items/ItemRow';
 import { ItemSearch } from '../items/ItemSearch';
 import { Button, FigureCard, Footer, Row, Screen } from '../ui';
 import { StockLevelBadge } from './StockLevelBadge';
+import { buildStockTable } from './stockTable';
 
 function StockFigures({ items }: { items: readonly Item[] }): ReactNode {
   const { t, format } = useLocale();
@@ -24,8 +25,13 @@ function StockFigures({ items }: { items: readonly Item[] }): ReactNode {
   );
 }
 
+function openStockItem({ id }: Item): void {
+  router.navigate(`/stock-items/${id}`);
+}
+
 export function StockScreen({ isTab }: { isTab?: boolean }): ReactNode {
-  const { t, format } = useLocale();
+  const locale = useLocale();
+  const { t, format } = locale;
   const isOwner = useIsOwner();
   const items = useAllItems().filter((item) => !item.hasOpenPrice);
   const [query, setQuery] = useState('');
@@ -40,13 +46,14 @@ export function StockScreen({ isTab }: { isTab?: boolean }): ReactNode {
       <ItemBrowser
         items={items}
         query={query}
+        table={buildStockTable(locale, openStockItem)}
         renderHeader={(visibleItems) => <StockFigures items={visibleItems} />}
         renderRow={(item) => (
           <ItemRow
             item={item}
             value={format.integer(item.stockQty)}
             trailing={<StockLevelBadge item={item} />}
-            onPress={() => router.navigate(`/stock-items/${item.id}`)}
+            onPress={() => openStockItem(item)}
           />
         )}
       />

@@ -5,7 +5,7 @@ import { useLocale } from '../../context/LocaleContext';
 import { useIsOwner, useShop } from '../../context/ShopContext';
 import { useItem } from '../../hooks/useCatalogue';
 import type { OutboxEntry, OutboxRecord } from '../../services/sync/outbox';
-import { describeSale } from '../sales/SaleRow';
+import { describeSale } from '../sales/saleDescriptions';
 import { ListRow, type ListRowProps } from '../ui';
 import { SyncStateBadge } from './SyncStateBadge';
 

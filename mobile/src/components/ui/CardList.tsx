@@ -20,12 +20,14 @@ interface Pager {
   fetchNextPage: (options: { cancelRefetch: boolean }) => Promise<unknown>;
 }
 
-interface CardListProps<Item extends object> extends Pick<ContentProps, 'width'> {
+export interface CardListProps<Item extends object> extends Pick<ContentProps, 'width'> {
   /** A string is the title of the rows that follow it. */
   rows: readonly (Item | string)[];
   getKey: (item: Item) => string;
   renderRow: (item: Item) => ReactNode;
   header?: ReactElement;
+  /** Stays above the rows while they scroll. */
+  pinnedHeader?: ReactElement;
   /** Loads the next page when the end is reached. */
   pager?: Pager;
   /** Identifies the filter. The list returns to its top when it changes. */
@@ -63,17 +65,20 @@ export function CardList<Item extends object>({
   getKey,
   renderRow,
   header,
+  pinnedHeader,
   pager,
   width,
   scrollKey,
   emptyState,
 }: CardListProps<Item>): ReactNode {
+  const paddingTop = pinnedHeader === undefined ? SPACING.md : 0;
   const paddingBottom = useBottomInset() + SPACING.lg;
   const listProps = useFilteredListProps<Item | string>(scrollKey);
   const isItemAt = (index: number): boolean => typeof rows[index] === 'object';
   if (rows.length === 0 && emptyState !== undefined) return emptyState;
   return (
     <Centered width={width} isFlexible>
+      {pinnedHeader}
       <FlashList
         {...listProps}
         data={rows}
@@ -103,7 +108,7 @@ export function CardList<Item extends object>({
         maintainVisibleContentPosition={FREE_SCROLL_POSITION}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        contentContainerStyle={{ paddingHorizontal: SPACING.lg, paddingTop: SPACING.md, paddingBottom }}
+        contentContainerStyle={{ paddingHorizontal: SPACING.lg, paddingTop, paddingBottom }}
       />
     </Centered>
   );

@@ -23,6 +23,8 @@ export interface ListRowProps {
   icon?: IconName;
   tone?: Tone;
   leading?: ReactNode;
+  /** The other columns of a table's row. */
+  cells?: ReactNode;
   /** An amount or a count, at the end of the row. */
   value?: string;
   valueColor?: string;
@@ -40,6 +42,7 @@ export function ListRow({
   icon,
   tone,
   leading,
+  cells,
   value,
   valueColor,
   trailing,
@@ -58,6 +61,7 @@ export function ListRow({
         </AppText>
         {Boolean(subtitle) && <Caption numberOfLines={3}>{subtitle}</Caption>}
       </Column>
+      {cells}
       {(value !== undefined || Boolean(trailing)) && (
         <Column gap="xs" align="flex-end">
           {value !== undefined && (

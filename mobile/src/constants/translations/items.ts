@@ -56,6 +56,7 @@ export const en = {
   noCategoriesTitle: 'No categories yet',
   noCategoriesMessage: 'Type a category on an item and it appears here.',
   mergeHint: 'Using the name of another category merges the two.',
+  item: 'Item',
 };
 
 export const fr: typeof en = {
@@ -115,4 +116,5 @@ export const fr: typeof en = {
   noCategoriesTitle: 'Pas encore de catégorie',
   noCategoriesMessage: 'Saisissez une catégorie sur un article : elle apparaîtra ici.',
   mergeHint: 'Reprendre le nom d’une autre catégorie fusionne les deux.',
+  item: 'Article',
 };

@@ -30,6 +30,8 @@ export const en = {
     '{{count, integer}} customers are on this price list. Move them to another before deleting it.',
   deleteTitle: 'Delete {{name}}?',
   deleteMessage: 'Its rule and fixed prices are lost. Past sales do not change.',
+  basePriceTitle: 'Base price',
+  listPriceTitle: 'Price on this list',
 };
 
 export const fr: typeof en = {
@@ -64,4 +66,6 @@ export const fr: typeof en = {
     '{{count, integer}} clients ont ce tarif. Attribuez-leur un autre tarif avant de le supprimer.',
   deleteTitle: 'Supprimer {{name}} ?',
   deleteMessage: 'Sa règle et ses prix fixes seront perdus. Les ventes passées ne changent pas.',
+  basePriceTitle: 'Prix de base',
+  listPriceTitle: 'Prix de ce tarif',
 };

@@ -45,6 +45,7 @@ export const en = {
     'The {{amount}} sale is cancelled by a refund, then reopened so that you can enter the right payment.',
   correctCardMessage: 'Nothing changes on the card terminal.',
   correctConfirm: 'Refund and reopen',
+  items: 'Items',
 };
 
 export const fr: typeof en = {
@@ -94,4 +95,5 @@ export const fr: typeof en = {
     'La vente de {{amount}} est annulée par un remboursement, puis rouverte pour saisir le bon règlement.',
   correctCardMessage: 'Rien n’est modifié sur le TPE.',
   correctConfirm: 'Rembourser et rouvrir',
+  items: 'Articles',
 };
