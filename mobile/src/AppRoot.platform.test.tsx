@@ -44,7 +44,7 @@ it('renders every screen that takes no parameter', async () => {
   const paths = require
     .context('./app/(shop)')
     .keys()
-    .filter((fileName) => !/\[|_layout|payment|invoices\/new/.test(fileName))
+    .filter((fileName) => !/\[|_layout|invoices\/new/.test(fileName))
     .map((fileName) => fileName.replace(/^\.(\/\(tabs\))?|(index)?\.tsx$/g, ''));
 
   for (const path of paths) {

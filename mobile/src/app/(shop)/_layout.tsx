@@ -39,8 +39,6 @@ function ShopStack(): ReactNode {
   return (
     <Stack screenOptions={{ headerShown: false }}>
       <Stack.Screen name="(tabs)" />
-      {/* No transition: the cashier must not wait for one between two customers. */}
-      <Stack.Screen name="payment" options={{ animation: 'none', gestureEnabled: false }} />
       <Stack.Protected guard={isOwner}>
         {OWNER_ROUTES.map((name) => (
           <Stack.Screen key={name} name={name} />

@@ -1,7 +1,7 @@
-import { usePathname } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { useRegisterActions } from '../../context/RegisterActionsContext';
 import { useShopRuntime } from '../../context/ShopContext';
 import { getLastPressPoint } from '../ui';
 
@@ -30,7 +30,9 @@ function BlockedArea(): ReactNode {
  * This absorbs the second tap of a double tap after Payment opens, changes or closes. The rest of the screen stays ready.
  */
 export function DoubleTapBlocker(): ReactNode {
-  const isPaying = usePathname() === '/payment';
+  const isPaying = useStore(useRegisterActions().sheets, (sheets) =>
+    sheets.some(({ kind }) => kind === 'payment'),
+  );
   const stepKey = useStore(useShopRuntime().orders.store, ({ cart }) =>
     isPaying ? [cart.id, cart.payments.length, cart.pendingChargeCents].join() : 'closed',
   );

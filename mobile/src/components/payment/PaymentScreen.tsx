@@ -1,15 +1,14 @@
-import { isPaymentStarted, joinParts } from '@muselet/domain';
-import { router, useFocusEffect } from 'expo-router';
+import { joinParts } from '@muselet/domain';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { COLORS, CONTENT_MAX_WIDTHS, SPACING } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
 import { useServices } from '../../context/ServicesContext';
+import { useAction } from '../../hooks/useAction';
 import { useCart } from '../../hooks/useCart';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { useIsTablet } from '../../hooks/useIsTablet';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { AppText, Caption, Column, Screen } from '../ui';
+import { AppText, Caption, Column, ScreenOverlay } from '../ui';
 import { CardChargeSheet } from './CardChargeSheet';
 import { OrderRecap } from './OrderRecap';
 import { TenderForm } from './TenderForm';
@@ -36,31 +35,31 @@ function AmountDue({ cents }: { cents: number }): ReactNode {
   );
 }
 
-export function PaymentScreen(): ReactNode {
+/** An overlay on the Register, not a route, so that a sale waits for no navigation. */
+export function PaymentScreen({ onClose }: { onClose: () => void }): ReactNode {
   const { t, format } = useLocale();
-  const { haptics, keepScreenAwake } = useServices();
+  const { haptics } = useServices();
   const { cart, totals } = useCart();
   const isTablet = useIsTablet();
   const removePayments = useRemovePayments();
   const isFinished = cart.lines.length === 0;
-  const liftGuard = useLeaveGuard(
-    isPaymentStarted(cart),
-    async () => cart.pendingChargeCents === null && removePayments(cart.payments),
-  );
-
+  const { runAction: abandonPayment } = useAction(async () => {
+    if (cart.pendingChargeCents !== null) return;
+    if (cart.payments.length === 0 || (await removePayments(cart.payments))) onClose();
+  });
   const returnToRegister = useEffectEvent(() => {
     haptics.play('success');
-    liftGuard();
-    router.dismissTo('/');
+    onClose();
   });
+
   useEffect(() => {
     if (isFinished) returnToRegister();
   }, [isFinished]);
-  useFocusEffect(keepScreenAwake);
-
   if (isFinished) return null;
+
   return (
-    <Screen
+    <ScreenOverlay
+      onClose={abandonPayment}
       section="register"
       title={t('payment.title')}
       actions={
@@ -78,7 +77,7 @@ export function PaymentScreen(): ReactNode {
         </Column>
       </View>
       {cart.pendingChargeCents !== null && <CardChargeSheet amountCents={cart.pendingChargeCents} />}
-    </Screen>
+    </ScreenOverlay>
   );
 }
 

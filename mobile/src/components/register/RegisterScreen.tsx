@@ -40,7 +40,7 @@ function useRegisterFocus(): void {
   useFocusEffect(
     useCallback(() => {
       // A payment that a crash interrupted resumes by itself.
-      if (isPaymentStarted(orders.store.getState().cart)) router.navigate('/payment');
+      if (isPaymentStarted(orders.store.getState().cart)) openSheet({ kind: 'payment' });
       else if (!register.store.getState().hasChosenUse) openSheet({ kind: 'setup' });
       return closeAllSheets;
     }, [orders, register, openSheet, closeAllSheets]),
@@ -48,7 +48,7 @@ function useRegisterFocus(): void {
   // Another screen can link to a sheet. The parameter is consumed, so that the same link works again.
   useFocusEffect(
     useCallback(() => {
-      if (sheet !== 'parked' && sheet !== 'setup') return;
+      if (sheet !== 'parked' && sheet !== 'payment' && sheet !== 'setup') return;
       openSheet({ kind: sheet });
       router.setParams({ sheet: undefined });
     }, [openSheet, sheet]),

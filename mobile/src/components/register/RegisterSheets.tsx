@@ -6,6 +6,7 @@ import { useLocale } from '../../context/LocaleContext';
 import { useRegisterActions } from '../../context/RegisterActionsContext';
 import { createAmountField } from '../../utils/formFields';
 import { CustomerPicker } from '../customers/CustomerPicker';
+import { PaymentScreen } from '../payment/PaymentScreen';
 import { RegisterSetupSheet } from '../registers/RegisterSetupSheet';
 import { BarcodeMatchSheet } from '../scanner/BarcodeMatchSheet';
 import { ScannerOverlay } from '../scanner/ScannerOverlay';
@@ -46,6 +47,8 @@ function RegisterSheetView({ sheet, isCovered }: { sheet: RegisterSheet; isCover
       return <ParkSheet onClose={onClose} />;
     case 'parked':
       return <ParkedOrdersSheet onClose={onClose} />;
+    case 'payment':
+      return <PaymentScreen onClose={onClose} />;
     case 'setup':
       return <RegisterSetupSheet onClose={onClose} />;
     case 'scanner':

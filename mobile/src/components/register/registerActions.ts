@@ -10,9 +10,7 @@ import {
   type CartLineChanges,
   type Item,
 } from '@muselet/domain';
-import { router } from 'expo-router';
 import type { TFunction } from 'i18next';
-import { Keyboard } from 'react-native';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { AppError } from '../../services/appError';
 import type { Haptics } from '../../services/services';
@@ -20,10 +18,10 @@ import { addLineToCart, createPricedLine } from '../../stores/cartEditing';
 import { findOnlyItemByBarcode } from '../../stores/catalogue';
 import type { ShopRuntime } from '../../stores/shopRuntime';
 import { describeError } from '../../utils/descriptions';
-import { hideToast, showToast } from '../ui';
+import { showToast } from '../ui';
 
 export type RegisterSheet =
-  | { kind: 'cart' | 'customer' | 'discount' | 'park' | 'parked' | 'setup' | 'scanner' }
+  | { kind: 'cart' | 'customer' | 'discount' | 'park' | 'parked' | 'payment' | 'setup' | 'scanner' }
   | { kind: 'line'; line: CartLine }
   | { kind: 'openPrice'; item: Item }
   | { kind: 'barcode'; barcode: string };
@@ -135,10 +133,7 @@ export function createRegisterActions(runtime: ShopRuntime, haptics: Haptics, t:
         throw new AppError('discount_limit');
       // Throws, with the reason, if the device has no receipt number left.
       register.getNextNumber();
-      closeAllSheets();
-      hideToast();
-      Keyboard.dismiss();
-      router.navigate('/payment');
+      sheets.setState([{ kind: 'payment' }], true);
     },
   };
 }

@@ -101,7 +101,7 @@ function CorrectionButtons({ sale }: { sale: SaleView }): ReactNode {
     });
     if (!isConfirmed) return;
     await correctPayment(runtime, sale);
-    router.navigate('/payment');
+    router.dismissTo('/?sheet=payment');
   }
 
   return (

@@ -1,9 +1,9 @@
 import { findTrailingBarcode } from '@muselet/domain';
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useRef, type ReactNode } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { Keyboard, type TextInput } from 'react-native';
 import { useLocale } from '../../context/LocaleContext';
-import { IconButton, SearchField } from '../ui';
+import { IconButton, SearchField, useHasOverlay } from '../ui';
 
 interface BarcodeSearchFieldProps {
   query: string;
@@ -22,14 +22,15 @@ export function BarcodeSearchField({
   const { t } = useLocale();
   const inputRef = useRef<TextInput>(null);
   const hasScannedRef = useRef(false);
+  const hasOverlay = useHasOverlay();
+  const isInFront = useIsFocused() && !hasOverlay;
 
-  // A scanner types only into a focused field, and another screen, such as Payment, takes the focus away.
-  useFocusEffect(
-    useCallback(() => {
-      if (hasScannedRef.current) inputRef.current?.focus();
-      hasScannedRef.current = false;
-    }, []),
-  );
+  // A scanner types only into a focused field, and Payment, a sheet or another screen takes the focus away.
+  useEffect(() => {
+    if (!isInFront) return;
+    if (hasScannedRef.current) inputRef.current?.focus();
+    hasScannedRef.current = false;
+  }, [isInFront]);
 
   function submitQuery(text: string): boolean {
     const barcode = findTrailingBarcode(text);

@@ -26,6 +26,10 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
+export function useHasOverlay(): boolean {
+  return useStore(useRequiredContext(OverlayIdsContext, 'OverlayIdsContext'), (ids) => ids.length > 0);
+}
+
 interface OverlayProps {
   label: string;
   /** Called by Android's back button and by the screen reader's escape gesture. */

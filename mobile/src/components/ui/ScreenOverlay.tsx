@@ -4,7 +4,7 @@ import type { HeaderProps } from './Header';
 import { Overlay } from './Overlay';
 import { Screen } from './Screen';
 
-interface ScreenOverlayProps extends Pick<HeaderProps, 'title' | 'search' | 'actions'> {
+interface ScreenOverlayProps extends Pick<HeaderProps, 'title' | 'search' | 'actions' | 'hero'> {
   section: Section;
   onClose: () => void;
   children: ReactNode;

@@ -1,1 +1,0 @@
-export { PaymentScreen as default } from '../../components/payment/PaymentScreen';
