@@ -1,5 +1,6 @@
 import { TEST_LOGINS } from '@muselet/dev/constants';
 import { addDays } from '@muselet/domain';
+import { createTestId } from '@muselet/domain/testing';
 import { test } from './fixtures';
 
 const SUPPLIER_LIST = [
@@ -15,6 +16,9 @@ test('catalogue and stock', async ({ app, capture, demo: { owner } }) => {
   await app.tapChip(t('items.category'));
   await capture('category-sheet-filled');
   await app.tapButton(t('common.close'));
+  await app.typeSearch('zzz');
+  await capture('catalogue-no-results');
+  await app.typeSearch('');
   await app.tapRow('Bandol');
   await capture('item-filled');
   await app.tapButton(t('items.photo'));
@@ -40,6 +44,9 @@ test('catalogue and stock', async ({ app, capture, demo: { owner } }) => {
   await capture('import-items-error');
   await app.pickFile(t('imports.chooseAnother'), 'tarif.csv', SUPPLIER_LIST);
   await capture('import-items-filled');
+  await app.tapRow('Région');
+  await capture('column-sheet-filled');
+  await app.tapButton(t('common.close'));
   await app.tapButton(t('imports.importRows', { count: 1 }));
   await app.getText(t('imports.doneTitle')).waitFor();
   await capture('import-items-done');
@@ -92,4 +99,48 @@ test('prices, statistics and staff', async ({ app, capture, demo: { owner } }) =
   await app.tapButton(t('common.close'));
   await app.tapButton(t('staff.invite'));
   await capture('invitation-sheet-empty');
+});
+
+test('customers and campaigns', async ({ app, capture, demo: { owner } }) => {
+  const { t, page } = app;
+  await app.startBackOffice(owner);
+  await app.openTab(t('shell.tabs.customers'));
+  await app.typeSearch('zzz');
+  await capture('customers-no-results');
+  await app.typeSearch('');
+  await app.tapRow('Bistrot du Quai');
+  await app.tapChip(t('customers.pointsHistory'));
+  await capture('customer-points');
+  await app.tapButton(t('customers.adjustPoints'));
+  await capture('points-sheet-empty');
+  await app.tapButton(t('common.close'));
+  await app.tapButton(t('customers.edit'));
+  await capture('customer-form-filled');
+  await app.fillFields({ [t('common.email')]: 'bistrot', [t('customers.phone')]: '06' });
+  await app.tapButton(t('customers.save'));
+  await capture('customer-form-error');
+
+  await page.goto('/campaigns/new');
+  await app.tapButton(t('common.send'));
+  await capture('campaigns-new-error');
+
+  await page.goto('/loyalty');
+  await app.fillFields({ [t('loyalty.pointValue')]: '0' });
+  await app.tapButton(t('common.save'));
+  await capture('loyalty-error');
+});
+
+test('renaming and a missing item', async ({ app, capture, demo: { owner } }) => {
+  const { t, page } = app;
+  await app.startSelling(owner);
+  await page.goto('/categories');
+  await app.tapRow('Rosé');
+  await capture('category-name-sheet-filled');
+
+  await page.goto('/registers');
+  await app.tapRow(t('common.rename'));
+  await capture('register-name-sheet-filled');
+
+  await page.goto(`/items/${createTestId()}`);
+  await capture('item-not-found');
 });

@@ -42,9 +42,18 @@ test('order taking', async ({ app, capture, demo: { owner } }) => {
   await capture('parked-sheet-empty');
   await app.tapButton(t('common.close'));
   await app.tapRow('Bandol');
-  await app.parkCart('Table 4');
+  await app.openCart();
+  await app.tapButton(t('register.park'));
+  await app.getField(t('register.orderName')).fill('Table 4');
+  await capture('park-sheet-filled');
+  await app.tapButton(t('register.parkOrder'));
   await app.tapRow(t('register.parked'));
   await capture('parked-sheet-filled');
+  await app.tapRow('Table 4');
+  await capture('register-resumed');
+  await app.openCart();
+  await app.tapButton(t('register.park'));
+  await app.getText(t('register.orderParked')).waitFor();
   await page.reload();
   await app.tapChip(t('register.bestSellers'));
   for (const name of ['Morgon', 'Morgon', 'Sancerre', 'Champagne Brut']) await app.tapRow(name);
@@ -70,6 +79,8 @@ test('order taking', async ({ app, capture, demo: { owner } }) => {
   await app.fillFields({ [t('common.quantity')]: '0', [t('register.discount')]: '150' });
   await app.tapButton(t('common.apply'));
   await capture('line-sheet-error');
+  await app.tapButton(t('common.close'));
+  await capture('line-sheet-confirmation');
 });
 
 test('scanning', async ({ app, capture, demo: { cashier } }) => {
@@ -98,6 +109,8 @@ test('payment', async ({ app, capture, demo: { owner } }) => {
   for (const name of ['Apremont', 'Bandol', 'Bandol', 'Bandol']) await app.tapRow(name);
   await app.startPayment();
   await capture('payment-empty');
+  await app.page.getByRole('radio', { name: t('common.methods.points') }).click();
+  await capture('payment-no-customer');
   await app.tapButton(t('common.methods.card'));
   await capture('card-sheet-filled');
   await app.tapButton(t('payment.outcomes.declined'));
