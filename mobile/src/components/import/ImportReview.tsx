@@ -1,4 +1,4 @@
-import { joinParts, type ImportKind, type ImportPreview, type Refusal } from '@muselet/domain';
+import { joinParts, type ImportKind, type ImportPreview } from '@muselet/domain';
 import { keepPreviousData } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { COLORS } from '../../constants/theme';
@@ -8,20 +8,9 @@ import { useRouteMutation, useRouteQuery, useShopQuery } from '../../hooks/useSh
 import type { PickedFile } from '../../services/services';
 import { isServerUnavailable } from '../../services/sync/syncScheduler';
 import { describeError } from '../../utils/descriptions';
-import {
-  Button,
-  CardList,
-  EmptyState,
-  FigureCard,
-  Footer,
-  insertGroupTitles,
-  ListRow,
-  Notice,
-  ProgressBar,
-  QueryContent,
-  Row,
-} from '../ui';
+import { Button, EmptyState, FigureCard, Footer, Notice, ProgressBar, QueryContent, Row } from '../ui';
 import { ColumnMapping, type ImportChoices } from './ColumnMapping';
+import { RefusalList } from './RefusalList';
 
 const PROGRESS_POLL_INTERVAL_MS = 300;
 
@@ -45,20 +34,6 @@ function ImportProgress({ digest }: { digest: string }): ReactNode {
     { refetchInterval: PROGRESS_POLL_INTERVAL_MS, gcTime: 0 },
   );
   return <ProgressBar label={t('imports.importing')} fraction={data?.fraction ?? 0} />;
-}
-
-function RefusalRow({ refusal, preview }: { refusal: Refusal; preview: ImportPreview }): ReactNode {
-  const { t } = useLocale();
-  const { row, columnIndex, field, value, code } = refusal;
-  const column = preview.columns[columnIndex ?? -1]?.header || t(`imports.fields.${field}`);
-  return (
-    <ListRow
-      icon="close-circle-outline"
-      tone="danger"
-      title={joinParts([t('imports.row', { row }), column])}
-      subtitle={joinParts([value && t('imports.quoted', { value }), t(`imports.refusals.${code}`)], '\n')}
-    />
-  );
 }
 
 function ImportCounts({ preview }: { preview: ImportPreview }): ReactNode {
@@ -127,16 +102,14 @@ export function ImportReview({ kind, file, onPickFile, onImported }: ImportRevie
         const count = preview.newCount + preview.updatedCount;
         return (
           <>
-            <CardList
+            <RefusalList
+              preview={preview}
               header={
                 <>
                   <ImportCounts preview={preview} />
                   <ColumnMapping kind={kind} preview={preview} onChange={setChoices} />
                 </>
               }
-              rows={insertGroupTitles(preview.refusals, () => t('imports.refusedRows'))}
-              getKey={(refusal) => String(refusal.row)}
-              renderRow={(refusal) => <RefusalRow refusal={refusal} preview={preview} />}
             />
             <Footer>
               {isImporting && <ImportProgress digest={preview.digest} />}

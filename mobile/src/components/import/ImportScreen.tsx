@@ -5,8 +5,8 @@ import { useLocale } from '../../context/LocaleContext';
 import { useServices } from '../../context/ServicesContext';
 import type { Action } from '../../hooks/useAction';
 import { useDownload } from '../../hooks/useDownload';
-import { goBack } from '../../utils/navigation';
 import { Button, EmptyState, IconButton, Screen } from '../ui';
+import { ImportResult } from './ImportResult';
 import { ImportReview, type ImportFile } from './ImportReview';
 
 function ImportIntro({ kind, onPickFile }: { kind: ImportKind; onPickFile: Action }): ReactNode {
@@ -31,25 +31,6 @@ function ImportIntro({ kind, onPickFile }: { kind: ImportKind; onPickFile: Actio
         variant="plain"
         onPress={exportList}
       />
-    </EmptyState>
-  );
-}
-
-function ImportResult({ preview }: { preview: ImportPreview }): ReactNode {
-  const { t, format } = useLocale();
-  const counts = {
-    added: format.integer(preview.newCount),
-    updated: format.integer(preview.updatedCount),
-    refused: format.integer(preview.refusals.length),
-  };
-  return (
-    <EmptyState
-      icon="checkmark-circle"
-      tone="success"
-      title={t('imports.doneTitle')}
-      message={t('imports.doneMessage', counts)}
-    >
-      <Button label={t('common.done')} onPress={goBack} />
     </EmptyState>
   );
 }

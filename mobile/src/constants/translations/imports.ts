@@ -72,6 +72,7 @@ export const en = {
     duplicate_row: 'Repeats an earlier row of the file',
     several_matches: 'Matches several existing records. Add a column that tells them apart.',
   },
+  correctRefused: 'Correct the rows below in your file and import it again, or enter them by hand.',
 };
 
 export const fr: typeof en = {
@@ -148,4 +149,6 @@ export const fr: typeof en = {
     duplicate_row: 'Fait doublon avec une ligne précédente',
     several_matches: 'Correspond à plusieurs fiches. Ajoutez une colonne qui les distingue.',
   },
+  correctRefused:
+    'Corrigez les lignes ci-dessous dans votre fichier et réimportez-le, ou saisissez-les à la main.',
 };
