@@ -30,9 +30,7 @@ export function MethodTiles({ selectedMethod, onSelect, pointsObstacle }: Method
             key={method}
             role="radio"
             aria-checked={isSelected}
-            onPress={() =>
-              obstacle ? showToast({ tone: 'warning', message: obstacle.message }) : onSelect(method)
-            }
+            onPress={() => (obstacle ? showToast({ ...obstacle, tone: 'warning' }) : onSelect(method))}
             style={[
               styles.tile,
               isCompact && styles.compactTile,

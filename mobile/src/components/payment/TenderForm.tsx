@@ -39,6 +39,7 @@ export function TenderForm({ cart, totals }: { cart: Cart; totals: CartTotals })
   const points = usePointsOffer(cart, dueCents);
   const cappedCents = Math.min(chosenCents ?? dueCents, takesCash ? Infinity : dueCents);
   const offeredCents = method === 'points' ? points.getRedeemableCents(cappedCents) : cappedCents;
+  const wholeAmountLabel = method === 'points' ? t('payment.maximum') : t('payment.exact');
   const quickAmounts = takesCash
     ? suggestCashAmounts(dueCents).map((cents) => ({ cents, label: format.shortMoney(cents) }))
     : SPLIT_SHARE_COUNTS.map((count) => ({ cents: scaleRounded(dueCents, 1, count), label: `1/${count}` }));
@@ -77,7 +78,7 @@ export function TenderForm({ cart, totals }: { cart: Cart; totals: CartTotals })
             />
             <OfferedAmount method={method} offeredCents={offeredCents} dueCents={dueCents} />
             <Row>
-              {[{ cents: dueCents, label: t('payment.exact') }, ...quickAmounts].map(({ cents, label }) => (
+              {[{ cents: dueCents, label: wholeAmountLabel }, ...quickAmounts].map(({ cents, label }) => (
                 <Chip
                   key={label}
                   label={label}

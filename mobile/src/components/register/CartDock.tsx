@@ -6,12 +6,12 @@ import { useLocale } from '../../context/LocaleContext';
 import { useRegisterActions } from '../../context/RegisterActionsContext';
 import { useCart } from '../../hooks/useCart';
 import { useIsCompact } from '../../hooks/useIsCompact';
-import { AppText, Button, Column, CountBadge, Icon, Row, Touchable } from '../ui';
+import { AppText, Button, Column, CountBadge, Icon, IconButton, Row, Touchable } from '../ui';
 import { CompletedSaleCard } from './CompletedSaleCard';
 
 function CartPill({ name, totals }: { name: string | null; totals: CartTotals }): ReactNode {
   const { t, format } = useLocale();
-  const { openSheet, startPayment } = useRegisterActions();
+  const { openSheet, parkCart, startPayment } = useRegisterActions();
   const isCompact = useIsCompact();
   const total = format.money(totals.grossCents);
   return (
@@ -37,6 +37,15 @@ function CartPill({ name, totals }: { name: string | null; totals: CartTotals })
           </AppText>
         </Column>
       </Touchable>
+      {name !== null && !isCompact && (
+        <IconButton
+          icon="pause"
+          variant="header"
+          label={t('register.parkOrder')}
+          onPress={() => parkCart(name)}
+          style={styles.park}
+        />
+      )}
       <Button label={t('register.pay')} variant="white" isCompact onPress={startPayment} style={styles.pay} />
     </Row>
   );
@@ -74,5 +83,6 @@ const styles = StyleSheet.create({
   },
   count: { position: 'absolute', top: -8, left: 16 },
   total: { fontSize: 18 },
+  park: { borderRadius: RADIUS.pill },
   pay: { minWidth: 88, paddingHorizontal: SPACING.lg, borderRadius: RADIUS.pill },
 });

@@ -23,7 +23,7 @@ export function CartLineRow({ line }: { line: CartLine }): ReactNode {
       <Touchable onPress={editLine} style={styles.summary}>
         <ItemThumbnail itemId={line.itemId} />
         <Column isFlexible>
-          <Row align="flex-start">
+          <Row align="baseline">
             <AppText variant="bodyStrong" isFlexible>
               {name}
             </AppText>

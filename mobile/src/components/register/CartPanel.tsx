@@ -63,7 +63,10 @@ export function CartPanel(): ReactNode {
       </Row>
       <CartCustomer fallback={<AttachCustomerButton />} />
       {lineCount === 0 ? (
-        <CompletedSaleCard fallback={<EmptyCart />} />
+        <>
+          <CompletedSaleCard />
+          <EmptyCart />
+        </>
       ) : (
         <>
           <ScrollView ref={scrollRef} onContentSizeChange={revealNewLine} keyboardShouldPersistTaps="handled">

@@ -9,18 +9,12 @@ import { useShopRuntime } from '../../context/ShopContext';
 import { ReceiptButtons } from '../sales/ReceiptButtons';
 import { AppText, Card, Column, Icon, IconButton, Row } from '../ui';
 
-/** Shows the change of the sale just paid, with its receipt buttons, or `fallback` if there is none. */
-export function CompletedSaleCard({
-  isFloating,
-  fallback,
-}: {
-  isFloating?: boolean;
-  fallback?: ReactNode;
-}): ReactNode {
+/** Shows the change of the sale just paid, with its receipt buttons. */
+export function CompletedSaleCard({ isFloating }: { isFloating?: boolean }): ReactNode {
   const { t, format } = useLocale();
   const { orders } = useShopRuntime();
   const sale = useStore(orders.store, (state) => state.completedSale);
-  if (sale === null) return fallback;
+  if (sale === null) return null;
 
   const changeCents = computeChangeCents(sale.payments);
   return (

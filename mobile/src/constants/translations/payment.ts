@@ -51,6 +51,7 @@ export const en = {
     below_minimum: 'Points can be used from {{minimum}}. This customer has {{balance}}.',
     amount_too_small: 'The amount due is worth less than one point.',
   },
+  maximum: 'Maximum',
 };
 
 export const fr: typeof en = {
@@ -107,4 +108,5 @@ export const fr: typeof en = {
     below_minimum: 'Les points sont utilisables à partir de {{minimum}}. Ce client en a {{balance}}.',
     amount_too_small: 'Le reste à payer vaut moins d’un point.',
   },
+  maximum: 'Maximum',
 };
