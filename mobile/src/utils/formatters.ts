@@ -14,6 +14,7 @@ import {
   type Language,
   type NumberRange,
 } from '@muselet/domain';
+import { getTranslator } from '../constants/translations/i18n';
 
 /** The domain's formatters, bound to a language. Each member is named after what it formats: `format.money(1200)`. */
 export interface Formatters {
@@ -34,6 +35,8 @@ export interface Formatters {
   dateTitle: (date: string, style: DateStyle) => string;
   time: (timestamp: string, timeZone: string) => string;
   dateTime: (timestamp: string, timeZone: string) => string;
+  /** A date and a time inside a sentence. */
+  dateAtTime: (timestamp: string, timeZone: string) => string;
   ranges: (ranges: readonly NumberRange[]) => string;
 }
 
@@ -60,6 +63,13 @@ export function createFormatters(language: Language): Formatters {
     dateTitle: (date, style) => capitalize(formatDate(date, style, language)),
     time: (timestamp, timeZone) => toLocalTime(timestamp, timeZone).time,
     dateTime: (timestamp, timeZone) => formatDateTime(timestamp, timeZone, language),
+    dateAtTime(timestamp, timeZone) {
+      const { date, time } = toLocalTime(timestamp, timeZone);
+      return getTranslator(language)('common.dateAtTime', {
+        date: formatDate(date, 'numeric', language),
+        time,
+      });
+    },
     ranges: (ranges) => ranges.map(formatRange).join(', '),
   };
 }

@@ -41,8 +41,8 @@ function PasskeyRow({ passkey }: { passkey: PasskeySummary }): ReactNode {
       title={name}
       subtitle={joinParts(
         [
-          t('account.addedOn', { time: format.dateTime(createdAt, timeZone) }),
-          lastUsedAt && t('account.usedOn', { time: format.dateTime(lastUsedAt, timeZone) }),
+          t('account.addedOn', { time: format.dateAtTime(createdAt, timeZone) }),
+          lastUsedAt && t('account.usedOn', { time: format.dateAtTime(lastUsedAt, timeZone) }),
         ],
         '\n',
       )}

@@ -1,5 +1,4 @@
 import {
-  capitalize,
   countUnsyncedRecords,
   getBusinessDay,
   joinParts,
@@ -102,7 +101,7 @@ export function DayReportScreen(): ReactNode {
   function describeOpening({ businessDay, openedAt }: DayReport): string {
     if (openedAt === null) return format.dateTitle(today, 'weekday');
     if (getBusinessDay(openedAt, timeZone) < businessDay)
-      return capitalize(t('dayReport.openSince', { time: format.dateTime(openedAt, timeZone) }));
+      return t('dayReport.openSinceDate', { time: format.dateAtTime(openedAt, timeZone) });
     return joinParts([
       format.dateTitle(businessDay, 'weekday'),
       t('dayReport.openSince', { time: format.time(openedAt, timeZone) }),
@@ -131,7 +130,7 @@ export function DayReportScreen(): ReactNode {
               {isLocal && (
                 <Notice
                   message={t('dayReport.offlineNotice', {
-                    time: format.dateTime(report.generatedAt, timeZone),
+                    time: format.dateAtTime(report.generatedAt, timeZone),
                   })}
                 />
               )}

@@ -22,6 +22,7 @@ export function InvoiceRow({ invoice }: { invoice: Invoice }): ReactNode {
       title={invoice.buyer.name}
       subtitle={joinParts([describeInvoice(invoice, locale), locale.format.date(issuedOn, 'medium')])}
       value={locale.format.money(invoice.grossCents)}
+      hasChevron
       onPress={() => router.push(`/invoices/${invoice.number}`)}
     />
   );

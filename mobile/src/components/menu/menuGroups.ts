@@ -19,7 +19,7 @@ export const MENU_GROUPS: { titleKey: ParseKeys; section: Section; links: MenuLi
       { titleKey: 'cash.title', icon: 'wallet-outline', href: '/cash-drawer' },
       { titleKey: 'zReports.listTitle', icon: 'time-outline', href: '/z-reports' },
       { titleKey: 'statistics.title', icon: 'bar-chart-outline', href: '/statistics', isOwnerOnly: true },
-      { titleKey: 'statistics.exportTitle', icon: 'download-outline', href: '/export', isOwnerOnly: true },
+      { titleKey: 'statistics.exportTitle', icon: 'share-outline', href: '/export', isOwnerOnly: true },
       {
         titleKey: 'zReports.verifyTitle',
         icon: 'shield-checkmark-outline',

@@ -1,6 +1,7 @@
 import { buildReceiptTicket, isRefund, joinParts } from '@muselet/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useLocale } from '../../context/LocaleContext';
 import { useShopRuntime } from '../../context/ShopContext';
 import { useCustomer } from '../../hooks/useCustomers';
@@ -108,7 +109,13 @@ function CorrectionButtons({ sale }: { sale: SaleView }): ReactNode {
     <Footer>
       <Row>
         {canCorrectPayment(sale) && (
-          <Button label={t('sales.correctPayment')} variant="tinted" isFlexible onPress={confirmCorrection} />
+          <Button
+            label={t('sales.correctPayment')}
+            variant="tinted"
+            isFlexible
+            style={styles.correctButton}
+            onPress={confirmCorrection}
+          />
         )}
         <Button
           label={t('sales.refund')}
@@ -161,3 +168,5 @@ export function SaleDetailScreen(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ correctButton: { flex: 1.25 } });

@@ -1,10 +1,11 @@
-import { joinParts } from '@muselet/domain';
+import { isRefund, joinParts } from '@muselet/domain';
+import { COLORS } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
 import { useShopRuntime } from '../../context/ShopContext';
 import { useFocusedStore } from '../../hooks/useFocusedStore';
 import type { SaleView } from '../../stores/saleHistory';
 import { SyncStateBadge } from '../sync/SyncStateBadge';
-import type { Table } from '../ui';
+import { AppText, type Table } from '../ui';
 import { describeSaleMethods, describeSaleRow, describeSaleStatus } from './saleDescriptions';
 
 export function useSalesTable(): Table<SaleView> {
@@ -24,7 +25,7 @@ export function useSalesTable(): Table<SaleView> {
     columns: [
       {
         title: t('sales.items'),
-        width: 220,
+        width: 200,
         kind: 'text',
         renderCell: ({ lines }) => lines.map((line) => line.name).join(', '),
       },
@@ -36,7 +37,7 @@ export function useSalesTable(): Table<SaleView> {
       },
       {
         title: t('payment.title'),
-        width: 100,
+        width: 115,
         kind: 'text',
         renderCell: (sale) => describeSaleMethods(sale, locale),
       },
@@ -50,7 +51,11 @@ export function useSalesTable(): Table<SaleView> {
         title: t('common.total'),
         width: 110,
         kind: 'mainFigure',
-        renderCell: (sale) => format.money(sale.grossCents),
+        renderCell: (sale) => (
+          <AppText variant="amountStrong" color={isRefund(sale) ? COLORS.danger : undefined}>
+            {format.money(sale.grossCents)}
+          </AppText>
+        ),
       },
     ],
   };

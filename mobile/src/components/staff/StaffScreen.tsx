@@ -39,6 +39,7 @@ export function StaffScreen(): ReactNode {
                         label={t(`common.roles.${member.role}`)}
                       />
                     }
+                    hasChevron
                     onPress={() => setEditedMember(member)}
                   />
                 ))}

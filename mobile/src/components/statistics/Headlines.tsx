@@ -14,9 +14,9 @@ import { useRouteQuery } from '../../hooks/useShopQuery';
 import { Caption, Column, FigureCard, Icon, Row, TwoColumns } from '../ui';
 import { describeRange, type RangeChoice } from './RangePicker';
 
-function Trend({ value, previousValue }: { value: number; previousValue: number | undefined }): ReactNode {
+function Trend({ value, previousValue }: { value: number; previousValue: number }): ReactNode {
   const { format } = useLocale();
-  if (previousValue === undefined || previousValue <= 0) return <Caption>–</Caption>;
+  if (previousValue <= 0) return <Caption>–</Caption>;
   const percent = scaleRounded(value - previousValue, 100, previousValue);
   const color = percent < 0 ? COLORS.danger : COLORS.success;
   return (
@@ -35,7 +35,7 @@ export function Headlines({ choice, days }: { choice: RangeChoice; days: readonl
     .data?.days;
   const isWide = useIsWide();
   const figures = sumDayFigures(days);
-  const previousFigures = previousDays && sumDayFigures(previousDays);
+  const previousFigures = previousDays?.length ? sumDayFigures(previousDays) : null;
 
   function renderFigure(
     label: string,
@@ -45,7 +45,7 @@ export function Headlines({ choice, days }: { choice: RangeChoice; days: readonl
     return (
       <Column isFlexible>
         <FigureCard isLarge={isWide} label={label} value={formatValue(getValue(figures))}>
-          <Trend value={getValue(figures)} previousValue={previousFigures && getValue(previousFigures)} />
+          {previousFigures && <Trend value={getValue(figures)} previousValue={getValue(previousFigures)} />}
         </FigureCard>
       </Column>
     );
@@ -67,7 +67,9 @@ export function Headlines({ choice, days }: { choice: RangeChoice; days: readonl
           </Row>
         }
       />
-      <Caption>{t('statistics.comparedWith', { range: describeRange(previousRange, format) })}</Caption>
+      {previousFigures && (
+        <Caption>{t('statistics.comparedWith', { range: describeRange(previousRange, format) })}</Caption>
+      )}
     </Column>
   );
 }

@@ -9,8 +9,6 @@ import { useToday } from '../../hooks/useNow';
 import type { Formatters } from '../../utils/formatters';
 import { Button, Chip, ChipBar, Row } from '../ui';
 
-const PRESET_UNITS: RangeUnit[] = ['day', 'week', 'month', 'year'];
-
 export interface RangeChoice {
   /** Null for a custom range. */
   unit: RangeUnit | null;
@@ -40,7 +38,16 @@ export function RangePicker({
   const today = useToday();
   const isCompact = useIsCompact();
   const [pickedEnd, setPickedEnd] = useState<keyof DateRange | null>(null);
-  const lastMonthEnd = addDays(getUnitStart(today, 'month'), -1);
+  const presets = [
+    { label: t('statistics.presets.day'), ...buildPresetChoice('day', today) },
+    { label: t('statistics.presets.week'), ...buildPresetChoice('week', today) },
+    { label: t('statistics.presets.month'), ...buildPresetChoice('month', today) },
+    {
+      label: t('statistics.lastMonth'),
+      ...buildPresetChoice('month', addDays(getUnitStart(today, 'month'), -1)),
+    },
+    { label: t('statistics.presets.year'), ...buildPresetChoice('year', today) },
+  ];
 
   /** The other end follows, so the range is never reversed. */
   function changeEnd(end: keyof DateRange, date: string): void {
@@ -51,19 +58,14 @@ export function RangePicker({
   return (
     <View>
       <ChipBar>
-        {PRESET_UNITS.map((unit) => (
+        {presets.map(({ label, unit, range }) => (
           <Chip
-            key={unit}
-            label={t(`statistics.presets.${unit}`)}
-            isSelected={choice.unit === unit && choice.range.to !== lastMonthEnd}
-            onPress={() => onChange(buildPresetChoice(unit, today))}
+            key={label}
+            label={label}
+            isSelected={choice.unit === unit && choice.range.to === range.to}
+            onPress={() => onChange({ unit, range })}
           />
         ))}
-        <Chip
-          label={t('statistics.lastMonth')}
-          isSelected={choice.unit === 'month' && choice.range.to === lastMonthEnd}
-          onPress={() => onChange(buildPresetChoice('month', lastMonthEnd))}
-        />
       </ChipBar>
       <Row style={styles.dates}>
         {(['from', 'to'] as const).map((end) => (

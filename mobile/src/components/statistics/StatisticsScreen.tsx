@@ -32,7 +32,7 @@ export function StatisticsScreen(): ReactNode {
       title={t('statistics.title')}
       actions={
         <IconButton
-          icon="download-outline"
+          icon="share-outline"
           variant="header"
           label={t('statistics.exportTitle')}
           onPress={() => router.navigate({ pathname: '/export', params: choice.range })}

@@ -37,7 +37,8 @@ export function DeliveryLineSheet({ item, draft, onClose }: DeliveryLineSheetPro
     },
     resolver: zodResolver(deliveryLineSchema),
   });
-  const line = deliveryLineSchema.safeParse(useWatch({ control })).data;
+  const values = useWatch({ control });
+  const line = deliveryLineSchema.safeParse(values).data;
   const qty = line === undefined ? 0 : line.packSize * line.packCount;
 
   async function saveEntry(entry: DraftEntry | null): Promise<void> {
@@ -66,6 +67,7 @@ export function DeliveryLineSheet({ item, draft, onClose }: DeliveryLineSheetPro
           control={control}
           name="packCount"
           kind="integer"
+          unit={values.packSize === 1 ? undefined : `× ${values.packSize}`}
           label={t('common.quantity')}
           isFlexible
         />

@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useLocale } from '../../context/LocaleContext';
 import { useIsOwner } from '../../context/ShopContext';
 import { useAllItems } from '../../hooks/useCatalogue';
+import { useIsWide } from '../../hooks/useIsWide';
 import { describeStockCounts } from '../../utils/descriptions';
 import { ItemBrowser } from '../catalogue/ItemBrowser';
 import { ItemRow } from '../items/ItemRow';
@@ -14,13 +15,19 @@ import { buildStockTable } from './stockTable';
 
 function StockFigures({ items }: { items: readonly Item[] }): ReactNode {
   const { t, format } = useLocale();
+  const isWide = useIsWide();
   return (
     <Row isWrapping>
       <FigureCard
+        isLarge={isWide}
         label={t('stock.onHand')}
         value={format.integer(sumBy(items, (item) => Math.max(0, item.stockQty)))}
       />
-      <FigureCard label={t('stock.valueAtCost')} value={format.money(computeStockValueCents(items))} />
+      <FigureCard
+        isLarge={isWide}
+        label={t('stock.valueAtCost')}
+        value={format.money(computeStockValueCents(items))}
+      />
     </Row>
   );
 }

@@ -23,7 +23,7 @@ export function SyncScreen(): ReactNode {
   const lastSync =
     lastSyncedAt === null
       ? t('sync.never')
-      : t('sync.lastSync', { time: format.dateTime(lastSyncedAt, timeZone) });
+      : t('sync.lastSync', { time: format.dateAtTime(lastSyncedAt, timeZone) });
   const problem = joinParts(
     [
       status.error !== null && describeError(status.error, t),

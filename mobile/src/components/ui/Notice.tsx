@@ -33,7 +33,7 @@ export function Notice({ tone = 'accent', icon, title, message, children }: Noti
     >
       <Row align="flex-start">
         <Icon name={icon ?? ICONS_BY_TONE[tone]} color={main} />
-        <Column isFlexible>
+        <Column isFlexible style={styles.text}>
           {title !== undefined && (
             <AppText variant="bodyStrong" color={main}>
               {title}
@@ -51,4 +51,7 @@ export function Notice({ tone = 'accent', icon, title, message, children }: Noti
   );
 }
 
-const styles = StyleSheet.create({ notice: { padding: SPACING.md, borderRadius: RADIUS.md } });
+const styles = StyleSheet.create({
+  notice: { padding: SPACING.md, borderRadius: RADIUS.md },
+  text: { alignSelf: 'center' },
+});

@@ -67,6 +67,6 @@ const styles = StyleSheet.create({
   centered: { width: '100%', alignSelf: 'center' },
   scrollContent: { flexGrow: 1 },
   body: { flexGrow: 1, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
-  footer: { borderTopWidth: 1, borderTopColor: COLORS.fill, backgroundColor: COLORS.page },
+  footer: { borderTopWidth: 1, borderTopColor: COLORS.border, backgroundColor: COLORS.page },
   footerContent: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
 });

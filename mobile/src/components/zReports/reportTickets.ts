@@ -62,7 +62,7 @@ export function buildZTicket(zReport: ZReport, locale: Locale): Ticket {
     subtitleLines: [
       format.dateTitle(zReport.businessDay, 'full'),
       t('zReports.closedBy', {
-        time: format.dateTime(zReport.closedAt, shop.timeZone),
+        time: format.dateAtTime(zReport.closedAt, shop.timeZone),
         name: zReport.memberNames[zReport.closedByMemberId],
       }),
     ],
@@ -74,7 +74,7 @@ export function buildZTicket(zReport: ZReport, locale: Locale): Ticket {
         heading: t('zReports.unreachableRegisters'),
         rows: zReport.unreachableRegisters.map(({ name, lastSeenAt }) => ({
           label: name,
-          detail: t('registers.lastSeen', { time: format.dateTime(lastSeenAt, shop.timeZone) }),
+          detail: t('registers.lastSeen', { time: format.dateAtTime(lastSeenAt, shop.timeZone) }),
         })),
       },
       buildGrandTotalSection(zReport, zReport.cumulativeGrossCents, locale),
@@ -108,7 +108,7 @@ export function buildXTicket({ report, isLocal, profile, printedAt }: XReportSou
       { rows: [{ label: describeCounts(report, locale) }] },
     ],
     footerLines: compactParts([
-      isLocal && t('dayReport.offlineNotice', { time: format.dateTime(report.generatedAt, shop.timeZone) }),
+      isLocal && t('dayReport.offlineNotice', { time: format.dateAtTime(report.generatedAt, shop.timeZone) }),
       ...listIdentityLines(shop, language),
     ]),
   };
@@ -149,7 +149,7 @@ export function buildPeriodTicket(closing: PeriodClosing, locale: Locale): Ticke
       kindName,
       t('zReports.writtenBy', {
         number: closing.zNumber,
-        time: format.dateTime(closing.closedAt, shop.timeZone),
+        time: format.dateAtTime(closing.closedAt, shop.timeZone),
       }),
     ],
     sections: [

@@ -70,6 +70,7 @@ export const en = {
   vatAt: 'VAT {{rate}}',
   yesterday: 'Yesterday',
   add: 'Add',
+  dateAtTime: '{{date}} at {{time}}',
 };
 
 export const fr: typeof en = {
@@ -142,4 +143,5 @@ export const fr: typeof en = {
   vatAt: 'TVA {{rate}}',
   yesterday: 'Hier',
   add: 'Ajouter',
+  dateAtTime: '{{date}} à {{time}}',
 };

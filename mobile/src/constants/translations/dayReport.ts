@@ -25,6 +25,7 @@ export const en = {
   offlineNotice: 'The server’s figures as of {{time}}, plus this device’s later sales.',
   xReport: 'X report',
   notAClosing: 'NOT A CLOSING',
+  openSinceDate: 'Open since {{time}}',
 };
 
 export const fr: typeof en = {
@@ -54,4 +55,5 @@ export const fr: typeof en = {
   offlineNotice: 'Chiffres du serveur au {{time}}, plus les ventes faites depuis sur cet appareil.',
   xReport: 'Ticket X',
   notAClosing: 'NE VAUT PAS CLÔTURE',
+  openSinceDate: 'Depuis le {{time}}',
 };
