@@ -7,7 +7,7 @@ import * as ledger from './migrations/0003_ledger';
 import * as backOffice from './migrations/0004_back_office';
 
 /** A released migration is never edited: a change is a new entry. */
-const MIGRATIONS = {
+export const MIGRATIONS = {
   '0001_accounts': accounts,
   '0002_catalogue': catalogue,
   '0003_ledger': ledger,
