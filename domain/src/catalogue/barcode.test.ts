@@ -24,6 +24,11 @@ it.each([
 it.each([
   ['5400000002649\n', '5400000002649'],
   ['morg5400000002649', '5400000002649'],
+  ['rhone 215400000002649', '5400000002649'],
+  ['morgon 20225400000002649', '5400000002649'],
+  ['zinfandel 2022036000291452', '036000291452'],
+  ['morgon 202215400000002646', '15400000002646'],
+  ['morgon 20225400000002640', null],
   ['morgon 2022', null],
 ])('findTrailingBarcode(%j) is %s', (text, expected) => {
   expect(findTrailingBarcode(text)).toBe(expected);

@@ -2,6 +2,8 @@ import { z } from 'zod';
 import { withError } from '../common/fields';
 
 const BARCODE_PATTERN = /^\d{8,14}$/;
+/** EAN-13, UPC-A, ITF-14 and EAN-8, most common first. */
+const GTIN_LENGTHS = [13, 12, 14, 8];
 
 export const barcodeSchema = z.string().regex(BARCODE_PATTERN, withError('invalid_barcode'));
 
@@ -22,7 +24,10 @@ export function stripBarcodeSeparators(text: string): string {
 /** Returns the barcode that a hardware scanner typed at the end of `text`, or null. */
 export function findTrailingBarcode(text: string): string | null {
   const digits = /\d*$/.exec(text.trim())?.[0] ?? '';
-  return isBarcode(digits) ? digits : null;
+  if (isBarcode(digits)) return digits;
+  // A scan that follows a typed vintage makes `digits` too long. The check digit shows where the barcode starts.
+  const suffixes = GTIN_LENGTHS.map((length) => digits.slice(-length));
+  return suffixes.find((suffix) => isBarcode(suffix) && hasValidCheckDigit(suffix)) ?? null;
 }
 
 /** Returns the GS1 check digit that follows `digits`. */
