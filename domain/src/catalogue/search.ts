@@ -12,6 +12,8 @@ const SYNONYMS = new Map([
   ['st', 'saint'],
   ['sainte', 'ste'],
   ['ste', 'sainte'],
+  ['premier', '1er'],
+  ['1er', 'premier'],
   ['dom', 'domaine'],
   ['ch', 'chateau'],
 ]);
