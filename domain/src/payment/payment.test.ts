@@ -24,7 +24,11 @@ it.each([0, -1, 10.5, NaN])('throws on offeredCents %d', (offeredCents) => {
 
 it.each([
   [1250, [1500, 2000, 5000]],
-  [2000, [2500, 3000, 4000]],
+  [1000, [2000, 5000, 10_000]],
+  [2000, [5000, 10_000, 20_000]],
+  [2500, [3000, 4000, 5000]],
+  [4000, [5000, 10_000, 20_000]],
+  [20_000, []],
 ])('suggests round cash amounts above %i', (dueCents, expected) => {
   expect(suggestCashAmounts(dueCents)).toEqual(expected);
 });

@@ -45,6 +45,9 @@ export function computeChangeCents(payments: readonly Payment[]): number {
 
 /** Returns the round amounts above `dueCents` that a customer is most likely to hand over, ascending. */
 export function suggestCashAmounts(dueCents: number): number[] {
-  const amounts = QUICK_CASH_STEPS_CENTS.map((step) => (Math.floor(dueCents / step) + 1) * step);
-  return [...new Set(amounts)].sort((left, right) => left - right).slice(0, QUICK_CASH_AMOUNT_COUNT);
+  const amounts = QUICK_CASH_STEPS_CENTS.map((step) => Math.ceil(dueCents / step) * step);
+  return [...new Set(amounts)]
+    .filter((cents) => cents > dueCents)
+    .sort((left, right) => left - right)
+    .slice(0, QUICK_CASH_AMOUNT_COUNT);
 }
