@@ -1,7 +1,7 @@
 import { buildSearchWords, filterByQuery, type Searchable, type SearchKey } from '../catalogue/search';
 import { joinParts } from '../common/text';
 import type { CustomerFields } from './customer';
-import { normalizePhone } from './phone';
+import { cleanPastedPhone, normalizePhone } from './phone';
 
 const PHONE_QUERY = /^[\s().+/-]*(\d[\s()./-]*)+$/;
 
@@ -18,7 +18,7 @@ export function filterCustomers<Entry extends Searchable>(
   query: string,
 ): readonly Entry[] {
   const wordMatches = filterByQuery(entries, query);
-  if (!PHONE_QUERY.test(query)) return wordMatches;
+  if (!PHONE_QUERY.test(cleanPastedPhone(query))) return wordMatches;
   const matchedEntries = new Set(wordMatches);
   const digits = normalizePhone(query);
   return entries.filter((entry) => entry.searchKey.digits.includes(digits) || matchedEntries.has(entry));
