@@ -1,5 +1,5 @@
 import type { Backend } from '@muselet/dev/localBackend';
-import { ShopClient } from '@muselet/dev/shopClient';
+import type { ShopClient } from '@muselet/dev/shopClient';
 import type { Language } from '@muselet/domain';
 import { getTranslator } from '@muselet/mobile/src/constants/translations/i18n';
 import { expect, type Locator, type Page } from '@playwright/test';

@@ -1,5 +1,5 @@
 import type { ShopClient } from '@muselet/dev/shopClient';
-import type { Cart, Item } from '@muselet/domain';
+import { DEFAULT_LOYALTY_RULE, type Cart, type Item, type LoyaltyRule } from '@muselet/domain';
 import { buildCartLine, buildSaleDraft } from '@muselet/domain/testing';
 import { expect } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
@@ -23,4 +23,9 @@ export async function addTradePriceList(owner: ShopClient) {
   const id = randomUUID();
   await owner.request('savePriceList', { id, name: 'Trade', defaultPercent: -10 });
   return id;
+}
+
+/** Sets one point per euro. A point is worth 5 cents, from a balance of 100. */
+export function enableLoyalty(owner: ShopClient, overrides: Partial<LoyaltyRule> = {}) {
+  return owner.request('updateLoyaltyRule', { ...DEFAULT_LOYALTY_RULE, pointsPerEuro: 1, ...overrides });
 }

@@ -28,10 +28,7 @@ test('a receipt emailed offline waits on the Sync screen, then is sent once', as
   await expectMessages(owner, email).toMatchObject([{ text: expect.stringContaining('Morgon 2022') }]);
 });
 
-test('the offline Day report adds local sales to the last figures, and closing is blocked', async ({
-  app,
-  owner,
-}) => {
+test('the offline Day report adds local sales to the last figures', async ({ app, owner }) => {
   await owner.recordSale();
   await app.openTab('Day report');
   await app.getText('1 sale · average 12.00 €').waitFor();
@@ -41,12 +38,20 @@ test('the offline Day report adds local sales to the last figures, and closing i
 
   await app.restartApp();
   await app.openTab('Day report');
+
   await expect(app.getText(/plus this device’s later sales/)).toBeVisible();
   await expect(app.getFigure('Cash')).toHaveText('12.00 €');
   await expect(app.getFigure('Card')).toHaveText('12.00 €');
+});
+
+test('closing is blocked until the connection is back', async ({ app }) => {
+  await app.openTab('Day report');
+  await app.getButton('Close day').waitFor();
+  await app.goOffline();
 
   await app.tapButton('Close day');
   await expect(app.getHeading('Closing needs a connection')).toBeVisible();
+
   await app.goOnline();
   await expect(app.getButton('Close and issue Z no. 1')).toBeVisible();
 });
@@ -68,23 +73,31 @@ test('a sale of this device is refunded offline', async ({ app, owner }) => {
   await expectSales(owner).toMatchObject([{ grossCents: -1200 }, { status: 'refunded' }]);
 });
 
-test('a rejected sale is announced, explained, and noted on the Z', async ({ app }) => {
-  await app.page.route('**/api/sync/push', (route) =>
-    route.continue({
-      postData: route.request().postData().replace('"grossCents":1200', '"grossCents":1300'),
-    }),
-  );
-  await app.sellItem('Morgon');
+test.describe('a rejected sale', () => {
+  test.beforeEach(async ({ app }) => {
+    await app.page.route('**/api/sync/push', (route) =>
+      route.continue({
+        postData: route.request().postData().replace('"grossCents":1200', '"grossCents":1300'),
+      }),
+    );
+    await app.sellItem('Morgon');
+  });
 
-  await app.tapRow('1 record rejected');
-  await expect(app.getRow('Sale no. 1')).toContainText('Its amounts do not add up');
+  test('is announced with its reason', async ({ app }) => {
+    await app.tapRow('1 record rejected');
 
-  await app.goBack();
-  await app.openCloseDay();
-  await expect(app.getText('1 sale was rejected')).toBeVisible();
-  await app.tapButton('Note it on the Z and continue');
-  await app.submitClose(1);
-  await expect(app.getText('Rejected sales, not in the totals')).toBeVisible();
+    await expect(app.getRow('Sale no. 1')).toContainText('Its amounts do not add up');
+  });
+
+  test('is noted on the Z', async ({ app }) => {
+    await app.openCloseDay();
+    await expect(app.getText('1 sale was rejected')).toBeVisible();
+
+    await app.tapButton('Note it on the Z and continue');
+    await app.submitClose(1);
+
+    await expect(app.getText('Rejected sales, not in the totals')).toBeVisible();
+  });
 });
 
 test('the offline sales history of a device without sales does not claim that the shop has none', async ({

@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import type { AppDriver } from '../support/AppDriver';
 import { test } from '../support/fixtures';
 
 test.beforeEach(async ({ app, owner, context }) => {
@@ -22,21 +23,30 @@ test.beforeEach(async ({ app, owner, context }) => {
   await app.getButton(/^Remove /).waitFor();
 });
 
-test('a passkey signs in, and its assertion cannot be replayed', async ({ app, owner }) => {
+async function signInWithPasskey(app: AppDriver) {
   await app.goBack();
   await app.signOut();
+  await app.tapButton('Use a passkey');
+}
 
+test('a passkey signs in', async ({ app }) => {
+  await signInWithPasskey(app);
+
+  await expect(app.getHeading('Register')).toBeVisible();
+});
+
+test('an assertion cannot be replayed', async ({ app, owner }) => {
   const [request] = await Promise.all([
     app.page.waitForRequest('**/auth/passkey/verify'),
-    app.tapButton('Use a passkey'),
+    signInWithPasskey(app),
   ]);
-  await expect(app.getHeading('Register')).toBeVisible();
-
+  await app.getHeading('Register').waitFor();
   const { api } = owner.backend;
-  const answer = request.postDataJSON();
+  const assertion = request.postDataJSON();
   const newChallenge = await api.request('startPasskeySignIn', {});
-  for (const { challengeId } of [answer, newChallenge]) {
-    await expect(api.request('finishPasskeySignIn', { ...answer, challengeId })).rejects.toMatchObject({
+
+  for (const { challengeId } of [assertion, newChallenge]) {
+    await expect(api.request('finishPasskeySignIn', { ...assertion, challengeId })).rejects.toMatchObject({
       code: 'passkey_refused',
     });
   }
@@ -44,7 +54,7 @@ test('a passkey signs in, and its assertion cannot be replayed', async ({ app, o
 
 test('an assertion is accepted from the origin of the app only', async ({ page, preview }) => {
   const { api } = preview.backend;
-  async function signInFrom(url: string) {
+  async function signInFromOrigin(url: string) {
     await page.goto(url);
     const { challengeId, options } = await api.request('startPasskeySignIn', {});
     const credential = await page.evaluate(async (json: PublicKeyCredentialRequestOptionsJSON) => {
@@ -62,19 +72,19 @@ test('an assertion is accepted from the origin of the app only', async ({ page, 
   const otherUrl = `http://localhost:${(otherServer.address() as AddressInfo).port}`;
 
   await expect(
-    signInFrom(otherUrl).finally(() => otherServer.close().closeAllConnections()),
+    signInFromOrigin(otherUrl).finally(() => otherServer.close().closeAllConnections()),
   ).rejects.toMatchObject({ code: 'passkey_refused' });
-  await expect(signInFrom(preview.url)).resolves.toMatchObject({ shops: [{ shop: { name: 'La Cave' } }] });
+  await expect(signInFromOrigin(preview.url)).resolves.toMatchObject({
+    shops: [{ shop: { name: 'La Cave' } }],
+  });
 });
 
 test('a removed passkey is refused, and the code is still offered', async ({ app }) => {
   await app.tapButton(/^Remove /);
   await app.confirmDialog('Remove');
   await expect(app.getText(/^Added /)).toBeHidden();
-  await app.goBack();
-  await app.signOut();
 
-  await app.tapButton('Use a passkey');
+  await signInWithPasskey(app);
 
   await expect(app.page.getByRole('alert')).toContainText('This passkey was not accepted');
   await expect(app.getButton('Send me a code')).toBeEnabled();

@@ -58,35 +58,52 @@ test('a barcode shared by two vintages asks which', async ({ app }) => {
   await expect(app.getFigure('Total · 1 item')).toHaveText('20.00 €');
 });
 
-test('a denied camera falls back to typing, until Settings allows it', async ({ app }) => {
-  await app.tapButton('Scan a barcode');
+test.describe('with the camera denied', () => {
+  test.beforeEach(({ app }) => app.tapButton('Scan a barcode'));
 
-  await app.fillFields({ Barcode: '123' });
-  await app.tapButton('Find');
-  await expect(app.page.getByRole('alert')).toContainText('A barcode has 8 to 14 digits');
+  test('a barcode is typed, and refused until it is complete', async ({ app }) => {
+    await app.fillFields({ Barcode: '123' });
+    await app.tapButton('Find');
+    await expect(app.page.getByRole('alert')).toContainText('A barcode has 8 to 14 digits');
 
-  await app.fillFields({ Barcode: MORGON_BARCODE });
-  await app.tapButton('Find');
-  await expect(app.getFigure('Total · 1 item')).toHaveText('12.00 €');
+    await app.fillFields({ Barcode: MORGON_BARCODE });
+    await app.tapButton('Find');
+    await expect(app.getFigure('Total · 1 item')).toHaveText('12.00 €');
+  });
 
-  await app.tapButton('Open Settings');
-  await app.tapButton('Turn the torch on');
-  await expect(app.getButton('Turn the torch off')).toBeVisible();
+  test('Open Settings leads to a working camera', async ({ app }) => {
+    await app.tapButton('Open Settings');
+    await app.tapButton('Turn the torch on');
+
+    await expect(app.getButton('Turn the torch off')).toBeVisible();
+  });
 });
 
-test('a hardware scanner adds each bottle and leaves the field ready, after a payment too', async ({
-  app,
-}) => {
-  const searchField = app.page.getByRole('searchbox');
-  await searchField.click();
+test.describe('a hardware scanner', () => {
+  test.beforeEach(({ page }) => page.getByRole('searchbox').click());
 
-  await app.typeBarcode(MORGON_BARCODE);
-  await app.typeBarcode(`0${MORGON_BARCODE}`);
+  test('adds each bottle and leaves the field ready', async ({ app, page }) => {
+    await app.typeBarcode(MORGON_BARCODE);
+    await app.typeBarcode(`0${MORGON_BARCODE}`);
 
-  await expect(app.getButton('View cart, 2 items, 24.00 €')).toBeVisible();
-  await expect(searchField).toHaveValue('');
-  await expect(searchField).toBeFocused();
+    await expect(app.getButton('View cart, 2 items, 24.00 €')).toBeVisible();
+    await expect(page.getByRole('searchbox')).toHaveValue('');
+    await expect(page.getByRole('searchbox')).toBeFocused();
+  });
 
-  await app.payCart();
-  await expect(searchField).toBeFocused();
+  test('adds a bottle while the field still holds a search with a vintage', async ({ app }) => {
+    await app.typeSearch('chablis 2021');
+
+    await app.typeBarcode(MORGON_BARCODE);
+
+    await expect(app.getButton('View cart, 1 item, 12.00 €')).toBeVisible();
+  });
+
+  test('gets the focus back after a payment', async ({ app, page }) => {
+    await app.typeBarcode(MORGON_BARCODE);
+
+    await app.payCart();
+
+    await expect(page.getByRole('searchbox')).toBeFocused();
+  });
 });

@@ -3,22 +3,36 @@ import { expect } from '@playwright/test';
 import { test } from '../support/fixtures';
 import { expectSales } from '../support/shopData';
 
-test('a wrong code and an expired code each say so, and a new code signs in', async ({ app, owner }) => {
-  const { mailer, clock } = owner.backend;
-  const { email } = owner.member;
-  await app.requestCode(` ${email.toUpperCase()} `);
-  const code = mailer.getSignInCode(email);
+test('a wrong code says so', async ({ app, owner }) => {
+  await app.requestCode(owner.member.email);
+  const code = owner.backend.mailer.getSignInCode(owner.member.email);
 
   await app.typeCode(code === '000000' ? '111111' : '000000');
-  await expect(app.page.getByRole('alert')).toContainText('This code is wrong');
 
+  await expect(app.page.getByRole('alert')).toContainText('This code is wrong');
+});
+
+test('an expired code says so, and a new one signs in', async ({ app, owner }) => {
+  const { mailer, clock } = owner.backend;
+  const { email } = owner.member;
+  await app.requestCode(email);
   clock.advanceTime(SIGN_IN_CODE_LIFETIME_MS + 1000);
-  await app.typeCode(code);
+
+  await app.typeCode(mailer.getSignInCode(email));
   await expect(app.page.getByRole('alert')).toContainText('This code has expired');
 
   await app.tapButton('Send a new code');
   await app.getText('A new code is on its way').waitFor();
   await app.typeCode(mailer.getSignInCode(email));
+  await expect(app.getButton('Sell from this device')).toBeVisible();
+});
+
+test('an address typed in capitals and between spaces signs in', async ({ app, owner }) => {
+  const { email } = owner.member;
+
+  await app.requestCode(` ${email.toUpperCase()} `);
+  await app.typeCode(owner.backend.mailer.getSignInCode(email));
+
   await expect(app.getButton('Sell from this device')).toBeVisible();
 });
 
@@ -34,17 +48,23 @@ test('sign-in says that the server is unreachable and offers Retry', async ({ ap
   await expect(app.getHeading('Check your email')).toBeVisible();
 });
 
-test('a session and its cart survive a restart, and so does a sign-out', async ({ app, owner }) => {
+test('a session and its cart survive a restart', async ({ app, owner }) => {
   await owner.addItem({ stockQty: 6 });
   await app.startSelling(owner);
   await app.tapRow('Morgon');
   await app.openCart();
 
   await app.restartApp();
-  await expect(app.getButton('View cart, 1 item, 12.00 €')).toBeVisible();
 
+  await expect(app.getButton('View cart, 1 item, 12.00 €')).toBeVisible();
+});
+
+test('a sign-out survives a restart', async ({ app, owner }) => {
+  await app.startSelling(owner);
   await app.signOut();
+
   await app.restartApp();
+
   await expect(app.getButton('Send me a code')).toBeVisible();
 });
 

@@ -60,21 +60,33 @@ test('an adjustment lowers the stock, and the history says who and why', async (
   await expect(app.getFigure('Tasting')).toContainText(owner.member.name);
 });
 
-test('a count resumes after a restart, keeps a later sale and leaves uncounted items alone', async ({
+test('each scan of a count is one unit', async ({ app, owner }) => {
+  await owner.addItem({ barcode: BARCODE, stockQty: 1 });
+  await app.startBackOffice(owner);
+  await app.openMenuEntry('Stock count');
+  await app.getRow('Morgon').waitFor();
+  await app.page.getByRole('searchbox').click();
+
+  await app.typeBarcode(BARCODE);
+  await app.typeBarcode(BARCODE);
+
+  await expect(app.getRow('Morgon')).toContainText('+1');
+});
+
+test('a count interrupted by a restart and a sale applies only its own differences', async ({
   app,
   owner,
 }) => {
   const morgon = await owner.addItem({ stockQty: 10 });
-  const chablis = await owner.addItem({ name: 'Chablis', barcode: BARCODE, stockQty: 1 });
+  const chablis = await owner.addItem({ name: 'Chablis', stockQty: 1 });
   const fleurie = await owner.addItem({ name: 'Fleurie', stockQty: 5 });
   await app.startSelling(owner);
   await app.openMenuEntry('Stock count');
-  await app.tapRow('Morgon');
-  await app.fillFields({ 'Quantity counted': '8' });
-  await app.tapButton('Save');
-  await app.page.getByRole('searchbox').click();
-  await app.typeBarcode(BARCODE);
-  await app.typeBarcode(BARCODE);
+  for (const [name, countedQty] of Object.entries({ Morgon: '8', Chablis: '2' })) {
+    await app.tapRow(name);
+    await app.fillFields({ 'Quantity counted': countedQty });
+    await app.tapButton('Save');
+  }
   await expect(app.getRow('Chablis')).toContainText('+1');
 
   await app.restartApp();
