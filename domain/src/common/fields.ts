@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { MAX_AMOUNT_CENTS, MAX_SERIAL_NUMBER, MAX_UNIT_PRICE_CENTS } from '../limits';
+import { hasTwoDecimalsAtMost } from '../money/rounding';
 
 /** The messages of field schemas. Forms translate them; the API reports them with the field's path. */
 export type FieldErrorCode =
@@ -43,6 +44,11 @@ export function createTextSchema(maxLength: number): z.ZodString {
 
 export function createRequiredTextSchema(maxLength: number): z.ZodString {
   return createTextSchema(maxLength).min(1, withError('required'));
+}
+
+/** A percentage or a rate. It has two decimals at most, so `toBasisPoints` converts it exactly. */
+export function createDecimalSchema(min: number, max: number, code: FieldErrorCode): z.ZodNumber {
+  return z.number(withError(code)).min(min).max(max).refine(hasTwoDecimalsAtMost, withError(code));
 }
 
 // Ids and timestamps are normalized to the spelling that PostgreSQL returns, so stored rows hash to the same value.

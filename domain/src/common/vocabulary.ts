@@ -1,9 +1,9 @@
 import type { ExportType } from '../api/statisticsRoutes';
 import type { ItemType, WineColor } from '../catalogue/item';
-import type { Language } from '../common/language';
 import type { ImportKind } from '../import/importTypes';
 import type { PaymentMethod } from '../payment/payment';
 import type { RefundReason } from '../sale/sale';
+import type { Language } from './language';
 
 // The app's translations and the documents that the backend writes share these labels.
 

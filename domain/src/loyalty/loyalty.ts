@@ -1,20 +1,23 @@
 import { z } from 'zod';
 import type { Cart } from '../cart/cart';
-import { countSchema, createTextSchema, idSchema, timestampSchema, withError } from '../common/fields';
+import {
+  countSchema,
+  createDecimalSchema,
+  createTextSchema,
+  idSchema,
+  timestampSchema,
+  withError,
+} from '../common/fields';
 import type { CustomerBalance } from '../customer/customer';
 import { MAX_LABEL_LENGTH, MAX_NAME_LENGTH, MAX_SERIAL_NUMBER } from '../limits';
-import { hasTwoDecimalsAtMost, toBasisPoints } from '../money/rounding';
+import { toBasisPoints } from '../money/rounding';
 import type { Sale } from '../sale/sale';
 
 export const MAX_POINTS_ADJUSTMENT = 1_000_000;
 
 export const loyaltyRuleSchema = z.object({
   /** Zero turns earning off. */
-  pointsPerEuro: z
-    .number(withError('invalid_points_rate'))
-    .min(0)
-    .max(100)
-    .refine(hasTwoDecimalsAtMost, withError('invalid_points_rate')),
+  pointsPerEuro: createDecimalSchema(0, 100, 'invalid_points_rate'),
   centsPerPoint: z.int(withError('invalid_point_value')).min(1).max(10_000),
   minRedeem: countSchema.max(MAX_POINTS_ADJUSTMENT),
   excludedCategories: z.array(createTextSchema(MAX_LABEL_LENGTH)).max(1000),

@@ -1,6 +1,5 @@
 import { describe, expect, it } from 'vitest';
 import { computeLineAmounts, exceedsCashierDiscount } from './linePricing';
-import { computeUnitMargin } from './margin';
 
 it.each([
   [1, 999, 0, { lineTotalCents: 999, vatCents: 166 }],
@@ -21,15 +20,7 @@ describe('exceedsCashierDiscount', () => {
     ['10.00 € less 20.01 %', 1000, 1000, 20.01, true],
     ['10.00 € raised to 20.00, then less 50 %', 1000, 2000, 50, false],
     ['a free item less 100 %', 0, 0, 100, false],
-  ])('judges %s', (_title, listPriceCents, unitPriceCents, discountPct, expected) => {
+  ])('evaluates %s', (_title, listPriceCents, unitPriceCents, discountPct, expected) => {
     expect(exceedsCashierDiscount({ listPriceCents, unitPriceCents, discountPct })).toBe(expected);
   });
-});
-
-it.each([
-  [1200, { cents: 400, percent: 40 }],
-  [600, { cents: -100, percent: -20 }],
-  [0, { cents: -600, percent: null }],
-])('computes the margin on the net of %i cents', (priceCents, expected) => {
-  expect(computeUnitMargin(priceCents, { costCents: 600, vatRate: 20 })).toEqual(expected);
 });

@@ -1,17 +1,13 @@
 import { z } from 'zod';
-import { withError } from '../common/fields';
+import { createDecimalSchema, withError } from '../common/fields';
 import { MAX_LINE_QTY } from '../limits';
-import { applyPercent, hasTwoDecimalsAtMost, toBasisPoints } from '../money/rounding';
+import { applyPercent, toBasisPoints } from '../money/rounding';
 import { computeVatCents, type VatRate } from '../money/vat';
 
 const CASHIER_DISCOUNT_LIMIT_PCT = 20;
 
 export const lineQtySchema = z.int(withError('invalid_quantity')).min(1).max(MAX_LINE_QTY);
-export const discountPctSchema = z
-  .number(withError('invalid_percent'))
-  .min(0)
-  .max(100)
-  .refine(hasTwoDecimalsAtMost, withError('invalid_percent'));
+export const discountPctSchema = createDecimalSchema(0, 100, 'invalid_percent');
 
 export interface LinePrice {
   listPriceCents: number;

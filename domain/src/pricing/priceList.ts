@@ -1,10 +1,10 @@
 import { z } from 'zod';
 import { ApiError } from '../api/errors';
 import type { Item } from '../catalogue/item';
-import { createRequiredTextSchema, idSchema, priceCentsSchema, withError } from '../common/fields';
+import { createDecimalSchema, createRequiredTextSchema, idSchema, priceCentsSchema } from '../common/fields';
 import { foldText } from '../common/text';
 import { MAX_LABEL_LENGTH, MAX_UNIT_PRICE_CENTS } from '../limits';
-import { applyPercent, hasTwoDecimalsAtMost } from '../money/rounding';
+import { applyPercent } from '../money/rounding';
 
 /** Keeps a list under the 2 MB that Android stores in one value. */
 const MAX_PRICE_OVERRIDES = 20_000;
@@ -12,11 +12,7 @@ const MAX_PRICE_OVERRIDES = 20_000;
 export const priceListFieldsSchema = z.object({
   name: createRequiredTextSchema(MAX_LABEL_LENGTH),
   /** -10 is 10 % below the base price. */
-  defaultPercent: z
-    .number(withError('invalid_percent'))
-    .min(-100)
-    .max(100)
-    .refine(hasTwoDecimalsAtMost, withError('invalid_percent')),
+  defaultPercent: createDecimalSchema(-100, 100, 'invalid_percent'),
 });
 
 export const priceListSchema = priceListFieldsSchema.extend({

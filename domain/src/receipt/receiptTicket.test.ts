@@ -5,7 +5,8 @@ import { buildPayment } from '../payment/payment';
 import { buildReceiptContext, type Sale } from '../sale/sale';
 import { buildNumberedSale, buildSaleDraft, TEST_SHOP } from '../testing';
 import { buildReceiptTicket } from './receiptTicket';
-import { renderTicketHtml, renderTicketText } from './ticket';
+import { renderTicketText } from './ticket';
+import { renderTicketHtml } from './ticketHtml';
 
 const shop = { ...TEST_SHOP, address: '1 rue du Port', vatNumber: 'FR32123456789', footer: 'Merci !' };
 const sale = buildNumberedSale(

@@ -66,7 +66,7 @@ function hasValidChange({ method, amountCents, tenderedCents }: Payment): boolea
   return method === 'cash' && amountCents >= 0 && tenderedCents > amountCents;
 }
 
-function addsUp(sale: SaleDraft): boolean {
+function hasConsistentAmounts(sale: SaleDraft): boolean {
   const expected = sumSaleLines(sale.lines);
   return (
     // A prorated refund line can be a cent off the formulas, so refunds are checked by their sums only.
@@ -85,5 +85,5 @@ export function validateSale(sale: SaleDraft): SaleErrorCode | null {
   const isWellFormed = isRefund(sale) ? isWellFormedRefund(sale) : isWellFormedSale(sale);
   if (!isWellFormed || sale.lines.length === 0) return 'malformed';
   if (!hasUniqueIds(sale.lines) || !hasUniqueIds(sale.stockMoves)) return 'malformed';
-  return addsUp(sale) ? null : 'totals_mismatch';
+  return hasConsistentAmounts(sale) ? null : 'totals_mismatch';
 }

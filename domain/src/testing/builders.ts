@@ -3,6 +3,7 @@ import { computeCartTotals } from '../cart/cartTotals';
 import type { Item } from '../catalogue/item';
 import { DEFAULT_LOYALTY_RULE } from '../loyalty/loyalty';
 import { buildPayment } from '../payment/payment';
+import type { PriceList } from '../pricing/priceList';
 import { buildSale, type SaleDraft } from '../sale/buildSale';
 import { buildReceiptContext, type Sale } from '../sale/sale';
 import type { Shop, ShopFields } from '../shop/shop';
@@ -57,6 +58,19 @@ export function buildItem(overrides: Partial<Item> = {}): Item {
     hasSales: false,
     deleted: false,
     updatedAt: TEST_TIMESTAMP,
+    revision: 0,
+    ...overrides,
+  };
+}
+
+export function buildPriceList(overrides: Partial<PriceList> = {}): PriceList {
+  return {
+    id: createTestId(),
+    shopId: TEST_SHOP.id,
+    name: 'Trade',
+    defaultPercent: -10,
+    overrides: {},
+    deleted: false,
     revision: 0,
     ...overrides,
   };

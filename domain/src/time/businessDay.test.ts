@@ -48,8 +48,11 @@ describe.each([
     expect(addDays('2027-10-30', 2)).toBe('2027-11-01');
   });
 
-  it('formats dates, and times in the zone of the shop', () => {
+  it('formats a time in the zone of the shop', () => {
     expect(formatDateTime('2027-01-09T23:05:00Z', 'Europe/Paris', 'fr')).toBe('10/01/2027 00:05');
+  });
+
+  it('formats a date in each language', () => {
     expect(formatDate('2027-02-01', 'full', 'fr')).toBe('lundi 1er février 2027');
     expect(formatDate('2027-02-21', 'full', 'fr')).toBe('dimanche 21 février 2027');
     expect(formatDate('2027-02', 'month', 'en')).toBe('February 2027');
