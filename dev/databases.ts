@@ -12,7 +12,8 @@ export function getDatabaseUrl(name: string): string {
   return url.href;
 }
 
-async function runOnServer(run: (db: Database) => Promise<unknown>): Promise<void> {
+/** Calls `run` with a connection to `DATABASE_URL` itself, for statements that create or drop databases. */
+export async function runOnServer(run: (db: Database) => Promise<unknown>): Promise<void> {
   const { db } = await connectDatabase(SERVER_URL);
   try {
     await run(db);
@@ -21,11 +22,15 @@ async function runOnServer(run: (db: Database) => Promise<unknown>): Promise<voi
   }
 }
 
+export async function hasDatabase(db: Database, name: string): Promise<boolean> {
+  const { rows } = await sql`select 1 from pg_database where datname = ${name}`.execute(db);
+  return rows.length > 0;
+}
+
 /** Creates the database `name` if it is missing, and migrates it. */
 export async function openDatabase(name: string): Promise<DatabaseConnection> {
   await runOnServer(async (db) => {
-    const { rows } = await sql`select 1 from pg_database where datname = ${name}`.execute(db);
-    if (rows.length === 0)
+    if (!(await hasDatabase(db, name)))
       await sql`create database ${sql.id(name)} template template0 encoding 'UTF8'`.execute(db);
   });
   const connection = await connectDatabase(getDatabaseUrl(name));
@@ -38,19 +43,24 @@ export function dropDatabase(name: string): Promise<void> {
 }
 
 export interface TemporaryDatabase extends DatabaseConnection {
+  name: string;
   url: string;
   drop(): Promise<void>;
 }
 
-export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
-  const name = `muselet_test_${randomBytes(6).toString('hex')}`;
+export async function openTemporaryDatabase(name: string): Promise<TemporaryDatabase> {
   const connection = await openDatabase(name);
   return {
     ...connection,
+    name,
     url: getDatabaseUrl(name),
     async drop() {
       await connection.db.destroy();
       await dropDatabase(name);
     },
   };
+}
+
+export function createTemporaryDatabase(): Promise<TemporaryDatabase> {
+  return openTemporaryDatabase(`muselet_test_${randomBytes(6).toString('hex')}`);
 }

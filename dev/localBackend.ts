@@ -7,8 +7,6 @@ import { buildDevServer } from './devServer';
 import { createFakeMailer, type FakeMailer } from './fakeMailer';
 import { ManualClock } from './manualClock';
 
-export { ManualClock };
-
 /** What a script or a test needs to use a backend, real or fake. */
 export interface Backend {
   api: Api;

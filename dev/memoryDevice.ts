@@ -27,7 +27,7 @@ export class MemoryDevice {
   canRead = true;
   session!: Session;
   runtime!: ShopRuntime;
-  private readonly hardware: CoreServices;
+  private readonly baseServices: CoreServices;
   private services!: CoreServices;
   private appProcess = { isRunning: false };
   private writeFault: { kind: WriteFault; remainingWriteCount: number } | null = null;
@@ -36,7 +36,7 @@ export class MemoryDevice {
     private readonly backend: Backend,
     overrides: Partial<CoreServices> = {},
   ) {
-    this.hardware = createMemoryServices(backend.api, {
+    this.baseServices = createMemoryServices(backend.api, {
       storage: createMemoryStorage(this.values),
       secureStorage: createMemorySecureStorage(this.secureValues),
       cardTerminal: this.cardTerminal,
@@ -116,7 +116,7 @@ export class MemoryDevice {
 
   /** Returns the services of a new process. Once it has ended, it can neither write nor send. */
   private startProcess(): CoreServices {
-    const { storage, api } = this.hardware;
+    const { storage, api } = this.baseServices;
     const appProcess = { isRunning: true };
     this.appProcess = appProcess;
 
@@ -133,7 +133,7 @@ export class MemoryDevice {
     };
 
     return {
-      ...this.hardware,
+      ...this.baseServices,
       storage: {
         getAllKeys: storage.getAllKeys,
         multiGet: (keys) =>

@@ -8,14 +8,9 @@ import type {
 import { randomUUID } from 'node:crypto';
 import { createFakeCardTerminal } from './fakeCardTerminal';
 
-export interface MemoryStorage extends KeyValueStorage {
-  values: Map<string, string>;
-}
-
 /** Two storages over the same `values` stand for one device before and after a restart. */
-export function createMemoryStorage(values = new Map<string, string>()): MemoryStorage {
+export function createMemoryStorage(values = new Map<string, string>()): KeyValueStorage {
   return {
-    values,
     getAllKeys: async () => [...values.keys()],
     multiGet: async (keys) => keys.map((key) => [key, values.get(key) ?? null]),
     async setItem(key, value) {

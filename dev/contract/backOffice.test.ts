@@ -106,7 +106,7 @@ describeContract((getBackend) => {
     });
   });
 
-  it('issues one invoice per sale, and a credit note for its refund', async () => {
+  it('issues one invoice per sale', async () => {
     const sale = await sellToCustomer();
     const invoice = await owner.request('issueInvoice', { saleId: sale.id, buyer: BUYER });
     await owner.recordSale(buildFullRefund(sale));
@@ -116,6 +116,14 @@ describeContract((getBackend) => {
       invoice,
       sale: { id: sale.id },
     });
+  });
+
+  it('issues a credit note for the refund of an invoiced sale', async () => {
+    const sale = await sellToCustomer();
+    await owner.request('issueInvoice', { saleId: sale.id, buyer: BUYER });
+
+    await owner.recordSale(buildFullRefund(sale));
+
     expect((await owner.request('listInvoices', { q: 'bistrot' })).invoices).toMatchObject([
       { number: 2, creditedNumber: 1, grossCents: -2400 },
       { number: 1 },

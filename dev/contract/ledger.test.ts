@@ -13,11 +13,17 @@ describeContract((getBackend) => {
 
   const sellItem = (qty) => owner.recordSale(buildSaleDraft({ lines: [buildCartLine(item, { qty })] }));
 
-  it('reserves consecutive blocks, and the same block for a repeated requestId', async () => {
-    const input = { requestId: randomUUID(), deviceName: 'Counter' };
-    await owner.request('reserveNumbers', input);
+  it('reserves consecutive blocks', async () => {
+    await owner.reserveNumbers();
 
     expect(await owner.addDevice().reserveNumbers('Cellar')).toEqual({ firstNumber: 501, lastNumber: 1000 });
+  });
+
+  it('returns the same block for a repeated requestId', async () => {
+    const input = { requestId: randomUUID(), deviceName: 'Counter' };
+    await owner.request('reserveNumbers', input);
+    await owner.addDevice().reserveNumbers('Cellar');
+
     expect(await owner.request('reserveNumbers', input)).toMatchObject({ firstNumber: 1, lastNumber: 500 });
   });
 
@@ -121,18 +127,27 @@ describeContract((getBackend) => {
     });
   });
 
-  it('closes a month with the first Z of the next, in a chain that verifies', async () => {
+  async function closeDaysInTwoMonths() {
     await sellItem(1);
     await owner.closeDay();
     owner.backend.clock.setTime('2027-02-01T10:00:00.000Z');
     await sellItem(2);
     await owner.closeDay();
+  }
+
+  it('closes a month with the first Z of the next', async () => {
+    await closeDaysInTwoMonths();
 
     expect(await owner.request('listZReports', {})).toMatchObject({
       zReports: [{ number: 2 }, { number: 1 }],
       periodClosings: [{ period: '2027-01' }],
     });
     expect((await owner.request('getPeriodClosing', { period: '2027-01' })).totals.grossCents).toBe(1200);
+  });
+
+  it('verifies a chain that includes a period closing', async () => {
+    await closeDaysInTwoMonths();
+
     expect(await owner.request('verifyLedger', {})).toEqual({
       verifiedSaleCount: 2,
       verifiedZCount: 2,
@@ -163,6 +178,12 @@ describeContract((getBackend) => {
       { grossCents: -2400 },
       { status: 'refunded', refunds: [{ number: 2 }] },
     ]);
+  });
+
+  it('filters sales by number and by cursor', async () => {
+    await sellItem(1);
+    await sellItem(1);
+
     expect((await owner.request('listSales', { number: 2 })).sales).toHaveLength(1);
     expect((await owner.request('listSales', { before: 2 })).sales).toMatchObject([{ number: 1 }]);
   });

@@ -1,8 +1,10 @@
 import {
   assertValidRange,
   dayFiguresSchema,
+  getLineNetCents,
   summarizeLineGroups,
   summarizeSales,
+  sumSaleLines,
   type DateRange,
   type LineGroup,
   type SaleLine,
@@ -13,13 +15,7 @@ import { findSales } from './sales';
 import type { ShopState } from './state';
 
 function toLineGroup(line: SaleLine): LineGroup {
-  const netCents = line.lineTotalCents - line.vatCents;
-  return {
-    ...line,
-    grossCents: line.lineTotalCents,
-    netCents,
-    marginCents: netCents - line.qty * line.costCents,
-  };
+  return { ...line, ...sumSaleLines([line]), netCents: getLineNetCents(line) };
 }
 
 function buildStatistics(state: ShopState, range: DateRange): Statistics {

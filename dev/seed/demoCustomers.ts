@@ -1,13 +1,12 @@
 import {
   EMPTY_CUSTOMER_FIELDS,
-  isRefund,
   toSearchWords,
   type CustomerFields,
   type LoyaltyRule,
   type PriceList,
 } from '@muselet/domain';
 import { randomUUID } from 'node:crypto';
-import { ShopClient } from '../shopClient';
+import type { ShopClient } from '../shopClient';
 
 // Every name, address and number here is invented. The phone numbers are in the range that France reserves for fiction.
 const FIRST_NAMES = [
@@ -50,11 +49,7 @@ export const DEMO_LOYALTY_RULE: LoyaltyRule = {
 
 export type DemoCustomer = CustomerFields & { id: string };
 
-export function buildDemoPriceList(name: string, defaultPercent: number): PriceList {
-  return { id: randomUUID(), shopId: '', name, defaultPercent, overrides: {}, deleted: false, revision: 0 };
-}
-
-export function buildDemoCustomer(
+function buildDemoCustomer(
   index: number,
   name = `${FIRST_NAMES[index % FIRST_NAMES.length]} ${LAST_NAMES[index % LAST_NAMES.length]}`,
 ): DemoCustomer {
@@ -98,43 +93,4 @@ export async function addDemoCustomers(
       data: { ...customer, updatedAt: owner.getTimestamp() },
     })),
   );
-}
-
-export async function issueDemoInvoices(
-  owner: ShopClient,
-  customers: readonly DemoCustomer[],
-): Promise<void> {
-  for (const { id, company, billingAddress, legalId, vatNumber } of customers) {
-    if (company === null || billingAddress === null) continue;
-    const { sales } = await owner.request('listSales', { customerId: id });
-    for (const sale of sales
-      .filter((candidate) => !isRefund(candidate))
-      .slice(0, 2)
-      .reverse()) {
-      await owner.request('issueInvoice', {
-        saleId: sale.id,
-        buyer: { name: company, address: billingAddress, legalId, vatNumber },
-      });
-    }
-  }
-}
-
-export async function addDemoCampaigns(owner: ShopClient): Promise<void> {
-  const sentId = randomUUID();
-  await owner.request('saveCampaign', {
-    id: sentId,
-    subject: 'Nos champagnes de vignerons sont arrivés',
-    body: 'Bonjour,\n\nTrois cuvées de la **Maison Aubry-Noël** vous attendent à la cave.\n\nÀ très vite !',
-    segment: { kind: 'category', category: 'Bulles' },
-    language: 'fr',
-  });
-  await owner.request('sendCampaign', { id: sentId });
-  await owner.waitForCampaign(sentId);
-  await owner.request('saveCampaign', {
-    id: randomUUID(),
-    subject: 'Dégustation samedi : les crus du Beaujolais',
-    body: 'Bonjour,\n\nRendez-vous **samedi de 15 h à 19 h** pour goûter :\n\n- Morgon Côte du Py\n- Fleurie\n- Brouilly, *en magnum*\n\n[Réserver ma place](https://example.com/degustation)',
-    segment: { kind: 'all' },
-    language: 'fr',
-  });
 }

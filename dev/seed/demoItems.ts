@@ -1,6 +1,6 @@
 import { computeCheckDigit, scaleRounded, type Item } from '@muselet/domain';
 import { buildItem } from '@muselet/domain/testing';
-import { Random } from './random';
+import type { Random } from './random';
 
 type DemoRow = [
   name: string,

@@ -13,7 +13,7 @@ import {
 } from '@muselet/domain';
 import { buildCart, buildCartLine } from '@muselet/domain/testing';
 import { randomUUID } from 'node:crypto';
-import { Random } from './random';
+import type { Random } from './random';
 
 function buildRandomPayments(random: Random, dueCents: number): Payment[] {
   if (dueCents === 0) return [];

@@ -13,19 +13,13 @@ import {
   type ShopFields,
   type SyncRecord,
 } from '@muselet/domain';
-import { TEST_SHOP_FIELDS } from '@muselet/domain/testing';
+import { buildPriceList, TEST_SHOP_FIELDS } from '@muselet/domain/testing';
 import { TEST_LOGINS } from '../constants';
 import { startLocalBackend, type Backend } from '../localBackend';
 import { ShopClient } from '../shopClient';
-import {
-  addDemoCampaigns,
-  addDemoCustomers,
-  buildDemoCustomers,
-  buildDemoPriceList,
-  DEMO_LOYALTY_RULE,
-  issueDemoInvoices,
-  type DemoCustomer,
-} from './demoCustomers';
+import { addDemoCampaigns } from './demoCampaigns';
+import { addDemoCustomers, buildDemoCustomers, DEMO_LOYALTY_RULE, type DemoCustomer } from './demoCustomers';
+import { issueDemoInvoices } from './demoInvoices';
 import { buildDemoItems, buildOpenPriceItems } from './demoItems';
 import { Random } from './random';
 import { buildRandomCart, buildRandomRefund, payRandomly } from './randomSales';
@@ -130,8 +124,8 @@ async function writeDemoShop(backend: Backend, ownerEmail: string, cashierEmail:
   const now = new Date().toISOString();
   const today = getBusinessDay(now, TEST_SHOP_FIELDS.timeZone);
   const items = buildDemoItems(random);
-  const tradeList = buildDemoPriceList('Professionnels', -10);
-  const clubList = buildDemoPriceList('Club', -5);
+  const tradeList = buildPriceList({ name: 'Professionnels', defaultPercent: -10 });
+  const clubList = buildPriceList({ name: 'Club', defaultPercent: -5 });
   const data = {
     items,
     customers: buildDemoCustomers(tradeList, clubList),
@@ -172,7 +166,7 @@ async function writeDemoShop(backend: Backend, ownerEmail: string, cashierEmail:
   }
   await recordDaySales(owner, sellers, random, openDay);
   await owner.recordCashMove({ kind: 'out', amountCents: 1800, reason: 'Glaçons et sacs' });
-  // The seed's register will never report again. Retired, it does not hold up closing the open day.
+  // The seed's register will never report again. Retired, it does not block closing the open day.
   await owner.request('retireRegister', { deviceId: owner.deviceId });
   await issueDemoInvoices(owner, data.customers);
   await addDemoCampaigns(owner);
