@@ -42,7 +42,7 @@ export function buildRandomCart(
   return buildCart({ lines });
 }
 
-export function payRandomly(random: Random, cart: Cart, loyaltyRule: LoyaltyRule): SaleDraft {
+export function payCartRandomly(random: Random, cart: Cart, loyaltyRule: LoyaltyRule): SaleDraft {
   return buildSale(
     { ...cart, payments: buildRandomPayments(random, computeCartTotals(cart).dueCents) },
     loyaltyRule,

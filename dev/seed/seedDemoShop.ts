@@ -22,7 +22,7 @@ import { addDemoCustomers, buildDemoCustomers, DEMO_LOYALTY_RULE, type DemoCusto
 import { issueDemoInvoices } from './demoInvoices';
 import { buildDemoItems, buildOpenPriceItems } from './demoItems';
 import { Random } from './random';
-import { buildRandomCart, buildRandomRefund, payRandomly } from './randomSales';
+import { buildRandomCart, buildRandomRefund, payCartRandomly } from './randomSales';
 
 const HISTORY_DAY_COUNT = 90;
 const MINUTE_MS = 60_000;
@@ -47,7 +47,7 @@ interface DemoData {
 function planSale(random: Random, { items, customers, priceLists }: DemoData): SaleDraft {
   const customer = random.nextBoolean(0.2) ? random.pickValue(customers, 1.5) : undefined;
   const priceList = priceLists.find(({ id }) => id === customer?.priceListId) ?? null;
-  return payRandomly(
+  return payCartRandomly(
     random,
     setCartCustomer(buildRandomCart(random, items), customer?.id ?? null, priceList),
     DEMO_LOYALTY_RULE,

@@ -1,5 +1,5 @@
 import { Random } from '@muselet/dev/seed/random';
-import { buildRandomCart, buildRandomRefund, payRandomly } from '@muselet/dev/seed/randomSales';
+import { buildRandomCart, buildRandomRefund, payCartRandomly } from '@muselet/dev/seed/randomSales';
 import { ShopClient } from '@muselet/dev/shopClient';
 import {
   addTotals,
@@ -41,7 +41,7 @@ beforeAll(async () => {
   );
   const refundableSales = [];
   const lateRecords = [];
-  const buildDraft = () => payRandomly(random, buildRandomCart(random, items), DEFAULT_LOYALTY_RULE);
+  const buildDraft = () => payCartRandomly(random, buildRandomCart(random, items), DEFAULT_LOYALTY_RULE);
 
   for (const [dayIndex, day] of DAYS.entries()) {
     backend.clock.setTime(`${day}T15:00:00Z`);

@@ -3,7 +3,7 @@ import {
   computePointsEarned,
   computeRedeemablePoints,
   DEFAULT_LOYALTY_RULE,
-  findRedemptionObstacle,
+  findRedemptionBlocker,
   renameExcludedCategory,
 } from './loyalty';
 
@@ -35,9 +35,9 @@ it.each([
   { balance: 100, dueCents: 4, expected: 'amount_too_small' },
   { balance: 300, pointsRedeemed: 100, expected: 'already_used' },
 ])(
-  'finds the redemption obstacle $expected',
+  'finds the redemption blocker $expected',
   ({ balance, dueCents = 1200, pointsRedeemed = 0, minRedeem = 100, expected }) => {
-    expect(findRedemptionObstacle({ pointsRedeemed }, dueCents, balance, { ...RULE, minRedeem })).toBe(
+    expect(findRedemptionBlocker({ pointsRedeemed }, dueCents, balance, { ...RULE, minRedeem })).toBe(
       expected,
     );
   },

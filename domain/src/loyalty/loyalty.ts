@@ -48,16 +48,16 @@ export function computePointsEarned(eligibleNetCents: number, { pointsPerEuro }:
   return Math.min(MAX_SERIAL_NUMBER, Number((BigInt(eligibleNetCents) * hundredthsOfPointPerEuro) / 10_000n));
 }
 
-export type RedemptionObstacle =
+export type RedemptionBlocker =
   'no_customer' | 'already_used' | 'no_points' | 'below_minimum' | 'amount_too_small';
 
 /** Returns why points cannot pay for `dueCents` of `cart`, or null if they can. `balance` is null with no customer. */
-export function findRedemptionObstacle(
+export function findRedemptionBlocker(
   cart: Pick<Cart, 'pointsRedeemed'>,
   dueCents: number,
   balance: number | null,
   rule: LoyaltyRule,
-): RedemptionObstacle | null {
+): RedemptionBlocker | null {
   if (balance === null) return 'no_customer';
   if (cart.pointsRedeemed > 0) return 'already_used';
   if (balance < rule.minRedeem) return 'below_minimum';

@@ -3,7 +3,7 @@ import {
   buildSale,
   computeCartTotals,
   computeRedeemablePoints,
-  findRedemptionObstacle,
+  findRedemptionBlocker,
   MAX_SALE_PAYMENTS,
   type Cart,
   type Payment,
@@ -105,7 +105,7 @@ export function createCheckout({
     const balance = customers.store.getState().byId.get(cart.customerId ?? '')?.points ?? null;
     const pointsRedeemed = computeRedeemablePoints(amountCents, balance ?? 0, loyaltyRule);
     if (
-      findRedemptionObstacle(cart, amountCents, balance, loyaltyRule) !== null ||
+      findRedemptionBlocker(cart, amountCents, balance, loyaltyRule) !== null ||
       pointsRedeemed * loyaltyRule.centsPerPoint !== amountCents
     ) {
       throw new AppError('points_unavailable');

@@ -12,10 +12,10 @@ import type { PointsOffer } from './usePointsOffer';
 interface MethodTilesProps {
   selectedMethod: PaymentMethod | null;
   onSelect: (method: PaymentMethod) => void;
-  pointsObstacle: PointsOffer['obstacle'];
+  pointsBlocker: PointsOffer['blocker'];
 }
 
-export function MethodTiles({ selectedMethod, onSelect, pointsObstacle }: MethodTilesProps): ReactNode {
+export function MethodTiles({ selectedMethod, onSelect, pointsBlocker }: MethodTilesProps): ReactNode {
   const { t } = useLocale();
   const { main, tint } = useAccent();
   const isCompact = useIsCompact();
@@ -23,28 +23,28 @@ export function MethodTiles({ selectedMethod, onSelect, pointsObstacle }: Method
     <Row role="radiogroup" aria-label={t('payment.method')} style={styles.tiles}>
       {PAYMENT_METHODS.map((method) => {
         const isSelected = method === selectedMethod;
-        const obstacle = method === 'points' ? pointsObstacle : null;
+        const blocker = method === 'points' ? pointsBlocker : null;
         const color = isSelected ? main : COLORS.textMuted;
         return (
           <Touchable
             key={method}
             role="radio"
             aria-checked={isSelected}
-            onPress={() => (obstacle ? showToast({ ...obstacle, tone: 'warning' }) : onSelect(method))}
+            onPress={() => (blocker ? showToast({ ...blocker, tone: 'warning' }) : onSelect(method))}
             style={[
               styles.tile,
               isCompact && styles.compactTile,
-              obstacle && styles.unavailable,
+              blocker && styles.unavailable,
               isSelected && { borderWidth: 2, borderColor: main, backgroundColor: tint },
             ]}
           >
-            <Icon name={PAYMENT_METHOD_STYLES[method].icon} size={obstacle ? 16 : 22} color={color} />
+            <Icon name={PAYMENT_METHOD_STYLES[method].icon} size={blocker ? 16 : 22} color={color} />
             <AppText variant="smallStrong" color={color} numberOfLines={1} maxFontSizeMultiplier={1}>
               {t(`common.methods.${method}`)}
             </AppText>
-            {obstacle && (
+            {blocker && (
               <AppText color={color} numberOfLines={1} maxFontSizeMultiplier={1} style={styles.reason}>
-                {obstacle.label}
+                {blocker.label}
               </AppText>
             )}
           </Touchable>

@@ -71,11 +71,7 @@ export function TenderForm({ cart, totals }: { cart: Cart; totals: CartTotals })
             {takesCash && grossCents > CASH_CAP_CENTS && (
               <Notice tone="warning" message={t('payment.cashCap')} />
             )}
-            <MethodTiles
-              selectedMethod={method}
-              onSelect={setChosenMethod}
-              pointsObstacle={points.obstacle}
-            />
+            <MethodTiles selectedMethod={method} onSelect={setChosenMethod} pointsBlocker={points.blocker} />
             <OfferedAmount method={method} offeredCents={offeredCents} dueCents={dueCents} />
             <Row>
               {[{ cents: dueCents, label: wholeAmountLabel }, ...quickAmounts].map(({ cents, label }) => (

@@ -1,7 +1,7 @@
 import {
   computeCartPoints,
   computeRedeemablePoints,
-  findRedemptionObstacle,
+  findRedemptionBlocker,
   isPaymentStarted,
   joinParts,
   type Cart,
@@ -13,7 +13,7 @@ import type { ToastContent } from '../ui';
 
 export interface PointsOffer {
   /** Why points cannot be used, in a few words for the tile and in a sentence. Null if they can. */
-  obstacle: (ToastContent & { label: string }) | null;
+  blocker: (ToastContent & { label: string }) | null;
   /** What the customer has and earns. Null with no customer, or if the shop gives no points. */
   summary: string | null;
   /** Returns the value of the most whole points that fit in `cents`. */
@@ -25,7 +25,7 @@ export function usePointsOffer(cart: Cart, dueCents: number): PointsOffer {
   const { openSheet } = useRegisterActions();
   const rule = useLoyaltyRule();
   const customer = useCustomer(cart.customerId);
-  const code = findRedemptionObstacle(cart, dueCents, customer?.points ?? null, rule);
+  const code = findRedemptionBlocker(cart, dueCents, customer?.points ?? null, rule);
   const balance = (customer?.points ?? 0) - cart.pointsRedeemed;
   const earnedPoints = computeCartPoints(cart, rule);
   const values = { minimum: format.integer(rule.minRedeem), balance: format.integer(balance) };
@@ -36,9 +36,9 @@ export function usePointsOffer(cart: Cart, dueCents: number): PointsOffer {
     earnedPoints > 0 && t('payment.earns', { count: earnedPoints }),
   ];
   return {
-    obstacle: code && {
-      label: t(`payment.obstacleLabels.${code}`, values),
-      message: t(`payment.obstacles.${code}`, values),
+    blocker: code && {
+      label: t(`payment.blockerLabels.${code}`, values),
+      message: t(`payment.blockers.${code}`, values),
       // A customer can change the prices, so none is attached after a tender.
       action: code === 'no_customer' && !isPaymentStarted(cart) ? attachAction : undefined,
     },

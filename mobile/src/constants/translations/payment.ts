@@ -37,14 +37,14 @@ export const en = {
   cancelPayment: 'Cancel payment',
   keepPayment: 'Keep payment',
   earns: '+{{count, integer}} with this sale',
-  obstacleLabels: {
+  blockerLabels: {
     no_customer: 'No customer',
     already_used: 'Used',
     no_points: 'None',
     below_minimum: 'Min. {{minimum}}',
     amount_too_small: 'Too small',
   },
-  obstacles: {
+  blockers: {
     no_customer: 'Attach a customer to the sale to pay with points.',
     already_used: 'Points have already been used on this sale.',
     no_points: 'This customer has no points.',
@@ -94,14 +94,14 @@ export const fr: typeof en = {
   cancelPayment: 'Annuler le règlement',
   keepPayment: 'Garder le règlement',
   earns: '+{{count, integer}} avec cet achat',
-  obstacleLabels: {
+  blockerLabels: {
     no_customer: 'Sans client',
     already_used: 'Utilisés',
     no_points: 'Aucun',
     below_minimum: 'Min. {{minimum}}',
     amount_too_small: 'Trop faible',
   },
-  obstacles: {
+  blockers: {
     no_customer: 'Associez un client à la vente pour régler en points.',
     already_used: 'Des points ont déjà été utilisés sur cette vente.',
     no_points: 'Ce client n’a pas de points.',
