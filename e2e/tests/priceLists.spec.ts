@@ -50,7 +50,7 @@ test('a price list is renamed', async ({ app, owner }) => {
   await app.startBackOffice(owner);
   await openPriceList(app, 'Trade');
 
-  await app.tapButton('Name and rule');
+  await app.tapButton('Edit price list');
   await app.fillFields({ Name: 'Restaurants' });
   await app.tapButton('Save');
 

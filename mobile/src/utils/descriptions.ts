@@ -22,21 +22,22 @@ export function describeError(error: unknown, t: TFunction): string {
     : t('errors.unexpected');
 }
 
-/** Returns an item's second line. The vintage and an unusual volume come first, so truncation never hides them. */
-export function describeItem(
-  item: Pick<Item, 'type' | 'vintage' | 'volumeMl' | 'producer'>,
+/** Returns null for the usual volume of the item's type. */
+export function describeUnusualVolume(
+  { type, volumeMl }: Pick<Item, 'type' | 'volumeMl'>,
   format: Formatters,
-): string {
-  const { type, vintage, volumeMl, producer } = item;
-  return joinParts([
-    vintage,
-    volumeMl !== null && volumeMl !== USUAL_VOLUMES_ML[type] && format.volume(volumeMl),
-    producer,
-  ]);
+): string | null {
+  return volumeMl === null || volumeMl === USUAL_VOLUMES_ML[type] ? null : format.volume(volumeMl);
+}
+
+/** Returns an item's second line. The vintage and an unusual volume come first, so truncation never hides them. */
+export function describeItem(item: Item, format: Formatters): string {
+  return joinParts([item.vintage, describeUnusualVolume(item, format), item.producer]);
 }
 
 export function describeAge(timestamp: string, now: string, t: TFunction): string {
-  const minutes = Math.floor((Date.parse(now) - Date.parse(timestamp)) / 60_000);
+  // Rounded, so that a register that has been silent for 30 seconds was not seen "just now".
+  const minutes = Math.round((Date.parse(now) - Date.parse(timestamp)) / 60_000);
   if (minutes < 1) return t('common.justNow');
   if (minutes < MINUTES_PER_HOUR) return t('common.minutesAgo', { count: minutes });
   if (minutes < MINUTES_PER_DAY)
@@ -51,7 +52,8 @@ export function describeMargin({ cents, percent }: UnitMargin, { t, format }: Lo
   ]);
 }
 
-export function describeStockCounts(items: readonly Item[], t: TFunction): string {
+export function describeStockCounts(items: readonly Item[], t: TFunction): string | undefined {
+  if (items.length === 0) return undefined;
   const activeItems = items.filter((item) => !item.archived);
   const lowCount = activeItems.filter(isLowInStock).length;
   return joinParts([

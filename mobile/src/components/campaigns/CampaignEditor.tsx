@@ -122,7 +122,7 @@ export function CampaignEditor({
           }
         />
       </ScrollBody>
-      <Footer>
+      <Footer width="wide">
         <Row>
           <Button
             label={t('campaigns.saveDraft')}

@@ -34,7 +34,7 @@ export function CampaignPreview({ subject, body }: Pick<CampaignFields, 'subject
       ))}
       <Divider />
       <Caption variant="small" align="center">
-        {HEALTH_NOTICE}.{' '}
+        {HEALTH_NOTICE}.{'\n'}
         <Caption variant="small" style={styles.link}>
           {t('campaigns.unsubscribe')}
         </Caption>

@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { useLocale } from '../../context/LocaleContext';
 import { useShopRuntime } from '../../context/ShopContext';
 import { useDayReport } from '../../hooks/useDayReport';
+import { StoredReportNotice } from '../dayReport/StoredReportNotice';
 import {
   AppText,
   Button,
@@ -53,13 +54,15 @@ function CashMoveRow({ move }: { move: CashMove }): ReactNode {
 
 export function CashDrawerScreen(): ReactNode {
   const { t, format } = useLocale();
+  const query = useDayReport();
   const [moveKind, setMoveKind] = useState<CashMove['kind'] | null>(null);
   return (
     <Screen section="reports" title={t('cash.title')}>
-      <QueryContent query={useDayReport()} skeleton="report">
-        {({ report }) => (
+      <QueryContent query={query} skeleton="columns">
+        {({ report, isLocal }) => (
           <>
             <ScrollBody width="wide">
+              {isLocal && <StoredReportNotice report={report} onRetry={() => query.refetch()} />}
               <TwoColumns
                 first={
                   <Card gap="md">
@@ -90,7 +93,7 @@ export function CashDrawerScreen(): ReactNode {
                 }
               />
             </ScrollBody>
-            <Footer>
+            <Footer width="wide">
               <Row>
                 <Button label={t('cash.kinds.in')} icon="add" isFlexible onPress={() => setMoveKind('in')} />
                 <Button

@@ -3,7 +3,8 @@ import { useDeferredValue, useState, type ReactElement, type ReactNode } from 'r
 import type { CatalogueItem } from '../../stores/catalogue';
 import { DownloadProgress, useIsCatalogueDownloaded } from '../items/CatalogueDownload';
 import { EmptyCatalogue } from '../items/EmptyCatalogue';
-import { NoResults, TableList, type Table } from '../ui';
+import { NoMatchingItem } from '../items/NoMatchingItem';
+import { TableList, type Table } from '../ui';
 import { CatalogueFilters, EMPTY_CATALOGUE_FILTER, filterItems } from './CatalogueFilters';
 
 interface ItemBrowserProps {
@@ -33,7 +34,7 @@ export function ItemBrowser({ items, query, table, renderRow, renderHeader }: It
         table={table}
         header={renderHeader?.(visibleItems)}
         scrollKey={JSON.stringify([deferredQuery, filter])}
-        emptyState={<NoResults />}
+        emptyState={<NoMatchingItem query={query} />}
       />
     </>
   );

@@ -4,43 +4,25 @@ import { useWatch } from 'react-hook-form';
 import { useLocale } from '../../context/LocaleContext';
 import { useCategories } from '../../hooks/useCatalogue';
 import { useVatRateOptions } from '../../hooks/useVatRateOptions';
-import { describeMargin } from '../../utils/descriptions';
+import { MarginNotice } from '../items/MarginNotice';
 import { ScanButton } from '../scanner/ScanButton';
-import {
-  Caption,
-  Card,
-  Chip,
-  ChipGroup,
-  Column,
-  FormChoice,
-  FormSwitch,
-  FormTextField,
-  Notice,
-  Row,
-} from '../ui';
+import { Caption, Card, Chip, ChipGroup, Column, FormChoice, FormSwitch, FormTextField, Row } from '../ui';
 import type { ItemFormApi } from './itemFormSchema';
 import { PhotoField } from './PhotoField';
 
 const MAX_SUGGESTED_CATEGORIES = 10;
 
 function MarginPreview({ form: { control } }: { form: ItemFormApi }): ReactNode {
-  const locale = useLocale();
+  const { t } = useLocale();
   const [priceText, costText, vatRate] = useWatch({
     control,
     name: ['basePriceCents', 'costCents', 'vatRate'],
   });
   const priceCents = parseAmountCents(priceText);
   const costCents = parseAmountCents(costText);
-  if (priceCents === null || costCents === null) return <Caption>{locale.t('items.marginHint')}</Caption>;
+  if (priceCents === null || costCents === null) return <Caption>{t('items.marginHint')}</Caption>;
 
-  const margin = computeUnitMargin(priceCents, { costCents, vatRate });
-  return (
-    <Notice
-      tone={margin.cents < 0 ? 'danger' : 'success'}
-      icon={margin.cents < 0 ? 'trending-down' : 'trending-up'}
-      title={describeMargin(margin, locale)}
-    />
-  );
+  return <MarginNotice margin={computeUnitMargin(priceCents, { costCents, vatRate })} />;
 }
 
 function CategoryField({ form: { control, setValue } }: { form: ItemFormApi }): ReactNode {

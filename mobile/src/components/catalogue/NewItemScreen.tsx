@@ -14,6 +14,7 @@ import { itemFormSchema, toItemFormValues, type ItemFormOutput } from './itemFor
 import { ProductBaseSearch } from './ProductBaseSearch';
 
 type NewItemParameters = {
+  name?: string;
   barcode?: string;
   /** The id of the item of which this is a new vintage. */
   copyOf?: string;
@@ -24,12 +25,13 @@ export function NewItemScreen(): ReactNode {
   const { t, format } = useLocale();
   const runtime = useShopRuntime();
   const categories = useCategories();
-  const { barcode, copyOf = '', addTo } = useLocalSearchParams<NewItemParameters>();
+  const { name, barcode, copyOf = '', addTo } = useLocalSearchParams<NewItemParameters>();
   const original = useItem(copyOf);
   const [itemId] = useState(runtime.createId);
   const nextVintage = original?.vintage ? original.vintage + 1 : null;
   const initialFields = {
     vatRate: useShop().defaultVatRate,
+    name,
     barcode,
     ...original,
     vintage: nextVintage,

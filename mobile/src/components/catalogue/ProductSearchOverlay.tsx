@@ -95,10 +95,9 @@ export function ProductSearchOverlay({
       }
     >
       {query.length < MIN_QUERY_LENGTH ? (
-        <EmptyState
-          title={t('products.introTitle')}
-          message={`${t('products.introMessage')}\n\n${t('products.credit')}`}
-        />
+        <EmptyState title={t('products.introTitle')} message={t('products.introMessage')}>
+          <Caption align="center">{t('products.credit')}</Caption>
+        </EmptyState>
       ) : (
         <ProductResults query={query} onSelect={onSelect} onClose={onClose} />
       )}

@@ -1,13 +1,14 @@
 import { joinParts, type CloseBlocker, type CloseRequest, type DayReport } from '@muselet/domain';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
 import { useLocale } from '../../context/LocaleContext';
 import { useShopRuntime } from '../../context/ShopContext';
 import type { Action } from '../../hooks/useAction';
+import { useIsTablet } from '../../hooks/useIsTablet';
 import { describeAge } from '../../utils/descriptions';
 import { RejectedSaleRow } from '../dayReport/RejectedSaleRow';
 import { useRetireRegister } from '../registers/useRetireRegister';
-import { Button, ListCard, Notice } from '../ui';
+import { Button, Column, ListCard, Notice, Row } from '../ui';
 
 export type Acknowledgements = Pick<CloseRequest, 'acknowledgedDeviceIds' | 'acknowledgedRejectionDigests'>;
 
@@ -21,6 +22,12 @@ interface CloseBlockersProps {
 
 function BlockerButton({ label, onPress }: { label: string; onPress: Action }): ReactNode {
   return <Button label={label} variant="white" tone="warning" isCompact onPress={onPress} />;
+}
+
+function BlockerActions({ children }: { children: ReactNode }): ReactNode {
+  const isTablet = useIsTablet();
+  if (Children.toArray(children).length === 0) return null;
+  return isTablet ? <Row isWrapping>{children}</Row> : <Column>{children}</Column>;
 }
 
 function BlockerNotice({
@@ -51,15 +58,17 @@ function BlockerNotice({
             <RejectedSaleRow key={sale.digest} sale={sale} />
           ))}
         </ListCard>
-        <BlockerButton
-          label={t('closeDay.acknowledgeRejected')}
-          onPress={() =>
-            addAcknowledgements(
-              'acknowledgedRejectionDigests',
-              blocker.sales.map(({ digest }) => digest),
-            )
-          }
-        />
+        <BlockerActions>
+          <BlockerButton
+            label={t('closeDay.acknowledgeRejected')}
+            onPress={() =>
+              addAcknowledgements(
+                'acknowledgedRejectionDigests',
+                blocker.sales.map(({ digest }) => digest),
+              )
+            }
+          />
+        </BlockerActions>
       </Notice>
     );
   }
@@ -67,7 +76,13 @@ function BlockerNotice({
   const { deviceId, registerName: name } = blocker;
   const status = report.registers.find((register) => register.deviceId === deviceId);
   const retireButton = status?.isSilent && (
-    <BlockerButton label={t('registers.retireNamed', { name })} onPress={() => confirmRetirement(status)} />
+    <Button
+      variant="plain"
+      tone="danger"
+      isCompact
+      label={t('registers.retireNamed', { name })}
+      onPress={() => confirmRetirement(status)}
+    />
   );
   switch (blocker.code) {
     case 'parked_orders':
@@ -76,15 +91,17 @@ function BlockerNotice({
           tone="warning"
           icon="pause-circle"
           title={t('closeDay.parkedTitle', { count: blocker.count, name })}
-          message={t('closeDay.parkedMessage', { count: blocker.count })}
+          message={t('closeDay.parkedMessage', { count: blocker.count, name })}
         >
-          {deviceId === ownDeviceId && (
-            <BlockerButton
-              label={t('closeDay.openParked')}
-              onPress={() => router.dismissTo('/?sheet=parked')}
-            />
-          )}
-          {retireButton}
+          <BlockerActions>
+            {deviceId === ownDeviceId && (
+              <BlockerButton
+                label={t('closeDay.openParked')}
+                onPress={() => router.dismissTo('/?sheet=parked')}
+              />
+            )}
+            {retireButton}
+          </BlockerActions>
         </Notice>
       );
     case 'unsynced_sales':
@@ -93,10 +110,12 @@ function BlockerNotice({
           tone="warning"
           icon="cloud-upload"
           title={t('closeDay.unsyncedTitle', { count: blocker.count, name })}
-          message={t('closeDay.unsyncedMessage')}
+          message={t('closeDay.unsyncedMessage', { name })}
         >
-          <BlockerButton label={t('closeDay.checkAgain')} onPress={onRefresh} />
-          {retireButton}
+          <BlockerActions>
+            <BlockerButton label={t('closeDay.checkAgain')} onPress={onRefresh} />
+            {retireButton}
+          </BlockerActions>
         </Notice>
       );
     case 'device_unreachable':
@@ -109,11 +128,13 @@ function BlockerNotice({
             age: describeAge(blocker.lastSeenAt, report.generatedAt, t),
           })}
         >
-          <BlockerButton
-            label={t('closeDay.closeWithout')}
-            onPress={() => addAcknowledgements('acknowledgedDeviceIds', [deviceId])}
-          />
-          {retireButton}
+          <BlockerActions>
+            <BlockerButton
+              label={t('closeDay.closeWithout')}
+              onPress={() => addAcknowledgements('acknowledgedDeviceIds', [deviceId])}
+            />
+            {retireButton}
+          </BlockerActions>
         </Notice>
       );
   }

@@ -73,6 +73,14 @@ function CloseDayForm({
     router.replace(`/z-reports/${number}`);
   }
 
+  function describeCount(countedCents: number | null): string | false {
+    if (countedCents === null) return t('closeDay.notCounted');
+    return (
+      countedCents !== expectedCashCents &&
+      t('closeDay.confirmDifference', { amount: format.signedMoney(countedCents - expectedCashCents) })
+    );
+  }
+
   async function confirmClose(): Promise<void> {
     if (countedCashCents === 'invalid') return;
     const isConfirmed = await requestConfirmation({
@@ -80,7 +88,7 @@ function CloseDayForm({
       message: joinParts(
         [
           t('closeDay.confirmMessage', { number: lastZNumber + 1, amount: format.money(report.grossCents) }),
-          countedCashCents === null && t('closeDay.notCounted'),
+          describeCount(countedCashCents),
         ],
         ' ',
       ),
@@ -118,7 +126,7 @@ function CloseDayForm({
           }
         />
       </ScrollBody>
-      <Footer>
+      <Footer width="wide">
         {blockers.length > 0 && (
           <Caption align="center">{t('closeDay.blockedHint', { count: blockers.length })}</Caption>
         )}
@@ -158,7 +166,7 @@ export function CloseDayScreen(): ReactNode {
       )}
       {/* The form stays mounted while offline, so a dropped connection loses no cash count. */}
       <Column isFlexible style={isOffline && styles.hidden}>
-        <QueryContent query={query} skeleton="report">
+        <QueryContent query={query} skeleton="columns">
           {(report) => <CloseDayForm report={report} onRefresh={() => query.refetch()} />}
         </QueryContent>
       </Column>

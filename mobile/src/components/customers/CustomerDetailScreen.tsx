@@ -67,7 +67,7 @@ export function CustomerDetailScreen(): ReactNode {
   if (customer === undefined)
     return (
       <Screen section="customers" title={t('customers.customer')}>
-        {isLoaded ? <NotFoundState /> : <Skeleton kind="report" />}
+        {isLoaded ? <NotFoundState /> : <Skeleton kind="columns" />}
       </Screen>
     );
 
@@ -82,7 +82,7 @@ export function CustomerDetailScreen(): ReactNode {
       actions={isOwner && <OwnerActions customer={customer} />}
     >
       <CustomerHistory customer={customer} />
-      <Footer>
+      <Footer width="wide">
         <Row>
           {isOwner && (
             <Button

@@ -16,7 +16,7 @@ export function CustomersScreen(): ReactNode {
     <Screen
       section="customers"
       title={t('shell.tabs.customers')}
-      subtitle={t('customers.count', { count })}
+      subtitle={count > 0 ? t('customers.count', { count }) : undefined}
       isTab
       actions={
         <Button label={t('customers.newShort')} icon="add" variant="header" isCompact onPress={openForm} />

@@ -87,7 +87,7 @@ export function DayDetails({ report, isLocal }: { report: DayReport; isLocal: bo
           return (
             <ListRow
               key={status.deviceId}
-              icon="tablet-landscape-outline"
+              icon="calculator-outline"
               title={status.name}
               subtitle={t('common.saleCount', { count: salesCount })}
               value={format.money(grossCents)}

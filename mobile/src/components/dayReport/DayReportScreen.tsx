@@ -31,6 +31,7 @@ import {
 } from '../ui';
 import { buildXTicket } from '../zReports/reportTickets';
 import { DayDetails } from './DayDetails';
+import { StoredReportNotice } from './StoredReportNotice';
 import { TakingsCard } from './TakingsCard';
 import { VatTable } from './VatTable';
 
@@ -45,7 +46,7 @@ function SyncBadge({ report, isLocal }: { report: DayReport; isLocal: boolean })
   const silentCount = others.filter((status) => status.isSilent).length;
 
   if (count > 0) return <Badge tone="warning" label={t('sync.waitingCount', { count })} />;
-  if (isLocal) return <Badge tone="warning" label={t('common.offline')} />;
+  if (isLocal) return null;
   if (report.rejectedSales.length > 0)
     return <Badge tone="danger" label={t('sync.rejectedCount', { count: report.rejectedSales.length })} />;
   if (silentCount > 0)
@@ -123,23 +124,17 @@ export function DayReportScreen(): ReactNode {
         />
       }
     >
-      <QueryContent query={query} skeleton="report">
+      <QueryContent query={query} skeleton="columns">
         {({ report, isLocal }) => (
           <>
             <ScrollBody width="wide">
-              {isLocal && (
-                <Notice
-                  message={t('dayReport.offlineNotice', {
-                    time: format.dateAtTime(report.generatedAt, timeZone),
-                  })}
-                />
-              )}
+              {isLocal && <StoredReportNotice report={report} onRetry={() => query.refetch()} />}
               <TwoColumns
                 first={<DayFigures report={report} isLocal={isLocal} />}
                 second={<DayDetails report={report} isLocal={isLocal} />}
               />
             </ScrollBody>
-            <Footer>
+            <Footer width="wide">
               <Row>
                 <Button
                   label={t('dayReport.xReport')}

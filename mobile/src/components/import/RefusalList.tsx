@@ -11,6 +11,7 @@ function RefusalRow({ refusal, preview }: { refusal: Refusal; preview: ImportPre
     <ListRow
       icon="close-circle-outline"
       tone="danger"
+      maxSubtitleLines={8}
       title={joinParts([t('imports.row', { row }), column])}
       subtitle={joinParts([value && t('imports.quoted', { value }), t(`imports.refusals.${code}`)], '\n')}
     />

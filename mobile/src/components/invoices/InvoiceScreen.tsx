@@ -3,6 +3,7 @@ import {
   getLineNetCents,
   groupVatByRate,
   listIdentityLines,
+  type Invoice,
   type RouteOutput,
 } from '@muselet/domain';
 import { router, useLocalSearchParams } from 'expo-router';
@@ -48,7 +49,7 @@ function InvoiceButtons({ invoice, sale }: RouteOutput<'getInvoice'>): ReactNode
   }
 
   return (
-    <Footer>
+    <Footer width="wide">
       <Row>
         <Button
           label={t('common.email')}
@@ -81,23 +82,34 @@ function InvoiceButtons({ invoice, sale }: RouteOutput<'getInvoice'>): ReactNode
   );
 }
 
+function PartyCard({ title, party }: { title: string; party: Invoice['buyer'] }): ReactNode {
+  const { language } = useLocale();
+  return (
+    <Card gap="xs">
+      <Caption>{title}</Caption>
+      <AppText variant="heading">{party.name}</AppText>
+      <Caption color={COLORS.textMuted}>{listIdentityLines(party, language).join('\n')}</Caption>
+    </Card>
+  );
+}
+
 function InvoiceSummary({ invoice, sale }: RouteOutput<'getInvoice'>): ReactNode {
   const locale = useLocale();
-  const { t, format, language } = locale;
-  const { buyer, creditedNumber } = invoice;
+  const { t, format } = locale;
+  const { buyer, seller, creditedNumber } = invoice;
   return (
     <ScrollBody width="wide">
       <TwoColumns
         first={
-          <Card gap="xs">
-            <Caption>{t('invoices.billedTo')}</Caption>
-            <AppText variant="heading">{buyer.name}</AppText>
-            <Caption color={COLORS.textMuted}>{listIdentityLines(buyer, language).join('\n')}</Caption>
-          </Card>
+          <>
+            <PartyCard title={t('invoices.billedTo')} party={buyer} />
+            <PartyCard title={t('invoices.issuedBy')} party={seller} />
+          </>
         }
         second={
           <>
             <Card>
+              <Caption align="right">{t('invoices.netAmount')}</Caption>
               {sale.lines.map((line) => (
                 <AmountRow
                   key={line.id}
@@ -140,7 +152,7 @@ export function InvoiceScreen(): ReactNode {
       title={invoice ? describeInvoice(invoice, locale) : locale.t('invoices.invoice')}
       subtitle={invoice && locale.format.dateTime(invoice.issuedAt, timeZone)}
     >
-      <QueryContent query={query} skeleton="report">
+      <QueryContent query={query} skeleton="columns">
         {(data) => (
           <>
             <InvoiceSummary {...data} />

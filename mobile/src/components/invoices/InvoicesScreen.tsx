@@ -1,13 +1,25 @@
+import { toLocalTime } from '@muselet/domain';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useLocale } from '../../context/LocaleContext';
+import { useShop } from '../../context/ShopContext';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { usePagedQuery } from '../../hooks/useShopQuery';
-import { Button, CardList, EmptyState, NoResults, QueryContent, Screen, SearchField } from '../ui';
+import {
+  Button,
+  CardList,
+  EmptyState,
+  insertGroupTitles,
+  NoResults,
+  QueryContent,
+  Screen,
+  SearchField,
+} from '../ui';
 import { InvoiceRow } from './InvoiceRow';
 
 export function InvoicesScreen(): ReactNode {
-  const { t } = useLocale();
+  const { t, format } = useLocale();
+  const { timeZone } = useShop();
   const [text, setText] = useState('');
   const q = useDebouncedValue(text.trim());
   const query = usePagedQuery(['invoices', q], ({ api }, before) =>
@@ -31,7 +43,10 @@ export function InvoicesScreen(): ReactNode {
       <QueryContent query={query}>
         {({ pages }) => (
           <CardList
-            rows={pages.flatMap((page) => page.invoices)}
+            rows={insertGroupTitles(
+              pages.flatMap((page) => page.invoices),
+              ({ issuedAt }) => format.dateTitle(toLocalTime(issuedAt, timeZone).date, 'full'),
+            )}
             getKey={({ number }) => String(number)}
             renderRow={(invoice) => <InvoiceRow invoice={invoice} />}
             pager={query}

@@ -32,7 +32,11 @@ export function AfterDownload({ children }: { children: ReactNode }): ReactNode 
   const { sync } = useShopRuntime();
   const error = useStore(sync.store, (status) => status.error);
   if (useIsCatalogueDownloaded()) return children;
-  return error === null ? <Skeleton /> : <ErrorState error={error} onRetry={() => sync.syncNow()} />;
+  return error === null ? (
+    <Skeleton kind="table" />
+  ) : (
+    <ErrorState error={error} onRetry={() => sync.syncNow()} />
+  );
 }
 
 const styles = StyleSheet.create({ progress: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md } });

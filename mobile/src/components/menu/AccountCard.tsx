@@ -43,6 +43,7 @@ export function AccountCard(): ReactNode {
           icon="person-outline"
           title={member.name}
           subtitle={member.email}
+          maxSubtitleLines={1}
           trailing={<Badge label={t(`common.roles.${member.role}`)} tone="accent" />}
         />
         <ListRow

@@ -71,7 +71,7 @@ export const MENU_GROUPS: { titleKey: ParseKeys; section: Section; links: MenuLi
       },
       {
         titleKey: 'registers.title',
-        icon: 'tablet-landscape-outline',
+        icon: 'calculator-outline',
         href: '/registers',
         isOwnerOnly: true,
       },

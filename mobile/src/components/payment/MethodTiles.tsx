@@ -6,7 +6,7 @@ import { COLORS, RADIUS } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
 import { useAccent } from '../../context/SectionContext';
 import { useIsCompact } from '../../hooks/useIsCompact';
-import { AppText, Icon, Row, showToast, Touchable } from '../ui';
+import { AppText, Icon, Row, Touchable } from '../ui';
 import type { PointsOffer } from './usePointsOffer';
 
 interface MethodTilesProps {
@@ -30,7 +30,7 @@ export function MethodTiles({ selectedMethod, onSelect, pointsBlocker }: MethodT
             key={method}
             role="radio"
             aria-checked={isSelected}
-            onPress={() => (blocker ? showToast({ ...blocker, tone: 'warning' }) : onSelect(method))}
+            onPress={blocker?.onPress ?? (() => onSelect(method))}
             style={[
               styles.tile,
               isCompact && styles.compactTile,

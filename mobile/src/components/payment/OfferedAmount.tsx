@@ -2,6 +2,7 @@ import { type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { COLORS, SPACING } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
+import { useLoyaltyRule } from '../../hooks/useCustomers';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { AppText, Caption, Card, Column } from '../ui';
 import type { Offer } from './TenderButtons';
@@ -9,13 +10,20 @@ import type { Offer } from './TenderButtons';
 export function OfferedAmount({ method, offeredCents, dueCents }: Offer): ReactNode {
   const { t, format } = useLocale();
   const isCompact = useIsCompact();
+  const { centsPerPoint } = useLoyaltyRule();
   const hasChange = (method ?? 'cash') === 'cash' && offeredCents >= dueCents;
   const differenceCents = Math.abs(offeredCents - dueCents);
   const differenceColor = hasChange ? COLORS.success : COLORS.warning;
+
+  function getAmountLabel(): string {
+    if (method === 'points') return t('customers.pointCount', { count: offeredCents / centsPerPoint });
+    return method === 'cash' ? t('payment.cashReceived') : t('common.amount');
+  }
+
   return (
     <Card style={[styles.offered, isCompact && styles.compact]}>
       <Column accessible>
-        <Caption>{method === 'cash' ? t('payment.cashReceived') : t('common.amount')}</Caption>
+        <Caption>{getAmountLabel()}</Caption>
         <AppText variant="amountMedium" color={method === null ? COLORS.textSecondary : COLORS.text}>
           {format.money(offeredCents)}
         </AppText>

@@ -1,11 +1,27 @@
-import { computeLineAmounts, formatItemName, joinParts, type Cart, type CartTotals } from '@muselet/domain';
+import { computeLineAmounts, joinParts, type Cart, type CartLine, type CartTotals } from '@muselet/domain';
 import { useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { COLORS, SPACING } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
+import { useCartLineName } from '../../hooks/useCart';
 import { ItemThumbnail } from '../items/ItemThumbnail';
 import { VatSummaryRows } from '../sales/VatSummaryRows';
 import { AmountRow, CardList, Centered, Column, ListRow, useBottomInset } from '../ui';
+
+function RecapRow({ line }: { line: CartLine }): ReactNode {
+  const { format } = useLocale();
+  return (
+    <ListRow
+      leading={<ItemThumbnail itemId={line.itemId} />}
+      title={useCartLineName(line)}
+      subtitle={joinParts([
+        `${line.qty} × ${format.money(line.unitPriceCents)}`,
+        line.discountPct > 0 && format.percent(-line.discountPct),
+      ])}
+      value={format.money(computeLineAmounts(line).lineTotalCents)}
+    />
+  );
+}
 
 /** Beside a tablet's keypad: what is being paid for. */
 export function OrderRecap({ cart, totals }: { cart: Cart; totals: CartTotals }): ReactNode {
@@ -16,21 +32,7 @@ export function OrderRecap({ cart, totals }: { cart: Cart; totals: CartTotals })
   if (!isReady) return <Column isFlexible style={styles.panel} />;
   return (
     <Column isFlexible style={[styles.panel, { paddingBottom }]}>
-      <CardList
-        rows={cart.lines}
-        getKey={(line) => line.id}
-        renderRow={(line) => (
-          <ListRow
-            leading={<ItemThumbnail itemId={line.itemId} />}
-            title={formatItemName(line)}
-            subtitle={joinParts([
-              `${line.qty} × ${format.money(line.unitPriceCents)}`,
-              line.discountPct > 0 && format.percent(-line.discountPct),
-            ])}
-            value={format.money(computeLineAmounts(line).lineTotalCents)}
-          />
-        )}
-      />
+      <CardList rows={cart.lines} getKey={(line) => line.id} renderRow={(line) => <RecapRow line={line} />} />
       <Centered>
         <View style={styles.totals}>
           <VatSummaryRows vatRows={totals.vatRows} />

@@ -8,7 +8,7 @@ import { useAction } from '../../hooks/useAction';
 import { useCart } from '../../hooks/useCart';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { useIsTablet } from '../../hooks/useIsTablet';
-import { AppText, Caption, Column, hideToast, ScreenOverlay } from '../ui';
+import { AppText, Caption, Column, ScreenOverlay } from '../ui';
 import { CardChargeSheet } from './CardChargeSheet';
 import { OrderRecap } from './OrderRecap';
 import { TenderForm } from './TenderForm';
@@ -49,7 +49,7 @@ export function PaymentScreen({ onClose }: { onClose: () => void }): ReactNode {
   });
   const returnToRegister = useEffectEvent(() => {
     haptics.play('success');
-    hideToast();
+
     onClose();
   });
 

@@ -5,15 +5,16 @@ import {
   isPaymentStarted,
   joinParts,
   type Cart,
+  type RedemptionBlocker,
 } from '@muselet/domain';
 import { useLocale } from '../../context/LocaleContext';
 import { useRegisterActions } from '../../context/RegisterActionsContext';
 import { useCustomer, useLoyaltyRule } from '../../hooks/useCustomers';
-import type { ToastContent } from '../ui';
+import { showToast } from '../ui';
 
 export interface PointsOffer {
-  /** Why points cannot be used, in a few words for the tile and in a sentence. Null if they can. */
-  blocker: (ToastContent & { label: string }) | null;
+  /** Why points cannot be used, and what a tap on their tile does instead. Null if they can. */
+  blocker: { label: string; onPress: () => void } | null;
   /** What the customer has and earns. Null with no customer, or if the shop gives no points. */
   summary: string | null;
   /** Returns the value of the most whole points that fit in `cents`. */
@@ -29,18 +30,21 @@ export function usePointsOffer(cart: Cart, dueCents: number): PointsOffer {
   const balance = (customer?.points ?? 0) - cart.pointsRedeemed;
   const earnedPoints = computeCartPoints(cart, rule);
   const values = { minimum: format.integer(rule.minRedeem), balance: format.integer(balance) };
-  const attachAction = { label: t('customers.customer'), onPress: () => openSheet({ kind: 'customer' }) };
   const summaryParts = [
     customer?.name,
     t('customers.pointCount', { count: balance }),
     earnedPoints > 0 && t('payment.earns', { count: earnedPoints }),
   ];
+  function handleBlockedPress(blocker: RedemptionBlocker): void {
+    // A customer can change the prices, so none is attached after a tender.
+    if (blocker === 'no_customer' && !isPaymentStarted(cart)) openSheet({ kind: 'customer' });
+    else showToast({ tone: 'warning', message: t(`payment.blockers.${blocker}`, values) });
+  }
+
   return {
     blocker: code && {
       label: t(`payment.blockerLabels.${code}`, values),
-      message: t(`payment.blockers.${code}`, values),
-      // A customer can change the prices, so none is attached after a tender.
-      action: code === 'no_customer' && !isPaymentStarted(cart) ? attachAction : undefined,
+      onPress: () => handleBlockedPress(code),
     },
     summary: balance !== 0 || earnedPoints > 0 ? joinParts(summaryParts) : null,
     getRedeemableCents: (cents) => computeRedeemablePoints(cents, balance, rule) * rule.centsPerPoint,

@@ -1,4 +1,5 @@
 import {
+  computeUnitMargin,
   formatItemName,
   joinParts,
   priceCentsSchema,
@@ -10,6 +11,7 @@ import { type ReactNode } from 'react';
 import { useLocale } from '../../context/LocaleContext';
 import { useRouteMutation } from '../../hooks/useShopQuery';
 import { createAmountField } from '../../utils/formFields';
+import { MarginNotice } from '../items/MarginNotice';
 import { Button, PromptSheet } from '../ui';
 
 export function OverrideSheet({
@@ -35,6 +37,7 @@ export function OverrideSheet({
       field={{ label: t('items.price'), kind: 'decimal', unit: '€' }}
       initialText={format.amountInput(resolveUnitPrice(item, priceList))}
       schema={createAmountField(priceCentsSchema)}
+      renderPreview={(priceCents) => <MarginNotice margin={computeUnitMargin(priceCents, item)} />}
       submitLabel={t('priceLists.fixPrice')}
       onSubmit={saveOverride}
       onClose={onClose}

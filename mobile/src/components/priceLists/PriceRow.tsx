@@ -1,13 +1,14 @@
 import {
   computeUnitMargin,
   formatItemName,
+  joinParts,
   resolveUnitPrice,
   type Item,
   type PriceList,
 } from '@muselet/domain';
 import type { ReactNode } from 'react';
 import { useLocale, type Locale } from '../../context/LocaleContext';
-import { describeMargin } from '../../utils/descriptions';
+import { describeMargin, describeUnusualVolume } from '../../utils/descriptions';
 import { describeItemRow, ItemRow } from '../items/ItemRow';
 import { MarginFigure } from '../items/MarginFigure';
 import { AppText, Badge, Row, type Table } from '../ui';
@@ -32,7 +33,7 @@ export function PriceRow({ item, priceList, onPress }: PricedItem & { onPress: (
   return (
     <ItemRow
       item={item}
-      title={formatItemName(item)}
+      title={joinParts([formatItemName(item), describeUnusualVolume(item, format)])}
       subtitle={`${t('priceLists.basePrice', { amount: format.money(item.basePriceCents) })}\n${describeMargin(margin, locale)}`}
       value={format.money(priceCents)}
       trailing={<PriceBadge item={item} priceList={priceList} />}

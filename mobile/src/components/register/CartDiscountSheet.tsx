@@ -5,10 +5,12 @@ import { useLocale } from '../../context/LocaleContext';
 import { useIsOwner, useShopRuntime } from '../../context/ShopContext';
 import { useCart } from '../../hooks/useCart';
 import { createPercentField } from '../../utils/formFields';
-import { PromptSheet } from '../ui';
+import { Button, PromptSheet, Row } from '../ui';
+
+const QUICK_DISCOUNTS_PCT = [5, 10, 15, 20];
 
 export function CartDiscountSheet({ onClose }: { onClose: () => void }): ReactNode {
-  const { t } = useLocale();
+  const { t, format } = useLocale();
   const { orders } = useShopRuntime();
   const isOwner = useIsOwner();
   const { lines } = useCart().cart;
@@ -20,6 +22,11 @@ export function CartDiscountSheet({ onClose }: { onClose: () => void }): ReactNo
         withError('discount_limit'),
       ),
   );
+  function applyDiscount(discountPct: number): void {
+    orders.editCart((cart) => setCartDiscount(cart, discountPct));
+    onClose();
+  }
+
   return (
     <PromptSheet
       title={t('register.cartDiscount')}
@@ -32,8 +39,22 @@ export function CartDiscountSheet({ onClose }: { onClose: () => void }): ReactNo
       }}
       schema={schema}
       submitLabel={t('common.apply')}
-      onSubmit={(discountPct) => orders.editCart((cart) => setCartDiscount(cart, discountPct))}
+      onSubmit={applyDiscount}
       onClose={onClose}
-    />
+    >
+      <Row>
+        {QUICK_DISCOUNTS_PCT.map((percent) => (
+          <Button
+            key={percent}
+            label={format.percent(-percent)}
+            variant="tinted"
+            isCompact
+            isFlexible
+            isDisabled={!schema.safeParse(String(percent)).success}
+            onPress={() => applyDiscount(percent)}
+          />
+        ))}
+      </Row>
+    </PromptSheet>
   );
 }

@@ -6,6 +6,7 @@ import { useLocale } from '../../context/LocaleContext';
 import { useRegisterActions } from '../../context/RegisterActionsContext';
 import { SectionContext } from '../../context/SectionContext';
 import { useShopRuntime } from '../../context/ShopContext';
+import { useCartName } from '../../hooks/useCart';
 import { AppText, Button, Column, EmptyState, Row } from '../ui';
 import { CartCustomer } from './CartCustomer';
 import { CartLines } from './CartLines';
@@ -45,6 +46,7 @@ function AttachCustomerButton(): ReactNode {
 export function CartPanel(): ReactNode {
   const { t } = useLocale();
   const lineCount = useStore(useShopRuntime().orders.store, ({ cart }) => cart.lines.length);
+  const cartName = useCartName();
   const scrollRef = useRef<ScrollView>(null);
   const shownLineCountRef = useRef(lineCount);
 
@@ -56,8 +58,8 @@ export function CartPanel(): ReactNode {
   return (
     <Column gap="sm" role="region" aria-label={t('register.cart')} style={styles.panel}>
       <Row gap="xs" style={styles.titleRow}>
-        <AppText variant="heading" role="heading" isFlexible>
-          {t('register.cart')}
+        <AppText variant="heading" role="heading" numberOfLines={1} isFlexible>
+          {cartName ?? t('register.cart')}
         </AppText>
         {lineCount > 0 && <CartTools />}
       </Row>

@@ -35,7 +35,7 @@ export function CartSummary(): ReactNode {
       <VatSummaryRows vatRows={totals.vatRows} />
       <Row>
         <AppText variant="button" isFlexible>
-          {joinParts([cart.name ?? t('common.total'), t('common.itemCount', { count: totals.unitCount })])}
+          {joinParts([t('common.total'), t('common.itemCount', { count: totals.unitCount })])}
         </AppText>
         <AppText variant="amountMedium">{total}</AppText>
       </Row>

@@ -10,7 +10,8 @@ import type { ItemListing } from '../../stores/catalogue';
 import type { TileLayout } from '../../stores/tileLayout';
 import { DownloadProgress, useIsCatalogueDownloaded } from '../items/CatalogueDownload';
 import { EmptyCatalogue } from '../items/EmptyCatalogue';
-import { Caption, Chip, ChipBar, NoResults } from '../ui';
+import { NoMatchingItem } from '../items/NoMatchingItem';
+import { Caption, Chip, ChipBar } from '../ui';
 import { TileList } from './TileList';
 
 /** A category name cannot collide with these, since names are trimmed. */
@@ -64,7 +65,7 @@ export function ItemGrid({ query }: { query: string }): ReactNode {
         </ChipBar>
       )}
       {tiles.length === 0 ? (
-        <NoResults />
+        <NoMatchingItem query={query} addTo="cart" />
       ) : (
         <TileList tiles={tiles} scrollKey={isSearching ? query : filter} />
       )}

@@ -75,6 +75,7 @@ export function ParkedOrdersSheet({ onClose }: { onClose: () => void }): ReactNo
     >
       {carts.length === 0 && (
         <Notice
+          tone="neutral"
           icon="pause-circle-outline"
           title={t('register.noParkedTitle')}
           message={t('register.noParkedMessage')}

@@ -8,6 +8,7 @@ import { useRegisterActions } from '../../context/RegisterActionsContext';
 import { useServices } from '../../context/ServicesContext';
 import { useShop, useShopRuntime } from '../../context/ShopContext';
 import { useIsTablet } from '../../hooks/useIsTablet';
+import { EmptyCatalogue } from '../items/EmptyCatalogue';
 import { BarcodeSearchField } from '../scanner/BarcodeSearchField';
 import { Button, Column, IconButton, Screen } from '../ui';
 import { CartCustomer } from './CartCustomer';
@@ -69,7 +70,17 @@ function useCartQuery(): [string, (query: string) => void] {
   return [query, setQuery];
 }
 
-export function RegisterScreen(): ReactNode {
+/** False once the shop has an item or this register holds an order. */
+function useHasNothingToSell(): boolean {
+  const { tileLayout, orders } = useShopRuntime();
+  const hasItems = useStore(tileLayout, ({ items }) => items.length > 0);
+  return useStore(
+    orders.store,
+    ({ cart, parkedCarts }) => !hasItems && cart.lines.length + parkedCarts.length === 0,
+  );
+}
+
+function RegisterContent(): ReactNode {
   const { t } = useLocale();
   const isTablet = useIsTablet();
   const { addBarcode, openSheet } = useRegisterActions();
@@ -78,14 +89,24 @@ export function RegisterScreen(): ReactNode {
     ({ assignment }) => assignment?.isRetired === false && assignment.name,
   );
   const [query, setQuery] = useCartQuery();
-  useRegisterFocus();
+  const header = {
+    section: 'register',
+    title: t('shell.tabs.index'),
+    subtitle: joinParts([useShop().name, registerName]),
+    isTab: true,
+  } as const;
+  const hasNothingToSell = useHasNothingToSell();
 
+  if (hasNothingToSell)
+    return (
+      <Screen {...header}>
+        <RegisterAlerts />
+        <EmptyCatalogue />
+      </Screen>
+    );
   return (
     <Screen
-      section="register"
-      title={t('shell.tabs.index')}
-      subtitle={joinParts([useShop().name, registerName])}
-      isTab
+      {...header}
       actions={
         <>
           <ParkedButton />
@@ -117,8 +138,17 @@ export function RegisterScreen(): ReactNode {
         </Column>
         {isTablet && <CartPanel />}
       </View>
-      <RegisterSheets />
     </Screen>
+  );
+}
+
+export function RegisterScreen(): ReactNode {
+  useRegisterFocus();
+  return (
+    <>
+      <RegisterContent />
+      <RegisterSheets />
+    </>
   );
 }
 

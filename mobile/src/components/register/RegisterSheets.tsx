@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useLocale } from '../../context/LocaleContext';
 import { useRegisterActions } from '../../context/RegisterActionsContext';
+import { useCartName } from '../../hooks/useCart';
 import { createAmountField } from '../../utils/formFields';
 import { CustomerPicker } from '../customers/CustomerPicker';
 import { PaymentScreen } from '../payment/PaymentScreen';
@@ -23,6 +24,7 @@ import { ScannedLines } from './ScannedLines';
 function RegisterSheetView({ sheet, isCovered }: { sheet: RegisterSheet; isCovered: boolean }): ReactNode {
   const { t } = useLocale();
   const { closeSheet, addItem, addBarcode } = useRegisterActions();
+  const cartName = useCartName();
   const onClose = (): void => closeSheet(sheet);
 
   switch (sheet.kind) {
@@ -30,6 +32,7 @@ function RegisterSheetView({ sheet, isCovered }: { sheet: RegisterSheet; isCover
       return (
         <Sheet
           title={t('register.cart')}
+          subtitle={cartName ?? undefined}
           headerAction={<CartTools />}
           footer={<CartSummary />}
           onClose={onClose}

@@ -52,16 +52,15 @@ export function RegisterCard({
   return (
     <Card gap="md">
       <Row gap="md">
-        <IconTile icon="tablet-landscape-outline" tone={isActive ? 'accent' : 'neutral'} />
+        <IconTile icon="calculator-outline" tone={isActive ? 'accent' : 'neutral'} />
         <Column isFlexible>
           <AppText variant="button" role="heading">
             {status.name}
           </AppText>
           <Caption>
-            {joinParts([
-              isThisDevice && t('registers.thisDevice'),
-              t('registers.lastSeen', { time: describeAge(status.lastSeenAt, now, t) }),
-            ])}
+            {isThisDevice
+              ? t('registers.thisDevice')
+              : t('registers.lastSeen', { time: describeAge(status.lastSeenAt, now, t) })}
           </Caption>
         </Column>
         <RegisterStatusBadge status={status} />
@@ -85,6 +84,7 @@ export function RegisterCard({
           <Button
             label={t('common.rename')}
             variant="tinted"
+            tone="neutral"
             isCompact
             isFlexible
             onPress={() => setIsRenaming(true)}

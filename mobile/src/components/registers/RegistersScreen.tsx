@@ -16,7 +16,7 @@ export function RegistersScreen(): ReactNode {
         {({ registers, voidedRanges }) =>
           registers.length === 0 ? (
             <EmptyState
-              icon="tablet-landscape-outline"
+              icon="calculator-outline"
               title={t('registers.emptyTitle')}
               message={t('registers.emptyMessage')}
             >

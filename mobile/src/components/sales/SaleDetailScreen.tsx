@@ -106,7 +106,7 @@ function CorrectionButtons({ sale }: { sale: SaleView }): ReactNode {
   }
 
   return (
-    <Footer>
+    <Footer width="wide">
       <Row>
         {canCorrectPayment(sale) && (
           <Button
@@ -136,7 +136,7 @@ export function SaleDetailScreen(): ReactNode {
   const query = useSale(id);
   return (
     <Screen section="reports" title={query.data ? describeSale(query.data, locale) : t('sales.sale')}>
-      <QueryContent query={query} skeleton="report">
+      <QueryContent query={query} skeleton="columns">
         {(sale) => (
           <>
             <ScrollBody width="wide">

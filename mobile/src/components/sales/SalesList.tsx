@@ -31,7 +31,7 @@ export function SalesList({ filter }: { filter: RouteInput<'listSales'> }): Reac
     fetchSalesPage(runtime, { ...filter, before }),
   );
   return (
-    <QueryContent query={query}>
+    <QueryContent query={query} skeleton="table">
       {({ pages }) => {
         const sales = [...indexById(pages.flatMap((page) => page.sales)).values()];
         const serverError = pages[0]?.serverError ?? null;

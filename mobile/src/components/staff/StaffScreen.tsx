@@ -33,6 +33,7 @@ export function StaffScreen(): ReactNode {
                     leading={<Avatar name={member.name} />}
                     title={member.name}
                     subtitle={member.email}
+                    maxSubtitleLines={1}
                     trailing={
                       <Badge
                         tone={member.role === 'owner' ? 'accent' : 'neutral'}

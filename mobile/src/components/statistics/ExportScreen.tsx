@@ -79,7 +79,7 @@ export function ExportScreen(): ReactNode {
             <>
               <InlineQueryStatus
                 query={query}
-                emptyMessage={figures === undefined && t('statistics.emptyTitle')}
+                emptyMessage={figures === undefined && t('statistics.nothingToExport')}
               />
               {figures && (
                 <Card>
@@ -100,7 +100,7 @@ export function ExportScreen(): ReactNode {
           }
         />
       </ScrollBody>
-      <Footer>
+      <Footer width="wide">
         {receivedBytes !== null && (
           <Row role="status">
             <Caption isFlexible>

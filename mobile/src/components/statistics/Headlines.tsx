@@ -1,6 +1,7 @@
 import {
   computeAverageSaleCents,
   getPreviousRange,
+  joinParts,
   scaleRounded,
   sumDayFigures,
   type DayFigures,
@@ -36,6 +37,13 @@ export function Headlines({ choice, days }: { choice: RangeChoice; days: readonl
   const isWide = useIsWide();
   const figures = sumDayFigures(days);
   const previousFigures = previousDays?.length ? sumDayFigures(previousDays) : null;
+  const footnote = joinParts(
+    [
+      previousFigures && t('statistics.comparedWith', { range: describeRange(previousRange, format) }),
+      figures.refundsCents !== 0 && t('statistics.averageHint'),
+    ],
+    '\n',
+  );
 
   function renderFigure(
     label: string,
@@ -67,9 +75,7 @@ export function Headlines({ choice, days }: { choice: RangeChoice; days: readonl
           </Row>
         }
       />
-      {previousFigures && (
-        <Caption>{t('statistics.comparedWith', { range: describeRange(previousRange, format) })}</Caption>
-      )}
+      {footnote !== '' && <Caption>{footnote}</Caption>}
     </Column>
   );
 }

@@ -1,13 +1,13 @@
 import { addDays, getUnitStart, type DateRange, type RangeUnit } from '@muselet/domain';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CONTENT_MAX_WIDTHS, SPACING } from '../../constants/theme';
+import { SPACING } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
 import { useServices } from '../../context/ServicesContext';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { useToday } from '../../hooks/useNow';
 import type { Formatters } from '../../utils/formatters';
-import { Button, Chip, ChipBar, Row } from '../ui';
+import { Button, Chip, Row, TwoColumns } from '../ui';
 
 export interface RangeChoice {
   /** Null for a custom range. */
@@ -56,30 +56,37 @@ export function RangePicker({
   }
 
   return (
-    <View>
-      <ChipBar>
-        {presets.map(({ label, unit, range }) => (
-          <Chip
-            key={label}
-            label={label}
-            isSelected={choice.unit === unit && choice.range.to === range.to}
-            onPress={() => onChange({ unit, range })}
-          />
-        ))}
-      </ChipBar>
-      <Row style={styles.dates}>
-        {(['from', 'to'] as const).map((end) => (
-          <Button
-            key={end}
-            label={t(`statistics.ends.${end}`, { date: format.date(choice.range[end], 'numeric') })}
-            icon={isCompact ? undefined : 'calendar-outline'}
-            variant="tinted"
-            isCompact
-            isFlexible
-            onPress={() => setPickedEnd(end)}
-          />
-        ))}
-      </Row>
+    <View style={styles.picker}>
+      <TwoColumns
+        first={
+          <Row gap="xs" isWrapping>
+            {presets.map(({ label, unit, range }) => (
+              <Chip
+                key={label}
+                label={label}
+                isFlexible
+                isSelected={choice.unit === unit && choice.range.to === range.to}
+                onPress={() => onChange({ unit, range })}
+              />
+            ))}
+          </Row>
+        }
+        second={
+          <Row>
+            {(['from', 'to'] as const).map((end) => (
+              <Button
+                key={end}
+                label={t(`statistics.ends.${end}`, { date: format.date(choice.range[end], 'numeric') })}
+                icon={isCompact ? undefined : 'calendar-outline'}
+                variant="tinted"
+                isCompact
+                isFlexible
+                onPress={() => setPickedEnd(end)}
+              />
+            ))}
+          </Row>
+        }
+      />
       {pickedEnd !== null && (
         <DatePicker
           title={t(`statistics.endTitles.${pickedEnd}`)}
@@ -93,6 +100,4 @@ export function RangePicker({
   );
 }
 
-const styles = StyleSheet.create({
-  dates: { maxWidth: CONTENT_MAX_WIDTHS.narrow, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
-});
+const styles = StyleSheet.create({ picker: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md } });

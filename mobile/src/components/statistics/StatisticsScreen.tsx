@@ -42,7 +42,7 @@ export function StatisticsScreen(): ReactNode {
       <Centered width="wide">
         <RangePicker choice={choice} onChange={setChoice} />
       </Centered>
-      <QueryContent query={query} skeleton="report">
+      <QueryContent query={query} skeleton="columns">
         {({ days, topItems, categories, paymentsByMethod }) =>
           days.length === 0 ? (
             <EmptyState
@@ -59,7 +59,7 @@ export function StatisticsScreen(): ReactNode {
           ) : (
             <ScrollBody width="wide">
               <Headlines choice={choice} days={days} />
-              <RevenueChart range={choice.range} days={days} />
+              {choice.range.from !== choice.range.to && <RevenueChart range={choice.range} days={days} />}
               <TwoColumns
                 first={<TopItemsCard topItems={topItems} />}
                 second={

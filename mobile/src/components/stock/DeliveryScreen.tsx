@@ -1,16 +1,17 @@
 import { filterByQuery, sumBy, type Item } from '@muselet/domain';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { COLORS } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
-import { useIsOwner, useShopRuntime } from '../../context/ShopContext';
+import { useShopRuntime } from '../../context/ShopContext';
 import { useItem, useStockedItems } from '../../hooks/useCatalogue';
 import { useLoadedValue } from '../../hooks/useLoadedValue';
 import { loadStockDraft, type StockDraft } from '../../stores/stockDraft';
 import { goBack } from '../../utils/navigation';
 import { EmptyCatalogue } from '../items/EmptyCatalogue';
 import { ItemRow } from '../items/ItemRow';
+import { NoMatchingItem } from '../items/NoMatchingItem';
 import { StockBadge } from '../items/StockBadge';
 import {
   AmountRow,
@@ -19,7 +20,6 @@ import {
   CardList,
   Footer,
   insertGroupTitles,
-  NoResults,
   Screen,
   showToast,
   Skeleton,
@@ -30,7 +30,7 @@ import { DraftSearch } from './DraftSearch';
 
 function DeliveryEditor({ draft }: { draft: StockDraft }): ReactNode {
   const { t, format } = useLocale();
-  const isOwner = useIsOwner();
+
   const items = useStockedItems();
   const { entriesByItemId } = useStore(draft.store);
   const [query, setQuery] = useState('');
@@ -97,13 +97,7 @@ function DeliveryEditor({ draft }: { draft: StockDraft }): ReactNode {
           getKey={(item) => item.id}
           renderRow={renderRow}
           scrollKey={query}
-          emptyState={
-            <NoResults>
-              {isOwner && (
-                <Button label={t('items.create')} icon="add" onPress={() => router.navigate('/items/new')} />
-              )}
-            </NoResults>
-          }
+          emptyState={<NoMatchingItem query={query} />}
         />
       )}
       {moves.length > 0 && (

@@ -87,6 +87,13 @@ function CountEditor({ draft }: { draft: StockDraft }): ReactNode {
       ),
     );
 
+  if (stockedItems.length === 0)
+    return (
+      <Screen section="catalogue" title={t('stock.countTitle')}>
+        <EmptyCatalogue />
+      </Screen>
+    );
+
   return (
     <Screen
       section="catalogue"
@@ -126,7 +133,7 @@ function CountEditor({ draft }: { draft: StockDraft }): ReactNode {
         getKey={(item) => item.id}
         renderRow={renderRow}
         scrollKey={joinParts([query, category])}
-        emptyState={stockedItems.length === 0 ? <EmptyCatalogue /> : <NoResults />}
+        emptyState={<NoResults />}
       />
       <Footer>
         <Button

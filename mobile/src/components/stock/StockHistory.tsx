@@ -7,7 +7,7 @@ import { useLocale } from '../../context/LocaleContext';
 import { useShopRuntime } from '../../context/ShopContext';
 import { usePagedQuery } from '../../hooks/useShopQuery';
 import type { OutboxEntry } from '../../services/sync/outbox';
-import { HistoryList, InlineQueryStatus, insertGroupTitles, ListRow, type IconName } from '../ui';
+import { HistoryList, InlineQueryStatus, ListRow, type IconName } from '../ui';
 import { StockSummary } from './StockSummary';
 
 const MOVE_ICONS: Record<StockHistoryEntry['reason'], IconName> = {
@@ -61,15 +61,13 @@ export function StockHistory({ item }: { item: Item }): ReactNode {
     ...listLocalMoves(entries, item.id),
     ...(query.data?.pages.flatMap((page) => page.moves) ?? []),
   ]);
+  const hasMoves = query.data !== undefined && moves.size > 0;
+
   return (
     <HistoryList
-      summary={
-        <>
-          <StockSummary item={item} />
-          <InlineQueryStatus query={query} emptyMessage={moves.size === 0 && t('stock.noMoves')} />
-        </>
-      }
-      rows={insertGroupTitles([...moves.values()], () => t('stock.history'))}
+      summary={<StockSummary item={item} />}
+      header={hasMoves ? undefined : <InlineQueryStatus query={query} emptyMessage={t('stock.noMoves')} />}
+      rows={[...moves.values()]}
       getKey={(move) => move.id}
       renderRow={(move) => <StockMoveRow move={move} />}
       pager={query}

@@ -22,7 +22,7 @@ export function StockItemScreen(): ReactNode {
   return (
     <Screen section="catalogue" title={item.name} subtitle={describeItem(item, format) || undefined}>
       <StockHistory item={item} />
-      <Footer>
+      <Footer width="wide">
         <Row>
           {isOwner && (
             <Button

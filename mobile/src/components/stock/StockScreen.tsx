@@ -65,7 +65,7 @@ export function StockScreen({ isTab }: { isTab?: boolean }): ReactNode {
         )}
       />
       {items.length > 0 && (
-        <Footer>
+        <Footer width="wide">
           <Row>
             {isOwner && (
               <Button

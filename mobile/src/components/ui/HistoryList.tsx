@@ -25,7 +25,7 @@ export function HistoryList<Item extends object>({
     );
   return (
     <Centered width="wide" isFlexible>
-      <Row align="stretch" isFlexible>
+      <Row gap="xs" align="stretch" isFlexible>
         <Column isFlexible style={styles.summary}>
           <ScrollBody>{summary}</ScrollBody>
         </Column>

@@ -20,6 +20,7 @@ export function IconTile({ icon, tone }: { icon: IconName; tone?: Tone }): React
 export interface ListRowProps {
   title: string;
   subtitle?: string;
+  maxSubtitleLines?: number;
   icon?: IconName;
   tone?: Tone;
   leading?: ReactNode;
@@ -39,6 +40,7 @@ export interface ListRowProps {
 export function ListRow({
   title,
   subtitle,
+  maxSubtitleLines = 3,
   icon,
   tone,
   leading,
@@ -59,7 +61,7 @@ export function ListRow({
         <AppText variant="bodyStrong" numberOfLines={2}>
           {title}
         </AppText>
-        {Boolean(subtitle) && <Caption numberOfLines={3}>{subtitle}</Caption>}
+        {Boolean(subtitle) && <Caption numberOfLines={maxSubtitleLines}>{subtitle}</Caption>}
       </Column>
       {cells}
       {(value !== undefined || Boolean(trailing)) && (

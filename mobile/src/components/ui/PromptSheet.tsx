@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { useAction } from '../../hooks/useAction';
 import { Button } from './Button';
@@ -14,6 +14,8 @@ interface PromptSheetProps<Value> {
   field: TextFieldProps;
   initialText?: string;
   schema: z.ZodType<Value, string>;
+  /** Shown under the field while its text is valid. */
+  renderPreview?: (value: Value) => ReactNode;
   submitLabel: string;
   /** The sheet closes once this resolves. If it rejects, the text is kept. */
   onSubmit: (value: Value) => unknown;
@@ -29,6 +31,7 @@ export function PromptSheet<Value>({
   field,
   initialText = '',
   schema,
+  renderPreview,
   submitLabel,
   onSubmit,
   onClose,
@@ -38,6 +41,7 @@ export function PromptSheet<Value>({
     defaultValues: { text: initialText },
     resolver: zodResolver(z.object({ text: schema }), undefined, { raw: true }),
   });
+  const parsed = schema.safeParse(useWatch({ control, name: 'text' }));
   const { runAction: submitForm, isPending } = useAction(
     handleSubmit(async ({ text }) => {
       await onSubmit(schema.parse(text));
@@ -54,6 +58,7 @@ export function PromptSheet<Value>({
         onSubmitEditing={submitForm}
         {...field}
       />
+      {parsed.success && renderPreview?.(parsed.data)}
       <Button label={submitLabel} isBusy={isPending} onPress={submitForm} />
       {children}
     </FormSheet>

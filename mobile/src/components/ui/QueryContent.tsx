@@ -1,13 +1,11 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native';
-import { COLORS } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
 import { useShopRuntime } from '../../context/ShopContext';
 import { describeError } from '../../utils/descriptions';
 import { Button } from './Button';
 import { ErrorState } from './EmptyState';
 import { Notice } from './Notice';
-import { Skeleton, type SkeletonKind } from './Skeleton';
+import { InlineSkeleton, Skeleton, type SkeletonKind } from './Skeleton';
 
 interface QueryContentProps<Data> {
   query: { data: Data | undefined; error: unknown; refetch: () => Promise<unknown> };
@@ -35,8 +33,7 @@ export function InlineQueryStatus({
 }: Pick<QueryContentProps<unknown>, 'query'> & { emptyMessage: string | false }): ReactNode {
   const { t } = useLocale();
   if (query.data !== undefined) return emptyMessage && <Notice tone="neutral" message={emptyMessage} />;
-  if (query.error === null)
-    return <ActivityIndicator aria-label={t('common.loading')} color={COLORS.textSecondary} />;
+  if (query.error === null) return <InlineSkeleton />;
   return (
     <Notice tone="warning" message={describeError(query.error, t)}>
       <Button

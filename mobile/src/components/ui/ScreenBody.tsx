@@ -2,6 +2,7 @@ import { type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { COLORS, CONTENT_MAX_WIDTHS, CONTROL_HEIGHT, SPACING } from '../../constants/theme';
+import { useIsWide } from '../../hooks/useIsWide';
 import { Column } from './Layout';
 import { useBottomInset } from './Screen';
 
@@ -45,20 +46,20 @@ export function ScrollBody({ width = 'form', children }: ContentProps): ReactNod
   );
 }
 
-/** Holds a screen's main action within thumb reach, and above the keyboard. */
+/** Holds a screen's main action within thumb reach, and above the keyboard. In landscape, a `wide` one is under the second column. */
 export function Footer({ width = 'form', children }: ContentProps): ReactNode {
   const bottomInset = useBottomInset();
+  const isHalfWidth = useIsWide() && width === 'wide';
   return (
     <KeyboardStickyView
       offset={{ opened: bottomInset }}
       style={[styles.footer, { paddingBottom: bottomInset }]}
     >
-      <Column
-        gap="sm"
-        style={[styles.centered, styles.footerContent, { maxWidth: CONTENT_MAX_WIDTHS[width] }]}
-      >
-        {children}
-      </Column>
+      <Centered width={width}>
+        <Column gap="sm" style={[styles.footerContent, isHalfWidth && styles.halfWidth]}>
+          {children}
+        </Column>
+      </Centered>
     </KeyboardStickyView>
   );
 }
@@ -69,4 +70,5 @@ const styles = StyleSheet.create({
   body: { flexGrow: 1, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
   footer: { borderTopWidth: 1, borderTopColor: COLORS.border, backgroundColor: COLORS.page },
   footerContent: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  halfWidth: { width: '50%', alignSelf: 'flex-end', paddingLeft: SPACING.md / 2 },
 });

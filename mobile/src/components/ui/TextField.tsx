@@ -1,7 +1,7 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { useContext, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, type TextInput, type TextInputProps } from 'react-native';
 import { COLORS, RADIUS, SPACING } from '../../constants/theme';
-import { useAccent } from '../../context/SectionContext';
+import { SectionContext, useAccent } from '../../context/SectionContext';
 import { AppText } from './AppText';
 import { BaseInput } from './BaseInput';
 import { Field, type FieldProps } from './Field';
@@ -38,7 +38,9 @@ export function TextField({
   style,
   ...inputProps
 }: TextFieldProps): ReactNode {
-  const accent = useAccent();
+  // A focus ring in the Register's claret would look like an error.
+  const focusTone = useContext(SectionContext) === 'register' ? 'neutral' : 'accent';
+  const accent = useAccent(error === undefined ? focusTone : 'danger');
   const [isFocused, setIsFocused] = useState(false);
   return (
     <Field label={label} hint={hint} error={error} isFlexible={isFlexible}>

@@ -28,6 +28,14 @@ export function VerifyScreen(): ReactNode {
         </EmptyState>
       );
     }
+    if (data.failure === null && data.verifiedSaleCount + data.verifiedZCount === 0)
+      return (
+        <EmptyState
+          icon="shield-outline"
+          title={t('zReports.nothingToVerifyTitle')}
+          message={t('zReports.nothingToVerifyMessage')}
+        />
+      );
     const counts = {
       sales: t('zReports.receiptCount', { count: data.verifiedSaleCount }),
       zReports: t('zReports.count', { count: data.verifiedZCount }),

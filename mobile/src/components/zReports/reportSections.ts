@@ -12,9 +12,10 @@ import type { Locale } from '../../context/LocaleContext';
 import { describeRejectedSale } from '../dayReport/RejectedSaleRow';
 
 export function buildTotalsSections(totals: Totals, { t, format }: Locale): TicketSection[] {
-  const vatRows = listVatRows(totals).map(({ vatRate, vatCents, netCents }) => ({
+  const vatRows = listVatRows(totals).map(({ vatRate, vatCents, netCents }, index, rows) => ({
     label: t('zReports.vatOn', { rate: format.percent(vatRate), amount: format.money(netCents) }),
     value: format.money(vatCents),
+    detail: index === rows.length - 1 ? t('zReports.vatRounding') : undefined,
   }));
   const optionalRows = [
     { label: t('dayReport.discounts'), cents: totals.discountsCents },

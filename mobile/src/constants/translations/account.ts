@@ -48,7 +48,7 @@ export const fr: typeof en = {
   removePasskeyTitle: 'Retirer cette clé d’accès ?',
   removePasskeyMessage: 'Elle ne permettra plus de vous connecter. Le code par e-mail reste disponible.',
   lostDevice: 'Téléphone perdu ?',
-  lostDeviceHint: 'Déconnectez votre compte partout ailleurs, et retirez la clé d’accès de ce téléphone.',
+  lostDeviceHint: 'Déconnectez votre compte partout ailleurs, et retirez la clé d’accès du téléphone perdu.',
   signOutOthers: 'Déconnecter les autres appareils',
   signOutOthersTitle: 'Déconnecter les autres appareils ?',
   signOutOthersMessage:

@@ -17,7 +17,7 @@ export const en = {
 export const fr: typeof en = {
   tagline: 'La caisse des cavistes et des bars',
   signIn: 'Se connecter',
-  emailIntro: 'Nous vous envoyons un code à six chiffres par e-mail. Aucun mot de passe à retenir.',
+  emailIntro: 'Vous recevrez par e-mail un code à six chiffres. Aucun mot de passe à retenir.',
   sessionEnded:
     'Votre session a pris fin. Reconnectez-vous : les ventes non envoyées sont toujours sur cet appareil.',
   sendCode: 'Recevoir un code',

@@ -14,12 +14,12 @@ export const en = {
     'A sale or a cash movement arrived during your review. Check the new figures, then close again.',
   parkedTitle_one: '{{count, integer}} parked order on {{name}}',
   parkedTitle_other: '{{count, integer}} parked orders on {{name}}',
-  parkedMessage_one: 'Take payment for it or delete it on that register.',
-  parkedMessage_other: 'Take payment for them or delete them on that register.',
+  parkedMessage_one: 'Take payment for it or delete it on {{name}}.',
+  parkedMessage_other: 'Take payment for them or delete them on {{name}}.',
   openParked: 'Open parked orders',
   unsyncedTitle_one: '{{count, integer}} sale from {{name}} has not arrived',
   unsyncedTitle_other: '{{count, integer}} sales from {{name}} have not arrived',
-  unsyncedMessage: 'Open Muselet on that register and connect it to the internet.',
+  unsyncedMessage: 'Open Muselet on {{name}} and connect it to the internet.',
   checkAgain: 'Check again',
   silentTitle: '{{name}} is not answering',
   silentMessage:
@@ -35,6 +35,7 @@ export const en = {
   noDifference: 'The drawer is exactly right',
   cashShort: 'There is less cash than expected.',
   cashOver: 'There is more cash than expected.',
+  confirmDifference: 'Cash difference: {{amount}}.',
 };
 
 export const fr: typeof en = {
@@ -54,12 +55,12 @@ export const fr: typeof en = {
     'Une vente ou un mouvement de caisse est arrivé entre-temps. Vérifiez les nouveaux chiffres, puis clôturez à nouveau.',
   parkedTitle_one: '{{count, integer}} commande en attente sur {{name}}',
   parkedTitle_other: '{{count, integer}} commandes en attente sur {{name}}',
-  parkedMessage_one: 'Encaissez-la ou supprimez-la sur cette caisse.',
-  parkedMessage_other: 'Encaissez-les ou supprimez-les sur cette caisse.',
+  parkedMessage_one: 'Encaissez-la ou supprimez-la sur la caisse {{name}}.',
+  parkedMessage_other: 'Encaissez-les ou supprimez-les sur la caisse {{name}}.',
   openParked: 'Voir les commandes en attente',
   unsyncedTitle_one: '{{count, integer}} vente de {{name}} n’est pas arrivée',
   unsyncedTitle_other: '{{count, integer}} ventes de {{name}} ne sont pas arrivées',
-  unsyncedMessage: 'Ouvrez Muselet sur cette caisse et connectez-la à Internet.',
+  unsyncedMessage: 'Ouvrez Muselet sur la caisse {{name}} et connectez-la à Internet.',
   checkAgain: 'Vérifier à nouveau',
   silentTitle: '{{name}} ne répond pas',
   silentMessage:
@@ -68,11 +69,12 @@ export const fr: typeof en = {
   rejectedTitle_one: '{{count, integer}} vente a été rejetée',
   rejectedTitle_other: '{{count, integer}} ventes ont été rejetées',
   rejectedMessage: 'Les ventes rejetées ne sont pas dans les totaux, mais l’argent peut être dans le tiroir.',
-  acknowledgeRejected: 'Le noter sur le Z et continuer',
+  acknowledgeRejected: 'Noter sur le Z et continuer',
   countTitle: 'Comptage des espèces',
   notesAndCoins: 'Billets et pièces',
   skipHint: 'Fond de caisse compris. Laissez vide pour passer le comptage.',
   noDifference: 'La caisse est juste',
   cashShort: 'Il y a moins d’espèces que prévu.',
   cashOver: 'Il y a plus d’espèces que prévu.',
+  confirmDifference: 'Écart de caisse : {{amount}}.',
 };

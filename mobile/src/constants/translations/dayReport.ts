@@ -26,6 +26,7 @@ export const en = {
   xReport: 'X report',
   notAClosing: 'NOT A CLOSING',
   openSinceDate: 'Open since {{time}}',
+  notRefreshed: 'Could not be updated',
 };
 
 export const fr: typeof en = {
@@ -56,4 +57,5 @@ export const fr: typeof en = {
   xReport: 'Ticket X',
   notAClosing: 'NE VAUT PAS CLÔTURE',
   openSinceDate: 'Depuis le {{time}}',
+  notRefreshed: 'Mise à jour impossible',
 };

@@ -17,6 +17,8 @@ export const en = {
   finalNotice: 'An invoice can never be changed, so check these details first.',
   total: 'Total incl. VAT',
   sent: 'Sent to {{email}}',
+  issuedBy: 'Issued by',
+  netAmount: 'Amount excl. VAT',
 };
 
 export const fr: typeof en = {
@@ -35,7 +37,9 @@ export const fr: typeof en = {
   shopDetailsHint: 'Elles sont obligatoires sur une facture et seront gardées dans les réglages.',
   shopAddress: 'Adresse de la boutique',
   shopVatNumber: 'N° de TVA de la boutique',
-  finalNotice: 'Une facture ne peut plus être modifiée : vérifiez bien ces informations.',
+  finalNotice: 'Une fois émise, la facture n’est plus modifiable : vérifiez bien ces informations.',
   total: 'Total TTC',
   sent: 'Envoyé à {{email}}',
+  issuedBy: 'Émetteur',
+  netAmount: 'Montant HT',
 };

@@ -25,7 +25,7 @@ export const fr: typeof en = {
   exampleInvalid: 'Complétez les trois valeurs pour voir un exemple.',
   exampleTitle: 'Un achat de {{gross}} rapporte {{points}}',
   exampleMessage:
-    'Soit {{net}} HT, pour des points valant {{value}}. Le client peut régler en points dès {{minimum}} ({{minimumValue}}). Le programme vous coûte au plus {{percent}} des ventes HT.',
+    'Calculés sur {{net}} HT, ils valent {{value}}. Le client peut régler en points dès {{minimum}} ({{minimumValue}}). Le programme vous coûte au plus {{percent}} des ventes HT.',
   excluded: 'Catégories exclues',
   excludedHint: 'Les articles des catégories choisies ne rapportent pas de points.',
 };

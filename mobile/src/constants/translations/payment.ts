@@ -78,9 +78,9 @@ export const fr: typeof en = {
       'Ce paiement par carte a été interrompu. Vérifiez le TPE ou son ticket, puis indiquez le résultat.',
   },
   outcomes: {
-    approved: 'Accepté',
-    declined: 'Refusé',
-    cancelled: 'Annulé',
+    approved: 'Acceptée',
+    declined: 'Refusée',
+    cancelled: 'Abandon',
   },
   failures: {
     declined: 'La carte a été refusée et la vente reste à régler. Réessayez ou changez de mode de règlement.',

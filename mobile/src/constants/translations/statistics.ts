@@ -43,6 +43,8 @@ export const en = {
   },
   exportFile: 'Export the spreadsheet',
   downloaded: '{{size}} kB downloaded',
+  averageHint: 'The average basket leaves out refunds',
+  nothingToExport: 'No sales in this period. Choose other dates.',
 };
 
 export const fr: typeof en = {
@@ -90,4 +92,6 @@ export const fr: typeof en = {
   },
   exportFile: 'Exporter le fichier Excel',
   downloaded: '{{size}} ko téléchargés',
+  averageHint: 'Panier moyen hors remboursements',
+  nothingToExport: 'Aucune vente sur cette période. Choisissez d’autres dates.',
 };

@@ -5,7 +5,6 @@ export const en = {
   count: 'Count',
   adjust: 'Adjust',
   adjustTitle: 'Adjust the stock',
-  history: 'History',
   noMoves: 'Deliveries, sales and adjustments of this item will be listed here.',
   reasons: {
     sale: 'Sale',
@@ -62,7 +61,6 @@ export const fr: typeof en = {
   count: 'Inventaire',
   adjust: 'Ajuster',
   adjustTitle: 'Ajuster le stock',
-  history: 'Historique',
   noMoves: 'Les réceptions, ventes et ajustements de cet article figureront ici.',
   reasons: {
     sale: 'Vente',

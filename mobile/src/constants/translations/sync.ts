@@ -47,7 +47,7 @@ export const fr: typeof en = {
     '{{count, integer}} opérations de cet appareil sont illisibles et ne peuvent pas être envoyées.',
   waitsForOwner: 'Sera envoyé à la connexion d’un gérant',
   states: {
-    local: 'Local',
+    local: 'À envoyer',
     synced: 'Synchronisé',
     error: 'Rejeté',
   },

@@ -47,6 +47,9 @@ export const en = {
     period_closing_altered: 'The closing of {{period}} is missing or has been changed.',
     counters_mismatch: 'The shop’s counters do not match its last sale or its last Z.',
   },
+  vatRounding: 'VAT is rounded line by line',
+  nothingToVerifyTitle: 'Nothing to verify yet',
+  nothingToVerifyMessage: 'From your first sale, this checks that no receipt or Z has been changed.',
 };
 
 export const fr: typeof en = {
@@ -83,7 +86,7 @@ export const fr: typeof en = {
   notVerified: 'Scellé, mais contrôle impossible',
   verifyingAll: 'Contrôle en cours',
   verifyingAllMessage:
-    'Chaque vente et chaque Z est recalculé depuis le début. Cela peut prendre une ou deux minutes.',
+    'Les ventes et les Z sont recalculés depuis le début. Cela peut prendre une ou deux minutes.',
   intactTitle: 'Rien n’a été modifié',
   intactMessage: 'Empreintes, numéros et totaux concordent pour {{sales}} et {{zReports}}.',
   verificationFailed: 'Le contrôle a échoué',
@@ -99,4 +102,7 @@ export const fr: typeof en = {
     counters_mismatch:
       'Les compteurs de la boutique ne correspondent pas à sa dernière vente ou à son dernier Z.',
   },
+  vatRounding: 'TVA arrondie ligne par ligne',
+  nothingToVerifyTitle: 'Rien à contrôler pour l’instant',
+  nothingToVerifyMessage: 'Dès la première vente, ce contrôle vérifie qu’aucun ticket n’a été modifié.',
 };
