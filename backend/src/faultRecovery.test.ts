@@ -152,6 +152,6 @@ it('recovers by itself after losing PostgreSQL under load', async () => {
   proxy.setAvailable(true);
 
   await expectEverySaleOnce(shop, pushes);
-  expect([...pushes.errorCodes]).toEqual(['internal_error']);
+  expect([...pushes.errorCodes]).toEqual(['database_unavailable']);
   expect(await api.request('getHealth', {})).toEqual({ status: 'ok' });
 });

@@ -1,7 +1,7 @@
 import { createTemporaryDatabase } from '@muselet/dev/databases';
 import { startLocalBackend, type LocalBackend } from '@muselet/dev/localBackend';
-import { afterEach, beforeAll } from 'vitest';
-import type { Database } from '../src/db/database';
+import { afterEach, beforeAll, onTestFinished } from 'vitest';
+import { connectDatabase, type Database } from '../src/db/database';
 import type { ServerOptions } from '../src/server';
 
 export interface TestBackend extends LocalBackend {
@@ -25,4 +25,18 @@ export function setUpTestBackend(getOverrides: () => Partial<ServerOptions> = ()
   });
   afterEach(() => backend.clock.setTime(null));
   return backend;
+}
+
+/** Runs one more instance of the backend on `databaseUrl`, until the test ends. */
+export async function startTestInstance(
+  databaseUrl: string,
+  overrides: Partial<ServerOptions>,
+): Promise<LocalBackend> {
+  const connection = await connectDatabase(databaseUrl);
+  const instance = await startLocalBackend(connection, overrides);
+  onTestFinished(async () => {
+    await instance.server.close();
+    await connection.db.destroy();
+  });
+  return instance;
 }

@@ -1,10 +1,8 @@
-import { startLocalBackend } from '@muselet/dev/localBackend';
 import { createUniqueEmail, ShopClient, signInByCode } from '@muselet/dev/shopClient';
 import { TEST_SHOP_FIELDS } from '@muselet/domain/testing';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { getOutcome, injectRequest } from '../../test/rawRequests';
-import { setUpTestBackend } from '../../test/testBackend';
-import { connectDatabase } from '../db/database';
+import { setUpTestBackend, startTestInstance } from '../../test/testBackend';
 import { generateRandomCode } from './signInCodes';
 import { DEFAULT_SIGN_IN_LIMITS } from './signInLimits';
 
@@ -13,17 +11,8 @@ const MINUTE_MS = 60_000;
 const backend = setUpTestBackend(() => ({ signInLimits: DEFAULT_SIGN_IN_LIMITS }));
 let addressCount = 0;
 
-async function startSecondInstance(overrides = {}) {
-  const connection = await connectDatabase(backend.databaseUrl);
-  const instance = await startLocalBackend(connection, {
-    signInLimits: DEFAULT_SIGN_IN_LIMITS,
-    ...overrides,
-  });
-  onTestFinished(async () => {
-    await instance.server.close();
-    await connection.db.destroy();
-  });
-  return instance;
+function startSecondInstance(overrides = {}) {
+  return startTestInstance(backend.databaseUrl, { signInLimits: DEFAULT_SIGN_IN_LIMITS, ...overrides });
 }
 
 /** Each user has an IP address of its own, so that tests share no limit. */

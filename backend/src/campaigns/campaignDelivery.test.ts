@@ -1,9 +1,8 @@
-import { startLocalBackend } from '@muselet/dev/localBackend';
 import { sql } from 'kysely';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { CAMPAIGN_FIELDS, createCampaignShop } from '../../test/campaignShop';
 import { drainMailJobs, setUpSmtpBackend, WAIT_OPTIONS } from '../../test/scriptedSmtpServer';
-import { connectDatabase } from '../db/database';
+import { startTestInstance } from '../../test/testBackend';
 import { unlockAbandonedJobs } from '../jobs/maintenance';
 
 const { backend, smtp } = setUpSmtpBackend();
@@ -29,14 +28,8 @@ async function holdMessages(heldCount) {
   return { heldAddresses, releaseMessages };
 }
 
-async function startSecondInstance() {
-  const connection = await connectDatabase(backend.databaseUrl);
-  const instance = await startLocalBackend(connection, smtp.createServerOptions());
-  onTestFinished(async () => {
-    await instance.server.close();
-    await connection.db.destroy();
-  });
-  return instance;
+function startSecondInstance() {
+  return startTestInstance(backend.databaseUrl, smtp.createServerOptions());
 }
 
 describe('message', () => {

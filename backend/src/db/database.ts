@@ -1,6 +1,14 @@
-import { CamelCasePlugin, Kysely, PostgresDialect, sql } from 'kysely';
+import {
+  CamelCasePlugin,
+  Kysely,
+  PostgresDialect,
+  sql,
+  type PostgresPool,
+  type PostgresPoolClient,
+} from 'kysely';
 import pg from 'pg';
-import { prepareStatements } from './preparedStatements';
+import { DatabaseUnavailableError, isConnectionLoss } from './connectionErrors';
+import { createStatementRunner } from './preparedStatements';
 import type { Tables } from './tables';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
@@ -26,6 +34,27 @@ function createTypeParsers(): pg.CustomTypesConfig {
   return types;
 }
 
+/** Makes Kysely run prepared statements, and reject with a `DatabaseUnavailableError` without a connection. */
+function adaptPool(pool: pg.Pool): PostgresPool {
+  const runStatement = createStatementRunner();
+  return {
+    end: () => pool.end(),
+    async connect() {
+      const client = await pool.connect().catch((error: unknown) => {
+        throw new DatabaseUnavailableError(error);
+      });
+      // Kysely calls the cursor overload of `query` only if its dialect is given a cursor class.
+      return {
+        query: (text: string, values: unknown[]) =>
+          runStatement(client, text, values).catch((error: unknown) => {
+            throw isConnectionLoss(error) ? new DatabaseUnavailableError(error) : error;
+          }),
+        release: (shouldDestroy?: boolean) => client.release(shouldDestroy),
+      } as unknown as PostgresPoolClient;
+    },
+  };
+}
+
 /** Throws an error with the server's address, and no password, if PostgreSQL does not answer. */
 export async function connectDatabase(databaseUrl: string): Promise<DatabaseConnection> {
   const pool = new pg.Pool({
@@ -44,7 +73,7 @@ export async function connectDatabase(databaseUrl: string): Promise<DatabaseConn
   pool.on('connect', (client) => client.on('error', ignoreConnectionError));
 
   const db = new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool: prepareStatements(pool) }),
+    dialect: new PostgresDialect({ pool: adaptPool(pool) }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
   try {
@@ -52,9 +81,9 @@ export async function connectDatabase(databaseUrl: string): Promise<DatabaseConn
   } catch (error) {
     await db.destroy();
     const { user, host, port, database } = new pg.Client(databaseUrl);
-    const { message, code } = error as NodeJS.ErrnoException;
+    const { message } = error as Error;
     throw new Error(
-      `Cannot connect to PostgreSQL at postgres://${user}@${host}:${port}/${database} (${message || code}).\n` +
+      `Cannot connect to PostgreSQL at postgres://${user}@${host}:${port}/${database} (${message}).\n` +
         'Start PostgreSQL and create the role as the README shows, or set DATABASE_URL to your server.',
       { cause: error },
     );

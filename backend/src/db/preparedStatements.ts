@@ -1,4 +1,4 @@
-import { sql, type PostgresPool, type PostgresPoolClient } from 'kysely';
+import { sql } from 'kysely';
 import pg from 'pg';
 
 /** Bounds the memory that a connection holds. Further statements are planned on each execution. */
@@ -13,8 +13,10 @@ const CUSTOM_PLAN_COMMENT = '/* custom plan */';
  */
 export const CUSTOM_PLAN = sql.raw(CUSTOM_PLAN_COMMENT);
 
-/** Adapts `pool` so that each connection parses and plans a statement once. pg does that only for a named statement. */
-export function prepareStatements(pool: pg.Pool): PostgresPool {
+type StatementRunner = (client: pg.PoolClient, text: string, values: unknown[]) => Promise<pg.QueryResult>;
+
+/** With the result, each connection parses and plans a statement once. pg does that only for a named statement. */
+export function createStatementRunner(): StatementRunner {
   const namesByText = new Map<string, string>();
   let nameCount = 0;
 
@@ -26,7 +28,7 @@ export function prepareStatements(pool: pg.Pool): PostgresPool {
     return namesByText.get(text);
   }
 
-  async function runQuery(client: pg.PoolClient, text: string, values: unknown[]): Promise<pg.QueryResult> {
+  return async (client, text, values) => {
     // Text without parameters may hold several statements, which cannot be prepared.
     const canPrepare = values.length > 0 && !text.includes(CUSTOM_PLAN_COMMENT);
     const name = canPrepare ? getStatementName(text) : undefined;
@@ -36,17 +38,5 @@ export function prepareStatements(pool: pg.Pool): PostgresPool {
       if (error instanceof pg.DatabaseError && error.code === STALE_STATEMENT_CODE) namesByText.delete(text);
       throw error;
     }
-  }
-
-  return {
-    end: () => pool.end(),
-    async connect() {
-      const client = await pool.connect();
-      // Kysely calls the cursor overload of `query` only if its dialect is given a cursor class.
-      return {
-        query: (text: string, values: unknown[]) => runQuery(client, text, values),
-        release: (shouldDestroy?: boolean) => client.release(shouldDestroy),
-      } as unknown as PostgresPoolClient;
-    },
   };
 }

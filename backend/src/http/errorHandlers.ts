@@ -1,11 +1,14 @@
 import { ApiError } from '@muselet/domain';
 import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { DatabaseUnavailableError } from '../db/connectionErrors';
 
 /** A message can quote the input. */
 const MAX_MESSAGE_LENGTH = 500;
 
 function toApiError(error: FastifyError | ApiError): ApiError {
   if (error instanceof ApiError) return error;
+  if (error instanceof DatabaseUnavailableError)
+    return new ApiError('database_unavailable', 'The database does not answer');
   const { statusCode = 500 } = error;
   if (statusCode >= 500) return new ApiError('internal_error', 'The request failed; see the server log');
   if (statusCode === 413) return new ApiError('payload_too_large', error.message);
