@@ -1,4 +1,5 @@
 import {
+  EXPORTED_STOCK_LABELS,
   IMPORT_FIELD_LABELS,
   indexById,
   ITEM_TYPE_LABELS,
@@ -11,6 +12,10 @@ import {
 import type { ExportTable } from './workbook';
 
 const YES_NO = { en: ['No', 'Yes'], fr: ['Non', 'Oui'] };
+
+function getTrackedStock(item: Item): number | null {
+  return item.hasOpenPrice ? null : item.stockQty;
+}
 
 export function buildItemTable(items: readonly Item[], language: Language): ExportTable<Item> {
   const labels = IMPORT_FIELD_LABELS[language];
@@ -36,14 +41,11 @@ export function buildItemTable(items: readonly Item[], language: Language): Expo
       },
       { header: labels.cost, kind: 'cents', getValue: (item) => item.costCents },
       { header: labels.vatRate, kind: 'percent', getValue: (item) => item.vatRate },
-      {
-        header: labels.stockQty,
-        kind: 'integer',
-        getValue: (item) => (item.hasOpenPrice ? null : item.stockQty),
-      },
+      { header: labels.stockQty, kind: 'integer', getValue: getTrackedStock },
       { header: labels.reorderLevel, kind: 'integer', getValue: (item) => item.reorderLevel },
       { header: labels.archived, kind: 'text', getValue: (item) => YES_NO[language][Number(item.archived)] },
       { header: labels.id, kind: 'longText', getValue: (item) => item.id },
+      { header: EXPORTED_STOCK_LABELS[language], kind: 'integer', getValue: getTrackedStock },
     ],
   };
 }

@@ -116,6 +116,16 @@ describe.each(['en', 'fr'])('an export in %s imports back unchanged', (language)
   });
 });
 
+it.each(['en', 'fr'])('does not undo a sale when an earlier export in %s is imported', async (language) => {
+  const item = await owner.addItem({ stockQty: 6 });
+  const { bytes } = await downloadDocument(owner, 'exportList', { kind: 'items', language });
+  await owner.recordSale(buildSaleDraft({ lines: [buildCartLine(item)] }));
+
+  await runImport('items', bytes);
+
+  expect(await owner.findItem(item.id)).toMatchObject({ stockQty: 5 });
+});
+
 describe('limits', () => {
   async function importEditedWorkbook(editXml) {
     const workbook = await buildWorkbook({

@@ -84,6 +84,35 @@ it('updates by zero-padded barcode and leaves the fields of blank cells as they 
   expect(items).toMatchObject([{ id: item.id, name: 'Morgon', basePriceCents: 1500, costCents: 600 }]);
 });
 
+it.each([
+  ['unedited', '6;6', []],
+  ['edited', '10;6', [6]],
+  ['without its exported copy', '6;', [2]],
+])(
+  'with 4 in stock, plans for a quantity that is %s (%s) the moves %j',
+  async (_state, cells, expectedDeltas) => {
+    const { deltas } = await planFile('items', `Name;Stock;Stock at export (do not edit)\nMorgon;${cells}`, {
+      items: [buildItem({ stockQty: 4 })],
+    });
+
+    expect(deltas).toEqual(expectedDeltas);
+  },
+);
+
+it("opens the stock of a new item with another shop's exported quantity", async () => {
+  const { deltas } = await planFile('items', 'Name;Price;Stock;Stock at export (do not edit)\nMorgon;12;6;6');
+
+  expect(deltas).toEqual([6]);
+});
+
+it('counts the existing items whose stock is replaced', async () => {
+  const items = [buildItem({ name: 'Morgon', stockQty: 4 }), buildItem({ name: 'Fleurie', stockQty: 6 })];
+
+  const plan = await planFile('items', 'Nom;Prix;Stock\nMorgon;12;6\nFleurie;14;6\nChénas;11;6', { items });
+
+  expect(plan.stockChangeCount).toBe(1);
+});
+
 it('keeps apart two vintages that share a barcode', async () => {
   const plan = await planFile(
     'items',

@@ -68,3 +68,9 @@ export const IMPORT_FIELD_LABELS: Record<Language, Record<ImportField, string>> 
     notes: 'Notes',
   },
 };
+
+/** The header of an export's copy of its Stock column. An import compares the two to find the edited quantities. */
+export const EXPORTED_STOCK_LABELS: Record<Language, string> = {
+  en: 'Stock at export (do not edit)',
+  fr: 'Stock à l’export (ne pas modifier)',
+};

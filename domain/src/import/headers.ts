@@ -1,5 +1,6 @@
 import { foldText } from '../common/text';
 import { MAX_NAME_LENGTH } from '../limits';
+import { EXPORTED_STOCK_LABELS } from './fieldLabels';
 import type { Cell, CustomerImportField, ImportField, ImportKind, ItemImportField } from './importTypes';
 
 const IGNORED_WORDS = new Set([
@@ -95,4 +96,10 @@ export function matchHeaders(kind: ImportKind, headers: readonly Cell[]): (Impor
     if (match !== undefined) mapping[names.indexOf(match)] = field as ImportField;
   }
   return mapping;
+}
+
+/** Returns -1 unless `headers` are those of a catalogue export. */
+export function findExportedStockColumn(headers: readonly Cell[]): number {
+  const knownHeaders = Object.values(EXPORTED_STOCK_LABELS).map(normalizeHeader);
+  return headers.findIndex((header) => knownHeaders.includes(normalizeHeader(header)));
 }

@@ -132,6 +132,8 @@ export const importPreviewSchema = z.object({
   newCount: countSchema,
   updatedCount: countSchema,
   unchangedCount: countSchema,
+  /** The existing items whose quantity on hand the file replaces. */
+  stockChangeCount: countSchema,
   /** One for each refused row. */
   refusals: z.array(refusalSchema),
 });

@@ -62,7 +62,7 @@ export async function planImport(
   const wasImportedBefore = context.importedDigests.includes(digest);
   const planRow =
     kind === 'items'
-      ? createItemRowPlanner(context, mapping, wasImportedBefore)
+      ? createItemRowPlanner(context, { headers: table.headers, mapping, wasImportedBefore })
       : createCustomerRowPlanner(context);
 
   const fields = [...columnByField.keys()];
@@ -94,6 +94,9 @@ export async function planImport(
       newCount,
       updatedCount: accepted.length - newCount - unchangedCount,
       unchangedCount,
+      stockChangeCount: accepted.filter(
+        ({ isNew, records }) => !isNew && records.some(({ type }) => type === 'stockMove'),
+      ).length,
       refusals: rowPlans.filter((plan) => 'code' in plan),
     },
   };

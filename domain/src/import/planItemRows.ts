@@ -3,10 +3,18 @@ import { omitUndefined, pickChangedFields } from '../common/collections';
 import { foldText } from '../common/text';
 import { MAX_UNIT_PRICE_CENTS } from '../limits';
 import type { SyncRecord } from '../sync/records';
+import { parseIntegerCell } from './cellNumbers';
+import { findExportedStockColumn } from './headers';
 import type { ImportField } from './importTypes';
 import { createItemMatcher } from './itemMatcher';
 import { inferItemKind, readItemRow, resolveRowPrices } from './itemRows';
 import { RowReader, type ImportContext, type RowPlan } from './rowReader';
+
+interface ItemFile {
+  headers: readonly string[];
+  mapping: readonly (ImportField | null)[];
+  wasImportedBefore: boolean;
+}
 
 /** Returns the function that gives a category its known spelling, so that "ROSE" does not become a second "Rosé". */
 function createCategoryResolver(items: readonly Item[]): (category: string) => string {
@@ -23,13 +31,19 @@ function createCategoryResolver(items: readonly Item[]): (category: string) => s
 /** Returns the function that plans each row of one file, in order. */
 export function createItemRowPlanner(
   context: ImportContext,
-  mapping: readonly (ImportField | null)[],
-  wasImportedBefore: boolean,
+  { headers, mapping, wasImportedBefore }: ItemFile,
 ): (reader: RowReader) => RowPlan {
   const { shop, now, memberId, createId } = context;
   const matcher = createItemMatcher(context.items, mapping);
   const resolveCategory = createCategoryResolver(context.items);
   const plannedIds = new Set<string>();
+  const exportedStockColumn = findExportedStockColumn(headers);
+
+  /** A quantity that was imported before, or exported and not edited, would undo the stock moves made since. */
+  function isNewCount({ row }: RowReader, stockQty: number | undefined): boolean {
+    const exported = parseIntegerCell(row.cells[exportedStockColumn] ?? '');
+    return !wasImportedBefore && !('value' in exported && exported.value === stockQty);
+  }
 
   function planStockCount(item: Item, stockQty: number | undefined): SyncRecord[] {
     if (stockQty === undefined || stockQty === item.stockQty || item.hasOpenPrice) return [];
@@ -49,14 +63,7 @@ export function createItemRowPlanner(
       Object.keys(changes).length === 0
         ? []
         : [{ type: 'item', data: { ...changes, id: item.id, updatedAt: now } }];
-    // A second import of one file must not undo the sales made since the first.
-    return {
-      isNew: false,
-      records: [
-        ...edits,
-        ...planStockCount({ ...item, ...changes }, wasImportedBefore ? undefined : stockQty),
-      ],
-    };
+    return { isNew: false, records: [...edits, ...planStockCount({ ...item, ...changes }, stockQty)] };
   }
 
   function planCreation(
@@ -113,6 +120,6 @@ export function createItemRowPlanner(
       return reader.refuseField('priceExcludingVat', 'invalid_price');
     return item === undefined
       ? planCreation(reader, fields, row.stockQty)
-      : planUpdate(item, fields, row.stockQty);
+      : planUpdate(item, fields, isNewCount(reader, row.stockQty) ? row.stockQty : undefined);
   };
 }
