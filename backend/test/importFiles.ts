@@ -41,7 +41,7 @@ export async function planFile(
   content,
   { items = [], customers = [], priceLists = [], ...choices } = {},
 ) {
-  const { preview, records } = await planImport(
+  const { preview, creationRecords, updateRecords } = await planImport(
     { ...buildImportRequest(kind, content), ...choices },
     await parseSheets(kind, Buffer.from(content)),
     {
@@ -56,6 +56,7 @@ export async function planFile(
       importedDigests: [],
     },
   );
+  const records = [...creationRecords, ...updateRecords];
   return {
     ...preview,
     records,

@@ -7,7 +7,7 @@ import {
 } from '@muselet/domain';
 import type { Handlers } from '../http/handlerTypes';
 import { allocateShopRevision, runWithShopLock, updateShopProfile } from '../shops/shopQueries';
-import { applyServerRecords } from '../sync/applyRecords';
+import { applyServerRecords } from '../sync/serverRecords';
 import { hasSaleLine } from './itemQueries';
 import { STOCK_MOVE_COLUMNS } from './stockMoveColumns';
 

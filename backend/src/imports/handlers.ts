@@ -1,4 +1,4 @@
-import { planImport, type ImportContext, type ImportKind } from '@muselet/domain';
+import { planImport, type ImportContext, type ImportKind, type ImportPlan } from '@muselet/domain';
 import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
@@ -9,8 +9,8 @@ import type { Database } from '../db/database';
 import type { Handlers, ShopContext } from '../http/handlerTypes';
 import { listPriceLists } from '../priceLists/priceListQueries';
 import { computeSha256 } from '../sha256';
-import { getShopRow, lockShopRow, toShop } from '../shops/shopQueries';
-import { applyServerRecords } from '../sync/applyRecords';
+import { getShopRow, toShop } from '../shops/shopQueries';
+import { applyCreationRecords, applyServerRecords } from '../sync/serverRecords';
 import { readSheets } from './readSheets';
 
 async function loadImportContext(
@@ -40,6 +40,26 @@ async function loadImportContext(
   };
 }
 
+async function storeImport(
+  transaction: Database,
+  context: ShopContext,
+  { preview: { digest }, creationRecords, updateRecords }: ImportPlan,
+): Promise<void> {
+  const saveProgress = (db: Database, progress: { fraction: number; isComplete?: boolean }): Promise<void> =>
+    upsertRows(db, 'imports', ['shopId', 'digest'], [{ shopId: context.shopId, digest, ...progress }]);
+  let storedCount = 0;
+  // Progress is written outside the transaction, so that any instance can report it meanwhile.
+  function reportProgress(recordCount: number): void {
+    storedCount += recordCount;
+    const fraction = storedCount / (creationRecords.length + updateRecords.length);
+    context.runInBackground(saveProgress(context.db, { fraction }));
+  }
+
+  await applyCreationRecords(transaction, context, creationRecords, reportProgress);
+  await applyServerRecords(transaction, context, updateRecords, reportProgress);
+  await saveProgress(transaction, { fraction: 1, isComplete: true });
+}
+
 export const importHandlers = {
   async previewImport(context, request) {
     const sheets = await readSheets(request);
@@ -55,30 +75,17 @@ export const importHandlers = {
     const { db, shopId } = context;
     const sheets = await readSheets(request);
     return db.transaction().execute(async (transaction) => {
-      // A shop's imports run one at a time, so two of one file cannot both create its rows. Sales continue until the writes.
+      // A shop's imports run one at a time, so two of one file cannot both create its rows.
       await sql`select pg_advisory_xact_lock(hashtext('muselet_import'), hashtext(${shopId}))`.execute(
         transaction,
       );
-      const { preview, records } = await planImport(
+      const plan = await planImport(
         request,
         sheets,
         await loadImportContext(transaction, context, request.kind),
       );
-      const { digest } = preview;
-      // Progress is written outside the transaction, so that any instance can report it meanwhile.
-      const reportProgress = (fraction: number): void =>
-        context.runInBackground(
-          upsertRows(db, 'imports', ['shopId', 'digest'], [{ shopId, digest, fraction }]),
-        );
-      await lockShopRow(transaction, shopId);
-      await applyServerRecords(transaction, context, records, reportProgress);
-      await upsertRows(
-        transaction,
-        'imports',
-        ['shopId', 'digest'],
-        [{ shopId, digest, fraction: 1, isComplete: true }],
-      );
-      return preview;
+      await storeImport(transaction, context, plan);
+      return plan.preview;
     });
   },
 

@@ -6,6 +6,7 @@ import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { downloadDocument } from '../../test/documentDownloads';
 import { buildImportRequest, buildWorkbook, editWorksheetXml } from '../../test/importFiles';
+import { lockTable } from '../../test/tableLock';
 import { setUpTestBackend } from '../../test/testBackend';
 
 const backend = setUpTestBackend(() => ({ logger: { level: 'silent' } }));
@@ -42,11 +43,11 @@ it('creates a customer and its points once when two imports run together', async
   expect((await owner.pullAll()).customers).toMatchObject([{ points: 120 }]);
 });
 
-describe('an import of two batches', () => {
+describe('an import of several batches', () => {
   const rows = Array.from({ length: 1248 }, (_, index) => `Cuvée ${index};12;`);
   const content = ['Nom;Prix;Stock', ...rows, 'Morgon;12;777'].join('\n');
 
-  it('stores nothing if the second batch fails', async () => {
+  it('stores nothing if the last batch fails', async () => {
     await sql`alter table stock_moves add constraint injected_failure check (delta <> 777) not valid`.execute(
       backend.db,
     );
@@ -60,12 +61,11 @@ describe('an import of two batches', () => {
   it('reports progress before it commits', async () => {
     const { digest } = await owner.request('previewImport', buildImportRequest('items', content));
     const getProgress = () => owner.request('getImportProgress', { digest });
-    const blocker = await backend.db.startTransaction().execute();
-    await sql`lock table stock_moves in share mode`.execute(blocker);
+    const { releaseLock } = await lockTable(backend.db, 'stock_moves');
 
     const pendingImport = runImport('items', content);
     await expect.poll(getProgress, { timeout: 30_000 }).toEqual({ fraction: 0.8 });
-    await blocker.rollback().execute();
+    await releaseLock();
     await pendingImport;
 
     expect(await getProgress()).toEqual({ fraction: 1 });

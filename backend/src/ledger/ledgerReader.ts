@@ -1,5 +1,6 @@
 import type { LedgerReader, LedgerSale } from '@muselet/domain';
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+import { splitIntoChunks } from '../chunks';
 import { readSnapshot, type Database } from '../db/database';
 import { listVoidedRanges } from '../registers/registerQueries';
 import { getShopRow } from '../shops/shopQueries';
@@ -12,9 +13,9 @@ const SALES_PER_TURN = 10;
 
 async function* splitPages(pages: AsyncIterable<LedgerSale[]>): AsyncGenerator<LedgerSale[]> {
   for await (const page of pages) {
-    for (let index = 0; index < page.length; index += SALES_PER_TURN) {
+    for (const sales of splitIntoChunks(page, SALES_PER_TURN)) {
       await yieldToEventLoop();
-      yield page.slice(index, index + SALES_PER_TURN);
+      yield sales;
     }
   }
 }

@@ -2,64 +2,54 @@ import {
   collectPushReferences,
   getRegisterAssignment,
   ingestPush,
+  parseRecords,
   type DeviceStatus,
   type ParsedRecord,
+  type ParsedRouteInput,
   type RouteOutput,
-  type SyncRecord,
 } from '@muselet/domain';
 import type { Database } from '../db/database';
 import type { ShopContext } from '../http/handlerTypes';
 import { computeSha256 } from '../sha256';
-import { getShopRow, type ShopRow } from '../shops/shopQueries';
+import { runWithShopLock, type ShopRow } from '../shops/shopQueries';
 import { loadPushState } from './loadPushState';
-import { storePushChanges } from './storePushChanges';
+import { storePushChanges, type PushOutcome } from './storePushChanges';
 
 /** Who sends records, and from where. */
 export type RecordOrigin = Pick<ShopContext, 'shopId' | 'member' | 'deviceId' | 'clock'>;
 
 interface RecordBatch {
-  /** The shop's row as it is now. The transaction must hold its lock. */
   shop: ShopRow;
   records: readonly ParsedRecord[];
   deviceStatus?: DeviceStatus;
 }
 
-/** A batch is applied without yielding, so its size bounds the delay of other shops' requests. */
-const SERVER_BATCH_SIZE = 250;
-
-/** Loads what the records refer to, applies the domain's rules in memory, and stores the changes. */
-export async function applyRecords(
+/** Loads what the records refer to, and applies the domain's rules in memory. It writes nothing. */
+export async function ingestRecords(
   transaction: Database,
-  origin: RecordOrigin,
+  { member, deviceId, clock }: RecordOrigin,
   { shop, records, deviceStatus }: RecordBatch,
-): Promise<RouteOutput<'pushRecords'>> {
-  const { member, deviceId, clock } = origin;
+): Promise<{ response: RouteOutput<'pushRecords'>; outcome: PushOutcome }> {
   const state = await loadPushState(transaction, shop, collectPushReferences(records));
   const storedItems = new Map(state.items);
   const push = { state, pusher: member, deviceId, now: clock.now().toISOString(), sha256: computeSha256 };
   const { results, changes } = ingestPush(push, records, deviceStatus);
-  await storePushChanges(transaction, origin, { shop, storedItems, counters: state.counters, changes });
-
   const register = state.registers.get(deviceId);
-  return { results, register: register === undefined ? null : getRegisterAssignment(register) };
+  return {
+    response: { results, register: register === undefined ? null : getRegisterAssignment(register) },
+    outcome: { shop, storedItems, counters: state.counters, changes },
+  };
 }
 
-/** Applies any number of records that the server built. A rejection throws, which rolls `transaction` back. */
-export async function applyServerRecords(
-  transaction: Database,
-  origin: RecordOrigin,
-  records: readonly SyncRecord[],
-  onProgress?: (fraction: number) => void,
-): Promise<void> {
-  for (let index = 0; index < records.length; index += SERVER_BATCH_SIZE) {
-    onProgress?.(index / records.length);
-    const batch = records.slice(index, index + SERVER_BATCH_SIZE).map((record) => ({ raw: record, record }));
-    const { results } = await applyRecords(transaction, origin, {
-      shop: await getShopRow(transaction, origin.shopId),
-      records: batch,
-    });
-    const rejection = results.find((result) => result.status === 'rejected');
-    if (rejection !== undefined)
-      throw new Error(`Record ${rejection.id} was rejected with ${rejection.code}`);
-  }
+/** Applies a device's records and stores their changes, in one transaction under the shop's row lock. */
+export function applyRecords(
+  context: ShopContext,
+  { records: rawRecords, deviceStatus }: ParsedRouteInput<'pushRecords'>,
+): Promise<RouteOutput<'pushRecords'>> {
+  const records = parseRecords(rawRecords);
+  return runWithShopLock(context, async (transaction, shop) => {
+    const { response, outcome } = await ingestRecords(transaction, context, { shop, records, deviceStatus });
+    await storePushChanges(transaction, context, outcome);
+    return response;
+  });
 }

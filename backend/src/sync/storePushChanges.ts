@@ -17,7 +17,7 @@ import { queueReceiptEmails } from '../receipts/receiptEmails';
 import { updateShopProfile, type ShopRow } from '../shops/shopQueries';
 import type { RecordOrigin } from './applyRecords';
 
-interface PushOutcome {
+export interface PushOutcome {
   /** The shop's row before the push. */
   shop: ShopRow;
   /** The items that the push refers to, as they were before it. */
@@ -77,6 +77,24 @@ async function insertRejectedRecords(
     .execute();
 }
 
+/** Builds the writes of the records' own rows, except those of deleted customers. */
+export function buildRecordWrites(outcome: PushOutcome): Write[] {
+  const { shop, changes } = outcome;
+  const shopId = shop.id;
+  const stockMoveRows = changes.stockMoves.map((move) => ({ ...move, shopId }));
+  const cashMoveRows = changes.cashMoves.map((move) => ({ ...move, shopId, zNumber: shop.zCounter + 1 }));
+  const adjustmentRows = changes.pointsAdjustments.map((adjustment) => ({ ...adjustment, shopId }));
+  const customerRows = [...changes.customers.values()].map(toVersionedRow).filter((row) => !row.deleted);
+  return [
+    ...buildSaleInserts(changes.sales),
+    ...buildItemWrites(outcome),
+    buildInsert('stockMoves', stockMoveRows),
+    buildInsert('cashMoves', cashMoveRows),
+    buildInsert('pointsAdjustments', adjustmentRows),
+    buildInsert('customers', customerRows, ['shopId', 'id']),
+  ];
+}
+
 /** `db` must hold the shop's row lock. An ordinary sale takes one statement: the other steps have no row to write. */
 export async function storePushChanges(
   db: Database,
@@ -85,30 +103,21 @@ export async function storePushChanges(
 ): Promise<void> {
   const { shop, counters, changes } = outcome;
   const shopId = shop.id;
-  const zNumber = shop.zCounter + 1;
-  const stockMoveRows = changes.stockMoves.map((move) => ({ ...move, shopId }));
-  const cashMoveRows = changes.cashMoves.map((move) => ({ ...move, shopId, zNumber }));
-  const adjustmentRows = changes.pointsAdjustments.map((adjustment) => ({ ...adjustment, shopId }));
   const registerRows = [...changes.registers.values()].map((register) => ({ ...register, shopId }));
-  const customerRows = [...changes.customers.values()].map(toVersionedRow);
-  const activeCustomerRows = customerRows.filter((row) => !row.deleted);
-  const deletedCustomerRows = customerRows.filter((row) => row.deleted);
+  const deletedCustomerRows = [...changes.customers.values()]
+    .map(toVersionedRow)
+    .filter((row) => row.deleted);
   const deletedCustomerIds = deletedCustomerRows.map((row) => row.id);
 
   await executeWrites(db, [
-    ...buildSaleInserts(changes.sales),
-    ...buildItemWrites(outcome),
-    buildInsert('stockMoves', stockMoveRows),
-    buildInsert('cashMoves', cashMoveRows),
-    buildInsert('pointsAdjustments', adjustmentRows),
-    buildInsert('customers', activeCustomerRows, ['shopId', 'id']),
+    ...buildRecordWrites(outcome),
     buildInsert('registers', registerRows, ['shopId', 'deviceId']),
     buildUpdate('shops', counters.revision > shop.revision ? [{ ...counters, id: shopId }] : []),
   ]);
   await queueReceiptEmails(db, shopId, changes.receiptEmails);
   await insertPhotos(db, context, changes.photos);
   await issueCreditNotes(db, context, changes.sales);
-  await insertRejectedRecords(db, context, zNumber, changes.rejectedRecords);
+  await insertRejectedRecords(db, context, shop.zCounter + 1, changes.rejectedRecords);
   // Traces are found by the stored email, so a deleted customer's own row is written last.
   await eraseCustomerTraces(db, shopId, deletedCustomerIds);
   await upsertRows(db, 'customers', ['shopId', 'id'], deletedCustomerRows);

@@ -22,10 +22,7 @@ function hasDifferentYears(...names: [string, string]): boolean {
   return firstYear !== undefined && secondYear !== undefined && firstYear !== secondYear;
 }
 
-export function createItemMatcher(
-  items: readonly Item[],
-  mappedFields: readonly (ImportField | null)[],
-): ItemMatcher {
+export function createItemMatcher(mappedFields: readonly (ImportField | null)[]): ItemMatcher {
   // Only the columns that the file has take part, so a list of names and prices still finds its items.
   const identityFields = (['producer', 'vintage', 'volumeMl'] as const).filter((field) =>
     mappedFields.includes(IDENTITY_COLUMNS[field]),
@@ -34,8 +31,10 @@ export function createItemMatcher(
     [fields.name, ...identityFields.map((field) => fields[field])].map(toKey).join('|');
   const getBarcodeKey = ({ barcode, vintage }: Partial<ItemFields>): string =>
     `#${normalizeBarcode(barcode ?? '')}|${identityFields.includes('vintage') ? toKey(vintage) : ''}`;
-  const index = new KeyIndex(items, (item) => {
-    const [identityKey, barcodeKey] = [getIdentityKey(item), getBarcodeKey(item)];
+  const index = new KeyIndex<Item>((item) => {
+    const identityKey = getIdentityKey(item);
+    if (!mappedFields.includes('barcode')) return [identityKey];
+    const barcodeKey = getBarcodeKey(item);
     return [identityKey, barcodeKey, identityKey + barcodeKey];
   });
 

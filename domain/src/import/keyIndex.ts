@@ -6,12 +6,7 @@ export class KeyIndex<Entry extends { id: string }> {
   private readonly entriesById = new Map<string, Entry>();
   private readonly entriesByKey = new Map<string, Set<Entry>>();
 
-  constructor(
-    entries: readonly Entry[],
-    private readonly listKeys: (entry: Entry) => string[],
-  ) {
-    for (const entry of entries) this.saveEntry(entry);
-  }
+  constructor(private readonly listKeys: (entry: Entry) => string[]) {}
 
   /** Replaces the entry that has the same id, so that later rows of a file see what earlier rows changed. */
   saveEntry(entry: Entry): void {

@@ -21,6 +21,7 @@ import {
   parsePhoneCell,
   parseYesNoCell,
 } from './cellValues';
+import { forEachInTurns } from './forEachInTurns';
 import type { Cell, ImportField } from './importTypes';
 import { KeyIndex } from './keyIndex';
 import { RowReader, type ImportContext, type RowPlan } from './rowReader';
@@ -80,15 +81,12 @@ function hasConflictingContact(customer: Customer, { email, phone }: Partial<Cus
 }
 
 /** Returns the function that plans each row of one file, in order. */
-export function createCustomerRowPlanner({
-  shop,
-  customers,
-  priceLists,
-  now,
-  memberId,
-  createId,
-}: ImportContext): (reader: RowReader) => RowPlan {
-  const index = new KeyIndex<Customer>(customers, listIdentityKeys);
+export async function createCustomerRowPlanner(
+  context: ImportContext,
+): Promise<(reader: RowReader) => RowPlan> {
+  const { shop, customers, priceLists, now, memberId, createId } = context;
+  const index = new KeyIndex<Customer>(listIdentityKeys);
+  await forEachInTurns(context, customers, (customer) => index.saveEntry(customer));
   const plannedIds = new Set<string>();
   const unsubscribedEmails = new Set(
     customers.filter(hasWithdrawnConsent).flatMap(({ email }) => email ?? []),

@@ -2,9 +2,10 @@ import { ApiError } from '../api/errors';
 import { compactParts } from '../common/text';
 import { MAX_CUSTOMERS, MAX_ITEMS } from '../limits';
 import type { SyncRecord } from '../sync/records';
+import { forEachInTurns } from './forEachInTurns';
 import { matchHeaders } from './headers';
 import { buildImportTable, HEADER_SEARCH_ROW_COUNT, selectSheet, type ImportTable } from './importTable';
-import type { ImportField, ImportPreview, ImportRequest, Sheet } from './importTypes';
+import type { ImportField, ImportKind, ImportPreview, ImportRequest, Sheet } from './importTypes';
 import { flattenLoyverseTable } from './loyverse';
 import { createCustomerRowPlanner } from './planCustomerRows';
 import { createItemRowPlanner } from './planItemRows';
@@ -12,13 +13,19 @@ import { findRowDefect } from './rowDefects';
 import { RowReader, type ImportContext, type RowPlan } from './rowReader';
 
 const MAX_EXAMPLE_LENGTH = 60;
-/** Planning this many rows takes a few milliseconds. */
-const ROWS_PER_TURN = 50;
 
+/** The records go through the same ingestion as a device's. */
 export interface ImportPlan {
   preview: ImportPreview;
-  /** What the import writes, through the same ingestion as a device's records. */
-  records: SyncRecord[];
+  /** The new items or customers, with their opening stock or points. */
+  creationRecords: SyncRecord[];
+  /** The edits and stock counts of the existing ones. */
+  updateRecords: SyncRecord[];
+}
+
+export function assertShopCapacity(kind: ImportKind, count: number): void {
+  const maxCount = kind === 'items' ? MAX_ITEMS : MAX_CUSTOMERS;
+  if (count > maxCount) throw new ApiError('limit_exceeded', `A shop holds at most ${maxCount} ${kind}`);
 }
 
 function describeColumns(
@@ -62,29 +69,27 @@ export async function planImport(
   const wasImportedBefore = context.importedDigests.includes(digest);
   const planRow =
     kind === 'items'
-      ? createItemRowPlanner(context, { headers: table.headers, mapping, wasImportedBefore })
-      : createCustomerRowPlanner(context);
+      ? await createItemRowPlanner(context, { headers: table.headers, mapping, wasImportedBefore })
+      : await createCustomerRowPlanner(context);
 
   const fields = [...columnByField.keys()];
   // In a CSV row with more cells than headers, the values may have shifted into the wrong columns.
   const maxCellCount = sheet.isDelimited ? table.headers.length : Infinity;
   const rowPlans: RowPlan[] = [];
-  for (const [index, row] of table.rows.entries()) {
-    if (index % ROWS_PER_TURN === 0) await context.yieldToEventLoop?.();
+  await forEachInTurns(context, table.rows, (row) => {
     const reader = new RowReader(row, table.headers, columnByField);
-    if (!row.hasInvalidQuotes && fields.every((field) => reader.getText(field) === '')) continue;
+    if (!row.hasInvalidQuotes && fields.every((field) => reader.getText(field) === '')) return;
     rowPlans.push(findRowDefect(reader, fields, maxCellCount) ?? planRow(reader));
-  }
+  });
   const accepted = rowPlans.filter((plan) => 'records' in plan);
+  const updateRecords = accepted.flatMap((plan) => (plan.isNew ? [] : plan.records));
   const newCount = accepted.filter((plan) => plan.isNew).length;
   const unchangedCount = accepted.filter((plan) => plan.records.length === 0).length;
 
-  const [existingCount, maxCount] =
-    kind === 'items' ? [context.items.length, MAX_ITEMS] : [context.customers.length, MAX_CUSTOMERS];
-  if (existingCount + newCount > maxCount)
-    throw new ApiError('limit_exceeded', `A shop holds at most ${maxCount} ${kind}`);
+  assertShopCapacity(kind, context[kind].length + newCount);
   return {
-    records: accepted.flatMap((plan) => plan.records),
+    creationRecords: accepted.flatMap((plan) => (plan.isNew ? plan.records : [])),
+    updateRecords,
     preview: {
       digest,
       wasImportedBefore,
@@ -94,9 +99,7 @@ export async function planImport(
       newCount,
       updatedCount: accepted.length - newCount - unchangedCount,
       unchangedCount,
-      stockChangeCount: accepted.filter(
-        ({ isNew, records }) => !isNew && records.some(({ type }) => type === 'stockMove'),
-      ).length,
+      stockChangeCount: updateRecords.filter(({ type }) => type === 'stockMove').length,
       refusals: rowPlans.filter((plan) => 'code' in plan),
     },
   };

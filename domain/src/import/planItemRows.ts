@@ -4,6 +4,7 @@ import { foldText } from '../common/text';
 import { MAX_UNIT_PRICE_CENTS } from '../limits';
 import type { SyncRecord } from '../sync/records';
 import { parseIntegerCell } from './cellNumbers';
+import { forEachInTurns } from './forEachInTurns';
 import { findExportedStockColumn } from './headers';
 import type { ImportField } from './importTypes';
 import { createItemMatcher } from './itemMatcher';
@@ -29,12 +30,13 @@ function createCategoryResolver(items: readonly Item[]): (category: string) => s
 }
 
 /** Returns the function that plans each row of one file, in order. */
-export function createItemRowPlanner(
+export async function createItemRowPlanner(
   context: ImportContext,
   { headers, mapping, wasImportedBefore }: ItemFile,
-): (reader: RowReader) => RowPlan {
+): Promise<(reader: RowReader) => RowPlan> {
   const { shop, now, memberId, createId } = context;
-  const matcher = createItemMatcher(context.items, mapping);
+  const matcher = createItemMatcher(mapping);
+  await forEachInTurns(context, context.items, (item) => matcher.saveItem(item));
   const resolveCategory = createCategoryResolver(context.items);
   const plannedIds = new Set<string>();
   const exportedStockColumn = findExportedStockColumn(headers);
