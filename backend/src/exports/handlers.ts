@@ -1,6 +1,7 @@
 import { assertValidRange, buildFileName, EXPORT_LABELS } from '@muselet/domain';
 import { listItems } from '../catalogue/itemQueries';
 import { listCustomers } from '../customers/customerQueries';
+import { readSnapshot } from '../db/database';
 import type { Handlers } from '../http/handlerTypes';
 import { listPriceLists } from '../priceLists/priceListQueries';
 import { getShopRow } from '../shops/shopQueries';
@@ -32,10 +33,11 @@ export const exportHandlers = {
   async exportList({ db, shopId }, { kind, language }) {
     const title = EXPORT_LABELS[language][kind];
     const names = { title, fileName: buildFileName([(await getShopRow(db, shopId)).name, title], 'xlsx') };
-    if (kind === 'items') return streamWorkbook(names, buildItemTable(await listItems(db, shopId), language));
-    return streamWorkbook(
-      names,
-      buildCustomerTable(await listCustomers(db, shopId), await listPriceLists(db, shopId), language),
-    );
+    if (kind === 'items') {
+      const items = await readSnapshot(db, (snapshot) => listItems(snapshot, shopId));
+      return streamWorkbook(names, buildItemTable(items, language));
+    }
+    const customers = await readSnapshot(db, (snapshot) => listCustomers(snapshot, shopId));
+    return streamWorkbook(names, buildCustomerTable(customers, await listPriceLists(db, shopId), language));
   },
 } satisfies Partial<Handlers>;

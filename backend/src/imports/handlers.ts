@@ -5,7 +5,7 @@ import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { listItems } from '../catalogue/itemQueries';
 import { listCustomers } from '../customers/customerQueries';
 import { upsertRows } from '../db/bulkWrite';
-import type { Database } from '../db/database';
+import { readSnapshot, type Database } from '../db/database';
 import type { Handlers, ShopContext } from '../http/handlerTypes';
 import { listPriceLists } from '../priceLists/priceListQueries';
 import { computeSha256 } from '../sha256';
@@ -63,12 +63,10 @@ async function storeImport(
 export const importHandlers = {
   async previewImport(context, request) {
     const sheets = await readSheets(request);
-    const plan = await planImport(
-      request,
-      sheets,
-      await loadImportContext(context.db, context, request.kind),
+    const importContext = await readSnapshot(context.db, (snapshot) =>
+      loadImportContext(snapshot, context, request.kind),
     );
-    return plan.preview;
+    return (await planImport(request, sheets, importContext)).preview;
   },
 
   async runImport(context, request) {

@@ -58,6 +58,15 @@ describe('an import of several batches', () => {
     expect((await owner.pullAll()).items).toEqual([]);
   });
 
+  it('finds every row again in the next preview', async () => {
+    await runImport('items', content);
+
+    expect(await owner.request('previewImport', buildImportRequest('items', content))).toMatchObject({
+      newCount: 0,
+      unchangedCount: 1249,
+    });
+  });
+
   it('reports progress before it commits', async () => {
     const { digest } = await owner.request('previewImport', buildImportRequest('items', content));
     const getProgress = () => owner.request('getImportProgress', { digest });
