@@ -114,7 +114,8 @@ export interface Tables {
   registers: ShopOwned & Register;
   numberBlocks: ShopOwned & NumberRange & { deviceId: string; requestId: string; reservedAt: string };
   voidedRanges: ListedInZ & VoidedRange;
-  sales: Omit<LedgerSale, 'lines' | 'payments' | 'stockMoves'> & { transactionId: GeneratedAlways<string> };
+  /** Without `transaction_id`, which only a trigger reads. */
+  sales: Omit<LedgerSale, 'lines' | 'payments' | 'stockMoves'>;
   saleLines: SalePart & SaleLine;
   payments: SalePart & Payment;
   stockMoves: StockMovesTable;

@@ -42,7 +42,7 @@ export async function loadSaleDetails(
     const refunds = refundsBySaleId.get(sale.id) ?? [];
     const zReport = zBySequence.get(sale.ledgerSequence);
     const status = getSaleStatus({ original: sale, refunds });
-    return { ...sale, refunds, status, zReportId: zReport?.id ?? null, zNumber: zReport?.number ?? null };
+    return { refunds, status, zReportId: zReport?.id ?? null, zNumber: zReport?.number ?? null, ...sale };
   });
 }
 

@@ -1,5 +1,5 @@
 import type { LedgerSale, Payment, SaleLine, SaleStockMove } from '@muselet/domain';
-import { sql, type RawBuilder, type Selectable, type SelectQueryBuilder } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { SALE_STOCK_MOVE_COLUMNS } from '../catalogue/stockMoveColumns';
 import type { Database } from '../db/database';
 import { toSqlName } from '../db/expressions';
@@ -8,6 +8,31 @@ import type { Tables } from '../db/tables';
 
 /** A page is processed without yielding, so its size bounds the delay of other requests. */
 const SALE_PAGE_SIZE = 200;
+const SALE_COLUMNS = [
+  'id',
+  'shopId',
+  'ledgerSequence',
+  'number',
+  'businessDay',
+  'createdAt',
+  'receivedAt',
+  'deviceId',
+  'memberId',
+  'pushedByMemberId',
+  'customerId',
+  'originalSaleId',
+  'refundReason',
+  'grossCents',
+  'vatCents',
+  'marginCents',
+  'pointsEarned',
+  'pointsRedeemed',
+  'anomalies',
+  'receiptContext',
+  'formatVersion',
+  'hash',
+  'revision',
+] as const;
 const LINE_COLUMNS = [
   'id',
   'originalLineId',
@@ -27,7 +52,7 @@ const LINE_COLUMNS = [
 ] as const;
 const PAYMENT_COLUMNS = ['method', 'amountCents', 'tenderedCents', 'externalRef'] as const;
 
-export type SaleQuery = SelectQueryBuilder<Tables, 'sales', Selectable<Tables['sales']>>;
+export type SaleQuery = SelectQueryBuilder<Tables, 'sales', Tables['sales']>;
 
 /** Builds a subquery on `sales` that returns a sale's rows of `table` as a JSON array, in their original order. */
 function selectParts<Part>(
@@ -50,15 +75,14 @@ const SALE_PARTS = [
 ];
 
 /** Loads the shop's sales that `refineQuery` selects, in its order, each with its lines, payments and stock moves. */
-export async function findSales(
+export function findSales(
   db: Database,
   shopId: string,
   refineQuery: (query: SaleQuery) => SaleQuery,
 ): Promise<LedgerSale[]> {
-  const rows = await refineQuery(db.selectFrom('sales').selectAll().where('shopId', '=', shopId))
+  return refineQuery(db.selectFrom('sales').select(SALE_COLUMNS).where('shopId', '=', shopId))
     .select(SALE_PARTS)
     .execute();
-  return rows.map(({ transactionId: _transactionId, ...sale }) => sale);
 }
 
 /** Yields the sales with `afterSequence < ledgerSequence <= throughSequence`, in order, one page at a time. */

@@ -3,17 +3,21 @@ import {
   getRegisterAssignment,
   ingestPush,
   parseRecords,
+  syncRecordSchema,
   type DeviceStatus,
   type ParsedRecord,
   type ParsedRouteInput,
   type RouteOutput,
 } from '@muselet/domain';
+import { z } from 'zod';
 import type { Database } from '../db/database';
 import type { ShopContext } from '../http/handlerTypes';
 import { computeSha256 } from '../sha256';
 import { runWithShopLock, type ShopRow } from '../shops/shopQueries';
 import { loadPushState } from './loadPushState';
 import { storePushChanges, type PushOutcome } from './storePushChanges';
+
+const compiledRecordSchema = z.compile(syncRecordSchema);
 
 /** Who sends records, and from where. */
 export type RecordOrigin = Pick<ShopContext, 'shopId' | 'member' | 'deviceId' | 'clock'>;
@@ -30,7 +34,7 @@ export async function ingestRecords(
   { member, deviceId, clock }: RecordOrigin,
   { shop, records, deviceStatus }: RecordBatch,
 ): Promise<{ response: RouteOutput<'pushRecords'>; outcome: PushOutcome }> {
-  const state = await loadPushState(transaction, shop, collectPushReferences(records));
+  const state = await loadPushState(transaction, shop, member, collectPushReferences(records));
   const storedItems = new Map(state.items);
   const push = { state, pusher: member, deviceId, now: clock.now().toISOString(), sha256: computeSha256 };
   const { results, changes } = ingestPush(push, records, deviceStatus);
@@ -46,7 +50,7 @@ export function applyRecords(
   context: ShopContext,
   { records: rawRecords, deviceStatus }: ParsedRouteInput<'pushRecords'>,
 ): Promise<RouteOutput<'pushRecords'>> {
-  const records = parseRecords(rawRecords);
+  const records = parseRecords(rawRecords, compiledRecordSchema);
   return runWithShopLock(context, async (transaction, shop) => {
     const { response, outcome } = await ingestRecords(transaction, context, { shop, records, deviceStatus });
     await storePushChanges(transaction, context, outcome);

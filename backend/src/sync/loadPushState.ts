@@ -3,6 +3,7 @@ import {
   indexById,
   type EditHistory,
   type LedgerSale,
+  type Member,
   type PushReferences,
   type PushState,
   type StoredStockMove,
@@ -165,16 +166,17 @@ async function loadPriceListIds({ db, shopId }: Loader): Promise<Set<string>> {
 export async function loadPushState(
   db: Database,
   shop: ShopRow,
+  pusher: Member,
   references: PushReferences,
 ): Promise<PushState> {
   const { id: shopId, revision, lastLedgerSequence, lastSaleHash, itemCount, customerCount } = shop;
   const loader = { db, shopId, foreignIds: new Set<string>() };
   const registers = await listRegisters(db, shopId);
-  const hasReferences = Object.values(references).some((keys: unknown[]) => keys.length > 0);
+  const namesOtherMember = references.memberIds.some((id) => id !== pusher.id);
   return {
     shop: toShop(shop),
     counters: { revision, lastLedgerSequence, lastSaleHash, itemCount, customerCount },
-    members: indexById(hasReferences ? await listAllMembers(db, shopId) : []),
+    members: indexById(namesOtherMember ? await listAllMembers(db, shopId) : [pusher]),
     registers: new Map(registers.map((register) => [register.deviceId, register])),
     ...(await loadItems(loader, references.itemIds)),
     ...(await loadCustomers(loader, references.customerIds)),

@@ -36,10 +36,10 @@ async function countPushStatements(records) {
   return transformResult.mock.calls.length;
 }
 
-it.each([1, 50])('stores %i sales with 7 statements', async (saleCount) => {
+it.each([1, 50])('stores %i sales with 6 statements', async (saleCount) => {
   const records = await Promise.all(Array.from({ length: saleCount }, buildSaleRecord));
 
-  expect(await countPushStatements(records)).toBe(7);
+  expect(await countPushStatements(records)).toBe(6);
   expect(await owner.findItem(item.id)).toMatchObject({ stockQty: 10 - saleCount, hasSales: true });
 });
 

@@ -24,11 +24,12 @@ export interface ParsedRecord {
   record: SyncRecord | null;
 }
 
-export function parseRecords(rawRecords: readonly unknown[]): ParsedRecord[] {
+/** `schema` lets the backend pass a compiled copy of `syncRecordSchema`. */
+export function parseRecords(rawRecords: readonly unknown[], schema = syncRecordSchema): ParsedRecord[] {
   // `validate` stops at the first problem. `safeParse` lists them all, which takes seconds for a malformed push.
   return rawRecords.map((raw) => ({
     raw,
-    record: syncRecordSchema.validate(raw) ? syncRecordSchema.parse(raw) : null,
+    record: schema.validate(raw) ? schema.parse(raw) : null,
   }));
 }
 

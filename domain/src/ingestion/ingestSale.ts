@@ -69,8 +69,8 @@ function buildLedgerSale(
   const { shop, counters } = context.state;
   const soldAt = clampTimestamp(sale.createdAt, register.lastEmptyOutboxAt, context.now);
   const unhashedSale = {
-    ...sale,
     shopId: shop.id,
+    ...sale,
     deviceId: register.deviceId,
     receiptContext: sale.receiptContext ?? buildReceiptContext(shop, register.name, seller.name),
     ledgerSequence: counters.lastLedgerSequence + 1,
@@ -81,7 +81,7 @@ function buildLedgerSale(
     formatVersion: LEDGER_FORMAT_VERSION,
     revision: allocateRevision(context),
   };
-  return { ...unhashedSale, hash: computeSaleHash(counters.lastSaleHash, unhashedSale, context.sha256) };
+  return { hash: computeSaleHash(counters.lastSaleHash, unhashedSale, context.sha256), ...unhashedSale };
 }
 
 /** An item that was deleted while an offline register sold it comes back, archived. */

@@ -5,6 +5,7 @@ export interface PushReferences {
   /** The pushed sales, and the sales that refunds and receipt emails refer to. */
   saleIds: string[];
   saleNumbers: number[];
+  memberIds: string[];
   itemIds: string[];
   customerIds: string[];
   stockMoveIds: string[];
@@ -17,6 +18,7 @@ export function collectPushReferences(records: readonly ParsedRecord[]): PushRef
   const references: PushReferences = {
     saleIds: [],
     saleNumbers: [],
+    memberIds: [],
     itemIds: [],
     customerIds: [],
     stockMoveIds: [],
@@ -27,6 +29,7 @@ export function collectPushReferences(records: readonly ParsedRecord[]): PushRef
   for (const { record } of records) {
     if (record === null) continue;
     const { type, data } = record;
+    if ('memberId' in data) references.memberIds.push(data.memberId);
     switch (type) {
       case 'sale':
         references.saleIds.push(data.id);

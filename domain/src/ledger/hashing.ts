@@ -71,7 +71,6 @@ export function computeSaleHash(
   sha256: Sha256,
 ): string {
   const content = {
-    ...getSaleContent(sale),
     formatVersion: sale.formatVersion,
     shopId: sale.shopId,
     deviceId: sale.deviceId,
@@ -80,6 +79,7 @@ export function computeSaleHash(
     receivedAt: sale.receivedAt,
     pushedByMemberId: sale.pushedByMemberId,
     anomalies: sale.anomalies,
+    ...getSaleContent(sale),
   };
   return sha256(previousHash + toCanonicalJson(content));
 }
