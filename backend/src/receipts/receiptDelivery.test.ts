@@ -22,6 +22,14 @@ async function sendReceipt() {
   await drainMailJobs(backend);
 }
 
+function getStoredRequest() {
+  return backend.db
+    .selectFrom('receiptEmails')
+    .select('email')
+    .where('id', '=', request.id)
+    .executeTakeFirst();
+}
+
 it('sends the receipt with its markup as text', async () => {
   await sendReceipt();
 
@@ -54,7 +62,12 @@ it('tries an unknown address once, then erases it', async () => {
   await sendReceipt();
 
   expect(refuseRecipient).toHaveBeenCalledOnce();
-  expect(
-    await backend.db.selectFrom('receiptEmails').select('email').where('id', '=', request.id).execute(),
-  ).toEqual([{ email: null }]);
+  expect(await getStoredRequest()).toEqual({ email: null });
+});
+
+it('erases the address after the last failed attempt', async () => {
+  smtp.getReply = (command) => command === 'RCPT' && '554 5.7.1 Relay access denied';
+  await sendReceipt();
+
+  expect(await getStoredRequest()).toEqual({ email: null });
 });

@@ -7,6 +7,9 @@ import { getSaleDetail } from '../ledger/saleDetails';
 import { getShopSender } from '../mail/shopMail';
 import { classifySmtpFailure } from '../mail/smtpErrors';
 
+/** The queue's own limit. With its backoff, the last attempt comes about four days after the first. */
+const MAX_ATTEMPTS = 25;
+
 export async function queueReceiptEmails(
   db: Database,
   shopId: string,
@@ -24,7 +27,11 @@ export async function queueReceiptEmails(
   );
 }
 
-export async function sendReceiptEmail({ db, mailer, log }: ServerContext, id: string): Promise<void> {
+export async function sendReceiptEmail(
+  { db, mailer, log }: ServerContext,
+  id: string,
+  attempt: number,
+): Promise<void> {
   const request = await db
     .selectFrom('receiptEmails')
     .selectAll()
@@ -44,8 +51,8 @@ export async function sendReceiptEmail({ db, mailer, log }: ServerContext, id: s
       html: renderTicketHtml(ticket),
     });
   } catch (error) {
-    if (classifySmtpFailure(error) !== 'recipient_refused') throw error;
-    log.warn({ err: error, receiptEmailId: id }, 'The SMTP server refused the recipient of a receipt');
+    if (classifySmtpFailure(error) !== 'recipient_refused' && attempt < MAX_ATTEMPTS) throw error;
+    log.warn({ err: error, receiptEmailId: id }, 'A receipt could not be sent');
   }
   await db.updateTable('receiptEmails').set({ email: null }).where('id', '=', id).execute();
 }
