@@ -91,10 +91,10 @@ export async function connectDatabase(databaseUrl: string): Promise<DatabaseConn
   return { db, pool };
 }
 
-/** Runs `read` on one snapshot, so that its queries agree with each other without taking a lock. */
+/** Runs `readRows` on one snapshot, so that its queries agree with each other without taking a lock. */
 export function readSnapshot<Result>(
   db: Database,
-  read: (snapshot: Database) => Promise<Result>,
+  readRows: (snapshot: Database) => Promise<Result>,
 ): Promise<Result> {
-  return db.transaction().setIsolationLevel('repeatable read').setAccessMode('read only').execute(read);
+  return db.transaction().setIsolationLevel('repeatable read').setAccessMode('read only').execute(readRows);
 }

@@ -59,7 +59,7 @@ export function registerRoutes(server: FastifyInstance, context: ServerContext, 
 
   for (const [name, route] of Object.entries<RouteDefinition>(ROUTES)) {
     // `Handlers` pairs each name with its own context and input types, which a loop cannot express.
-    const handle = handlers[name as RouteName] as UntypedHandler;
+    const handleRequest = handlers[name as RouteName] as UntypedHandler;
     const schema = buildRequestSchema(route);
     server.route({
       method: route.method,
@@ -72,7 +72,7 @@ export function registerRoutes(server: FastifyInstance, context: ServerContext, 
         request.handlerContext = await authorizeRequest(context, route.access, request.headers);
       },
       handler: async (request, reply) => {
-        const output = await handle(request.handlerContext, getValidatedInput(request, schema));
+        const output = await handleRequest(request.handlerContext, getValidatedInput(request, schema));
         reply.header('cache-control', 'no-store');
         if (route.output === documentSchema) return sendDocument(reply, output as DocumentResponse);
         return reply.code(output === undefined ? 204 : 200).send(output);

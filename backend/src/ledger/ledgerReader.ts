@@ -20,14 +20,14 @@ async function* splitPages(pages: AsyncIterable<LedgerSale[]>): AsyncGenerator<L
   }
 }
 
-/** Calls `read` with a reader on one snapshot, so that sales and closes can continue meanwhile. */
+/** Calls `readRows` with a reader on one snapshot, so that sales and closes can continue meanwhile. */
 export function readLedger<Result>(
   db: Database,
   shopId: string,
-  read: (reader: LedgerReader) => Promise<Result>,
+  readRows: (reader: LedgerReader) => Promise<Result>,
 ): Promise<Result> {
   return readSnapshot(db, async (snapshot) =>
-    read({
+    readRows({
       counters: await getShopRow(snapshot, shopId),
       readSalePages: (afterSequence, throughSequence) =>
         splitPages(readSalePages(snapshot, shopId, afterSequence, throughSequence)),

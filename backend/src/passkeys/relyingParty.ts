@@ -1,5 +1,4 @@
 import type { ServerContext } from '../context';
-import type { Handlers } from '../http/handlerTypes';
 
 /** The apps and sites that may use this server's passkeys. */
 export interface PasskeyClients {
@@ -30,20 +29,3 @@ export function listAllowedOrigins(context: ServerContext): string[] {
     ...webOrigins,
   ];
 }
-
-export const associationHandlers = {
-  getAppleAssociation: ({ passkeyClients }) =>
-    Promise.resolve({ webcredentials: { apps: [...passkeyClients.iosAppIds] } }),
-
-  getAndroidAssociation({ passkeyClients: { androidPackage, androidFingerprints } }) {
-    const statement = {
-      relation: ['delegate_permission/common.handle_all_urls', 'delegate_permission/common.get_login_creds'],
-      target: {
-        namespace: 'android_app',
-        package_name: androidPackage,
-        sha256_cert_fingerprints: androidFingerprints,
-      },
-    };
-    return Promise.resolve(androidFingerprints.length === 0 ? [] : [statement]);
-  },
-} satisfies Partial<Handlers>;

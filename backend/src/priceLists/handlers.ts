@@ -5,11 +5,14 @@ import type { Handlers, ShopContext } from '../http/handlerTypes';
 import { allocateShopRevision, runWithShopLock } from '../shops/shopQueries';
 import { listPriceLists } from './priceListQueries';
 
-/** Replaces the price list `id` with the result of `change`, which receives undefined if the id is new. */
+/** Replaces the price list `id` with the result of `buildPriceList`, which receives undefined if the id is new. */
 function changePriceList(
   context: ShopContext,
   id: string,
-  change: (stored: PriceList | undefined, transaction: Database) => Promise<Omit<PriceList, 'revision'>>,
+  buildPriceList: (
+    stored: PriceList | undefined,
+    transaction: Database,
+  ) => Promise<Omit<PriceList, 'revision'>>,
 ): Promise<void> {
   return runWithShopLock(context, async (transaction, shop) => {
     const stored = await transaction
@@ -19,7 +22,7 @@ function changePriceList(
       .executeTakeFirst();
     if (stored !== undefined && (stored.shopId !== shop.id || stored.deleted))
       throw new ApiError('not_found', `No price list has id ${id}`);
-    const priceList = await change(stored, transaction);
+    const priceList = await buildPriceList(stored, transaction);
     await upsertRows(
       transaction,
       'priceLists',

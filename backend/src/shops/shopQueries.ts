@@ -34,11 +34,11 @@ export async function lockShopRow(transaction: Database, shopId: string): Promis
 
 export function runWithShopLock<Result>(
   { db, shopId }: { db: Database; shopId: string },
-  write: (transaction: Database, shop: ShopRow) => Promise<Result>,
+  writeRows: (transaction: Database, shop: ShopRow) => Promise<Result>,
 ): Promise<Result> {
   return db
     .transaction()
-    .execute(async (transaction) => write(transaction, await lockShopRow(transaction, shopId)));
+    .execute(async (transaction) => writeRows(transaction, await lockShopRow(transaction, shopId)));
 }
 
 /** Applies `changes` to the shop row, and makes every device download the `ShopProfile` at its next pull. */

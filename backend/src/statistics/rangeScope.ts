@@ -30,13 +30,13 @@ export async function resolveRangeScope(
   const isInSpan = sql<boolean>`shop_id = ${shopId} and ledger_sequence between ${firstSequence} and ${lastSequence} ${CUSTOM_PLAN}`;
   if (saleCount === lastSequence - firstSequence + 1)
     return { firstSequence, lastSequence, condition: isInSpan };
-  const outsiders = await db
+  const excludedSales = await db
     .selectFrom('sales')
     .select('ledgerSequence')
     .where(isInSpan)
     .where(sql<boolean>`business_day not between ${from} and ${to}`)
     .execute();
-  const excludedSequences = outsiders.map((row) => row.ledgerSequence);
+  const excludedSequences = excludedSales.map((row) => row.ledgerSequence);
   return {
     firstSequence,
     lastSequence,

@@ -26,13 +26,13 @@ interface Loader {
   foreignIds: Set<string>;
 }
 
-/** Runs `query`, which looks `ids` up across all shops, and returns the rows of this shop. */
+/** Runs `runQuery`, which looks `ids` up across all shops, and returns the rows of this shop. */
 async function loadOwnRows<Row extends { id: string; shopId: string }>(
   { shopId, foreignIds }: Loader,
   ids: readonly string[],
-  query: () => Promise<Row[]>,
+  runQuery: () => Promise<Row[]>,
 ): Promise<Row[]> {
-  const rows = ids.length === 0 ? [] : await query();
+  const rows = ids.length === 0 ? [] : await runQuery();
   for (const row of rows) if (row.shopId !== shopId) foreignIds.add(row.id);
   return rows.filter((row) => row.shopId === shopId);
 }

@@ -77,6 +77,6 @@ export async function applyCreationRecords(
 
   // A device may have pulled past the revisions that other writes used meanwhile, and would miss a row that has one.
   // Each record takes at least one revision, so those rows are among the first records.
-  const overtakenRecords = records.slice(0, current.revision - initial.revision);
-  await applyServerRecords(transaction, origin, overtakenRecords.flatMap(toEmptyEdits));
+  const conflictingRecords = records.slice(0, current.revision - initial.revision);
+  await applyServerRecords(transaction, origin, conflictingRecords.flatMap(toEmptyEdits));
 }

@@ -1,4 +1,4 @@
-import type { ImportContext } from './rowReader';
+import type { ImportContext } from './importTypes';
 
 /** Planning or indexing this many rows takes a few milliseconds. */
 const VALUES_PER_TURN = 50;

@@ -1,6 +1,12 @@
 import { z } from 'zod';
 import { ApiError } from '../api/errors';
+import type { Item } from '../catalogue/item';
 import { countSchema, hashSchema } from '../common/fields';
+import type { Customer } from '../customer/customer';
+import type { Sha256 } from '../ledger/hashing';
+import type { PriceList } from '../pricing/priceList';
+import type { Shop } from '../shop/shop';
+import type { SyncRecord } from '../sync/records';
 
 export const MAX_IMPORT_BYTES = 10 * 1024 * 1024;
 export const MAX_IMPORT_UNZIPPED_BYTES = 100 * 1024 * 1024;
@@ -138,6 +144,24 @@ export const importPreviewSchema = z.object({
   refusals: z.array(refusalSchema),
 });
 export type ImportPreview = z.infer<typeof importPreviewSchema>;
+
+/** What the import of one row writes. An unchanged row has no record. */
+export type RowPlan = { isNew: boolean; records: SyncRecord[] } | Refusal;
+
+export interface ImportContext {
+  shop: Shop;
+  items: readonly Item[];
+  customers: readonly Customer[];
+  priceLists: readonly PriceList[];
+  memberId: string;
+  now: string;
+  createId: () => string;
+  sha256: Sha256;
+  /** Lets other requests run while a long file is planned. */
+  yieldToEventLoop?: () => Promise<void>;
+  /** The digests of the shop's completed imports. */
+  importedDigests: readonly string[];
+}
 
 export function assertImportSize(byteCount: number): void {
   if (byteCount > MAX_IMPORT_BYTES)

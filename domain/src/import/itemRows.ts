@@ -17,7 +17,7 @@ import {
   type CellParser,
 } from './cellValues';
 import { findItemType, findWineColor } from './itemKind';
-import { RowReader } from './rowReader';
+import type { RowReader } from './rowReader';
 
 const OPEN_PRICE = /^(variable|libre|prix libre|open|open price)$/i;
 const { shape } = itemFieldsSchema;

@@ -22,9 +22,9 @@ import {
   parseYesNoCell,
 } from './cellValues';
 import { forEachInTurns } from './forEachInTurns';
-import type { Cell, ImportField } from './importTypes';
+import type { Cell, ImportContext, ImportField, RowPlan } from './importTypes';
 import { KeyIndex } from './keyIndex';
-import { RowReader, type ImportContext, type RowPlan } from './rowReader';
+import type { RowReader } from './rowReader';
 
 const { shape } = customerFieldsSchema;
 

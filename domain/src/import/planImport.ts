@@ -5,12 +5,20 @@ import type { SyncRecord } from '../sync/records';
 import { forEachInTurns } from './forEachInTurns';
 import { matchHeaders } from './headers';
 import { buildImportTable, HEADER_SEARCH_ROW_COUNT, selectSheet, type ImportTable } from './importTable';
-import type { ImportField, ImportKind, ImportPreview, ImportRequest, Sheet } from './importTypes';
+import type {
+  ImportContext,
+  ImportField,
+  ImportKind,
+  ImportPreview,
+  ImportRequest,
+  RowPlan,
+  Sheet,
+} from './importTypes';
 import { flattenLoyverseTable } from './loyverse';
 import { createCustomerRowPlanner } from './planCustomerRows';
 import { createItemRowPlanner } from './planItemRows';
 import { findRowDefect } from './rowDefects';
-import { RowReader, type ImportContext, type RowPlan } from './rowReader';
+import { RowReader } from './rowReader';
 
 const MAX_EXAMPLE_LENGTH = 60;
 

@@ -6,10 +6,10 @@ import type { SyncRecord } from '../sync/records';
 import { parseIntegerCell } from './cellNumbers';
 import { forEachInTurns } from './forEachInTurns';
 import { findExportedStockColumn } from './headers';
-import type { ImportField } from './importTypes';
+import type { ImportContext, ImportField, RowPlan } from './importTypes';
 import { createItemMatcher } from './itemMatcher';
 import { inferItemKind, readItemRow, resolveRowPrices } from './itemRows';
-import { RowReader, type ImportContext, type RowPlan } from './rowReader';
+import type { RowReader } from './rowReader';
 
 interface ItemFile {
   headers: readonly string[];

@@ -1,9 +1,3 @@
-import type { Item } from '../catalogue/item';
-import type { Customer } from '../customer/customer';
-import type { Sha256 } from '../ledger/hashing';
-import type { PriceList } from '../pricing/priceList';
-import type { Shop } from '../shop/shop';
-import type { SyncRecord } from '../sync/records';
 import type { CellResult } from './cellNumbers';
 import type { CellParser } from './cellValues';
 import type { Cell, ImportField, Refusal, RefusalCode, SheetRow } from './importTypes';
@@ -59,22 +53,4 @@ export class RowReader {
   private getCell(field: ImportField): Cell {
     return this.row.cells[this.columnByField.get(field) ?? -1] ?? '';
   }
-}
-
-/** What the import of one row writes. An unchanged row has no record. */
-export type RowPlan = { isNew: boolean; records: SyncRecord[] } | Refusal;
-
-export interface ImportContext {
-  shop: Shop;
-  items: readonly Item[];
-  customers: readonly Customer[];
-  priceLists: readonly PriceList[];
-  memberId: string;
-  now: string;
-  createId: () => string;
-  sha256: Sha256;
-  /** Lets other requests run while a long file is planned. */
-  yieldToEventLoop?: () => Promise<void>;
-  /** The digests of the shop's completed imports. */
-  importedDigests: readonly string[];
 }
