@@ -116,26 +116,29 @@ describe('a backend that is killed', () => {
   });
 });
 
-it('stores one Z when two instances close at once', async () => {
-  const instances = await startTwoInstances();
-  const { owner, reviewDay, sendClose, listZReports } = await createShopWithSale();
-  async function closeConcurrently(requests) {
+it.each([
+  [
+    'different requests',
+    async (reviewDay) => [await reviewDay(), await reviewDay()],
+    ['close_blocked', 'ok'],
+  ],
+  ['the same request', async (reviewDay) => Array(2).fill(await reviewDay()), ['ok', 'ok']],
+])(
+  'stores one Z when two instances close at once with %s',
+  async (_title, buildRequests, expectedOutcomes) => {
+    const instances = await startTwoInstances();
+    const { reviewDay, sendClose, listZReports } = await createShopWithSale();
+    const requests = await buildRequests(reviewDay);
     const lock = await lockTable(backend.db, 'z_reports');
+
     const outcomes = requests.map((request, index) => getOutcome(sendClose(instances[index], request)));
     await lock.waitForBlockedQueries(2);
     await lock.releaseLock();
-    return (await Promise.all(outcomes)).toSorted();
-  }
 
-  expect(await closeConcurrently([await reviewDay(), await reviewDay()])).toEqual(['close_blocked', 'ok']);
-  await owner.recordSale();
-  const repeatedRequest = await reviewDay();
-  expect(await closeConcurrently([repeatedRequest, repeatedRequest])).toEqual(['ok', 'ok']);
-  expect(await listZReports()).toMatchObject([
-    { number: 2, grossCents: 1200 },
-    { number: 1, grossCents: 1200 },
-  ]);
-});
+    expect((await Promise.all(outcomes)).toSorted()).toEqual(expectedOutcomes);
+    expect(await listZReports()).toMatchObject([{ number: 1, grossCents: 1200 }]);
+  },
+);
 
 it('recovers by itself after losing PostgreSQL under load', async () => {
   const proxy = await startDatabaseProxy(backend.databaseUrl);

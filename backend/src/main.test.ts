@@ -46,41 +46,58 @@ describe('start-up', () => {
   });
 });
 
-it('signs in and invites over SMTP, and logs JSON without codes, tokens or emails', async () => {
+describe('in production', () => {
   const email = 'owner@example.com';
-  const inbox = await startSmtpInbox('refused@example.com');
-  const { api, url, output, child, exitCode } = await startBackendProcess({
-    DATABASE_URL: backend.databaseUrl,
-    SMTP_URL: inbox.url,
-    LOG_LEVEL: 'debug',
+
+  async function signInOverSmtp() {
+    const inbox = await startSmtpInbox('refused@example.com');
+    const instance = await startBackendProcess({
+      DATABASE_URL: backend.databaseUrl,
+      SMTP_URL: inbox.url,
+      LOG_LEVEL: 'debug',
+    });
+    const { api } = instance;
+    await api.request('requestCode', { email });
+    const codeMessage = await inbox.takeMessage();
+    const [code] = codeMessage.text.match(/^\d{6}$/m);
+    const { accessToken, refreshToken } = await api.request('verifyCode', { email, code });
+    const { shop } = await api.request('createShop', TEST_SHOP_FIELDS, { accessToken });
+    const credentials = { accessToken, shopId: shop.id, deviceId: randomUUID() };
+    const inviteCashier = () =>
+      api.request('inviteMember', { email: 'cashier@example.com', role: 'cashier' }, credentials);
+    return { instance, inbox, codeMessage, code, accessToken, refreshToken, inviteCashier };
+  }
+
+  it('sends codes and invitations over SMTP', async () => {
+    const { inbox, codeMessage, inviteCashier } = await signInOverSmtp();
+
+    await inviteCashier();
+
+    expect(codeMessage.from.value).toEqual([{ name: 'Muselet', address: 'no-reply@muselet.example' }]);
+    expect([codeMessage.to.text, (await inbox.takeMessage()).to.text]).toEqual([
+      email,
+      'cashier@example.com',
+    ]);
   });
 
-  await api.request('requestCode', { email });
-  const codeMessage = await inbox.takeMessage();
-  const [code] = codeMessage.text.match(/^\d{6}$/m);
-  const { accessToken, refreshToken } = await api.request('verifyCode', { email, code });
-  const { shop } = await api.request('createShop', TEST_SHOP_FIELDS, { accessToken });
-  const credentials = { accessToken, shopId: shop.id, deviceId: randomUUID() };
-  await api.request('refreshSession', { refreshToken });
-  for (const path of [
-    `/unsubscribe/${refreshToken}`,
-    `/invoices?q=${email}`,
-    `/${email}`,
-    `/sales/%${email}`,
-  ])
-    await fetch(url + path);
-  await api.request('inviteMember', { email: 'cashier@example.com', role: 'cashier' }, credentials);
-  await api.request('requestCode', { email: 'refused@example.com' });
-  child.kill('SIGTERM');
+  it('logs JSON without codes, tokens or emails', async () => {
+    const { instance, code, accessToken, refreshToken, inviteCashier } = await signInOverSmtp();
+    const { api, url, output, child, exitCode } = instance;
+    const paths = [`/unsubscribe/${refreshToken}`, `/invoices?q=${email}`, `/${email}`, `/sales/%${email}`];
 
-  expect(await exitCode).toBe(0);
-  expect(codeMessage.from.value).toEqual([{ name: 'Muselet', address: 'no-reply@muselet.example' }]);
-  expect([codeMessage.to.text, (await inbox.takeMessage()).to.text]).toEqual([email, 'cashier@example.com']);
-  const entries = output.stdout.trim().split('\n').map(JSON.parse);
-  const loggedText = JSON.stringify(entries, (_key, value) => (typeof value === 'number' ? 0 : value));
-  expect(loggedText).toContain('<[email]> has no mailbox');
-  for (const secret of [code, accessToken, refreshToken, 'example.com'])
-    expect(loggedText + output.stderr).not.toContain(secret);
+    await api.request('refreshSession', { refreshToken });
+    for (const path of paths) await fetch(url + path);
+    await inviteCashier();
+    await api.request('requestCode', { email: 'refused@example.com' });
+    child.kill('SIGTERM');
+
+    expect(await exitCode).toBe(0);
+    const entries = output.stdout.trim().split('\n').map(JSON.parse);
+    const loggedText = JSON.stringify(entries, (_key, value) => (typeof value === 'number' ? 0 : value));
+    expect(loggedText).toContain('<[email]> has no mailbox');
+    for (const secret of [code, accessToken, refreshToken, 'example.com'])
+      expect(loggedText + output.stderr).not.toContain(secret);
+  });
 });
 
 describe('shutdown', () => {

@@ -108,7 +108,7 @@ export async function createSampleShop(backend: TestBackend): Promise<SampleShop
   await owner.request('savePriceList', priceList);
   await owner.request('saveCampaign', campaign);
   await owner.request('issueInvoice', invoice);
-  await new SoftwareAuthenticator().register(owner);
+  await new SoftwareAuthenticator().registerPasskey(owner);
   const { digest } = await owner.request('runImport', importRequest);
   const { passkeys } = await owner.request('listPasskeys', {});
   const { businessDay } = await owner.closeDay();

@@ -87,7 +87,7 @@ export class SoftwareAuthenticator {
     return this.buildAnswer(challenge, { clientDataJSON, authenticatorData, signature });
   }
 
-  async register(client: ShopClient, overrides?: Partial<Settings>) {
+  async registerPasskey(client: ShopClient, overrides?: Partial<Settings>) {
     const answer = this.createAttestation(await client.request('startPasskeyRegistration', {}), overrides);
     await client.request('finishPasskeyRegistration', { ...answer, name: 'Phone' });
   }

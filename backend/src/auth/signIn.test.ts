@@ -37,8 +37,8 @@ async function createUserWithCode() {
   return user;
 }
 
-async function runConcurrently(count, run) {
-  return (await Promise.all(Array.from({ length: count }, () => run()))).toSorted();
+async function runConcurrently(count, sendRequest) {
+  return (await Promise.all(Array.from({ length: count }, () => sendRequest()))).toSorted();
 }
 
 describe('a sign-in code', () => {

@@ -21,10 +21,10 @@ describe('segments', () => {
     await owner.addCustomer({ marketingConsent: true });
     await owner.addCustomer({ email: emails[0], marketingConsent: true });
     const item = await owner.addItem();
-    const sellTo = (customerId) =>
+    const recordCustomerSale = (customerId) =>
       owner.recordSale(buildSaleDraft({ customerId, lines: [buildCartLine(item)] }));
-    await sellTo(customerIds[0]);
-    await owner.recordSale(buildRandomRefund(new Random(1), await sellTo(customerIds[1])));
+    await recordCustomerSale(customerIds[0]);
+    await owner.recordSale(buildRandomRefund(new Random(1), await recordCustomerSale(customerIds[1])));
 
     expect(await owner.request('countRecipients', { segment })).toEqual({ recipientCount });
   });

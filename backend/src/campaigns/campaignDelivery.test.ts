@@ -136,17 +136,19 @@ describe('sending', () => {
     expect(new Set(smtp.messages.map(({ connectionId }) => connectionId)).size).toBeLessThan(12);
   });
 
-  it('ignores a second Send, and refuses an edit or a deletion afterwards', async () => {
+  it('ignores a second Send', async () => {
     const shop = await createCampaignShop(backend, 2);
-    const { owner, id } = shop;
     await sendCampaign(shop);
     await sendCampaign(shop);
 
     expect(smtp.listRecipients()).toEqual(shop.emails);
-    await expect(owner.request('saveCampaign', { ...CAMPAIGN_FIELDS, id })).rejects.toMatchObject({
-      code: 'campaign_not_draft',
-    });
-    await expect(owner.request('deleteCampaign', { id })).rejects.toMatchObject({
+  });
+
+  it.each(['saveCampaign', 'deleteCampaign'])('refuses %s afterwards', async (routeName) => {
+    const shop = await createCampaignShop(backend, 1);
+    await sendCampaign(shop);
+
+    await expect(shop.owner.request(routeName, { ...CAMPAIGN_FIELDS, id: shop.id })).rejects.toMatchObject({
       code: 'campaign_not_draft',
     });
   });

@@ -1,6 +1,6 @@
 import { ShopClient } from '@muselet/dev/shopClient';
 import { DEFAULT_LOYALTY_RULE, getPhotoUrl } from '@muselet/domain';
-import { buildCartLine, buildSaleDraft } from '@muselet/domain/testing';
+import { buildCartLine, buildItem, buildSaleDraft } from '@muselet/domain/testing';
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { CAMPAIGN_FIELDS } from '../../test/campaignShop';
@@ -31,6 +31,16 @@ describe('deleteItem', () => {
     await owner.recordSale(buildSaleDraft({ lines: [buildCartLine(item)] }));
 
     await expect(owner.request('deleteItem', { id: item.id })).rejects.toMatchObject({
+      code: 'item_has_sales',
+    });
+  });
+
+  it('refuses an open-price item whose sale arrived before it', async () => {
+    const openPriceItem = buildItem({ hasOpenPrice: true });
+    await owner.recordSale(buildSaleDraft({ lines: [buildCartLine(openPriceItem)] }));
+    await owner.addItems([openPriceItem]);
+
+    await expect(owner.request('deleteItem', { id: openPriceItem.id })).rejects.toMatchObject({
       code: 'item_has_sales',
     });
   });

@@ -2,7 +2,7 @@ import { ShopClient } from '@muselet/dev/shopClient';
 import { buildSaleDraft } from '@muselet/domain/testing';
 import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
-import { expect, it } from 'vitest';
+import { afterEach, beforeEach, expect, it } from 'vitest';
 import { CAMPAIGN_FIELDS } from '../../test/campaignShop';
 import { drainMailJobs, setUpSmtpBackend, WAIT_OPTIONS } from '../../test/scriptedSmtpServer';
 
@@ -18,6 +18,9 @@ const PERSONAL_FIELDS = {
 };
 const PERSONAL_PATTERN = 'marker|06 99 88 77 66';
 const { backend, smtp } = setUpSmtpBackend();
+let campaignId;
+let owner;
+let id;
 
 /** Returns the table of each row that matches `pattern`, in the app's schema and the job queue's. */
 async function scanTables(pattern) {
@@ -33,15 +36,16 @@ async function scanTables(pattern) {
   return rows.map(({ name }) => name).sort();
 }
 
-it('leaves no personal data in any table or job, sends no waiting mail, and keeps the ledger valid', async () => {
-  const owner = await ShopClient.createShop(backend);
-  const id = await owner.addCustomer({ ...PERSONAL_FIELDS, marketingConsent: true });
+// The customer is deleted while a receipt and a campaign message wait for a retry.
+beforeEach(async () => {
+  owner = await ShopClient.createShop(backend);
+  id = await owner.addCustomer({ ...PERSONAL_FIELDS, marketingConsent: true });
   const sale = await owner.recordSale(buildSaleDraft({ customerId: id }));
   const buildEdit = (fields) => ({
     type: 'customer',
     data: { id, updatedAt: owner.getTimestamp(), ...fields },
   });
-  const campaignId = randomUUID();
+  campaignId = randomUUID();
   smtp.getReply = (command, address) => command === 'RCPT' && `450 <${address}> is greylisted`;
   await owner.push([
     {
@@ -77,11 +81,22 @@ it('leaves no personal data in any table or job, sends no waiting mail, and keep
     buildEdit({ deleted: true }),
     buildEdit({ notes: 'Marker edit from another device' }),
   ]);
+});
 
+afterEach(() => drainMailJobs(backend));
+
+it('leaves no personal data in any table or job', async () => {
   expect(await scanTables(PERSONAL_PATTERN)).toEqual([]);
   expect(await owner.findCustomer(id)).toMatchObject({ deleted: true, name: '' });
+});
+
+it('keeps the ledger valid', async () => {
   expect(await owner.request('verifyLedger', {})).toMatchObject({ verifiedSaleCount: 1, failure: null });
+});
+
+it('skips the waiting campaign message', async () => {
   await drainMailJobs(backend);
+
   expect(await owner.request('getCampaign', { id: campaignId })).toMatchObject({
     status: 'sent',
     skippedCount: 1,

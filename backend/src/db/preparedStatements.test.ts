@@ -12,10 +12,10 @@ beforeAll(async () => {
 
 it('prepares a repeated statement once on a connection', () =>
   db.connection().execute(async (connection) => {
-    const increment = (value) => sql`select ${value}::integer + 1 as result`.execute(connection);
+    const incrementValue = (value) => sql`select ${value}::integer + 1 as result`.execute(connection);
 
-    expect((await increment(1)).rows).toEqual([{ result: 2 }]);
-    expect((await increment(5)).rows).toEqual([{ result: 6 }]);
+    expect((await incrementValue(1)).rows).toEqual([{ result: 2 }]);
+    expect((await incrementValue(5)).rows).toEqual([{ result: 6 }]);
 
     const { rows } = await sql`select from pg_prepared_statements where statement like '%as result'`.execute(
       connection,

@@ -125,11 +125,15 @@ it("asks for the shop's missing details without using a number", async () => {
   expect((await issueInvoice(sale)).number).toBe(1);
 });
 
-it("invoices neither a refund nor another shop's sale", async () => {
+it('does not invoice a refund', async () => {
   const refund = await recordRefund(await owner.recordSale());
-  const foreignSale = await (await ShopClient.createShop(backend)).recordSale();
 
   await expect(issueInvoice(refund)).rejects.toMatchObject({ code: 'invalid_request' });
+});
+
+it("does not find another shop's sale", async () => {
+  const foreignSale = await (await ShopClient.createShop(backend)).recordSale();
+
   await expect(issueInvoice(foreignSale)).rejects.toMatchObject({ code: 'not_found' });
 });
 

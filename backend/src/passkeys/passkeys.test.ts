@@ -32,7 +32,7 @@ beforeAll(async () => {
 async function createUserWithPasskey() {
   const user = await owner.addMember('cashier');
   const authenticator = new SoftwareAuthenticator();
-  await authenticator.register(user);
+  await authenticator.registerPasskey(user);
   return { user, authenticator };
 }
 
@@ -55,7 +55,9 @@ describe('registration', () => {
   });
 
   it.each(MISMATCHED_SETTINGS)('refuses %j', async (settings) => {
-    expect(await getOutcome(new SoftwareAuthenticator().register(owner, settings))).toBe('passkey_refused');
+    expect(await getOutcome(new SoftwareAuthenticator().registerPasskey(owner, settings))).toBe(
+      'passkey_refused',
+    );
   });
 
   it("refuses another user's challenge and a sign-in challenge", async () => {
@@ -72,7 +74,7 @@ describe('registration', () => {
     const { authenticator } = await createUserWithPasskey();
     const copy = new SoftwareAuthenticator(authenticator.credentialId);
 
-    expect(await getOutcome(copy.register(owner))).toBe('passkey_refused');
+    expect(await getOutcome(copy.registerPasskey(owner))).toBe('passkey_refused');
     expect(await getOutcome(authenticator.signIn(backend.api))).toBe('ok');
   });
 
@@ -82,7 +84,7 @@ describe('registration', () => {
     [4000, 'passkey_refused'],
     [0, 'passkey_refused'],
   ])('of a credential id of %i bytes gives %s', async (byteCount, expectedOutcome) => {
-    expect(await getOutcome(new SoftwareAuthenticator(randomBytes(byteCount)).register(owner))).toBe(
+    expect(await getOutcome(new SoftwareAuthenticator(randomBytes(byteCount)).registerPasskey(owner))).toBe(
       expectedOutcome,
     );
   });
@@ -93,7 +95,7 @@ describe('registration', () => {
       attestationStatement: new Map([['x5c', [randomBytes(8)]]]),
     };
 
-    await expect(new SoftwareAuthenticator().register(owner, settings)).rejects.toThrow(
+    await expect(new SoftwareAuthenticator().registerPasskey(owner, settings)).rejects.toThrow(
       'attestation certificates are not accepted',
     );
   });

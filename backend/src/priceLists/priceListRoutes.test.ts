@@ -18,13 +18,23 @@ async function pullPriceList() {
   return (await owner.request('pullChanges', { since: 0 })).priceLists[0];
 }
 
-it('keeps an override through a rename, and applies the percent again once it is removed', async () => {
+async function addFreeItem() {
   const item = await owner.addItem({ basePriceCents: 1200 });
   await owner.request('setPriceOverride', { id, itemId: item.id, priceCents: 0 });
-  await owner.request('savePriceList', { id, name: 'Restaurants', defaultPercent: -10 });
-  expect(resolveUnitPrice(item, await pullPriceList())).toBe(0);
+  return item;
+}
 
+it('keeps an override through a rename', async () => {
+  const item = await addFreeItem();
+  await owner.request('savePriceList', { id, name: 'Restaurants', defaultPercent: -10 });
+
+  expect(resolveUnitPrice(item, await pullPriceList())).toBe(0);
+});
+
+it('applies the percent again once an override is removed', async () => {
+  const item = await addFreeItem();
   await owner.request('setPriceOverride', { id, itemId: item.id, priceCents: null });
+
   expect(resolveUnitPrice(item, await pullPriceList())).toBe(1080);
 });
 
@@ -43,11 +53,16 @@ it('blocks deletion with the count of assigned customers', async () => {
   });
 });
 
-it('syncs a deletion, and drops a later assignment to the deleted list', async () => {
+it('syncs a deletion', async () => {
+  await owner.request('deletePriceList', { id });
+
+  expect(await pullPriceList()).toMatchObject({ id, deleted: true });
+});
+
+it('drops an assignment to a deleted list', async () => {
   await owner.request('deletePriceList', { id });
   const customerId = await owner.addCustomer({ priceListId: id });
 
-  expect(await pullPriceList()).toMatchObject({ id, deleted: true });
   expect((await owner.findCustomer(customerId)).priceListId).toBeNull();
 });
 

@@ -99,10 +99,16 @@ describe('retirement', () => {
     expect((await owner.request('verifyLedger', {})).failure).toBeNull();
   });
 
-  it('refuses a block until the register is reactivated, and never reissues a voided number', async () => {
+  it('refuses a further block', async () => {
     await owner.recordSale();
     await retireRegister(owner);
+
     await expect(owner.reserveNumbers()).rejects.toMatchObject({ code: 'register_retired' });
+  });
+
+  it('never reissues a voided number to a reactivated register', async () => {
+    await owner.recordSale();
+    await retireRegister(owner);
 
     const request = { requestId: randomUUID(), deviceName: 'Cellar', shouldReactivate: true };
     const { register } = await owner.request('reserveNumbers', request);

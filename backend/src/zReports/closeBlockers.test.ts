@@ -148,24 +148,33 @@ describe('a rejected sale', () => {
   });
 });
 
-it('lists every blocker at once, and lets the owner acknowledge only two kinds', async () => {
-  const review = await owner.reviewDay();
-  await register.recordSale();
-  await pushRejectedSale();
-  await register.push([], { parkedOrderCount: 1, pendingRecordCount: 1, lastSaleNumber: 3 });
-  backend.clock.advanceTime(30_000);
+describe('with every cause at once', () => {
   const listCodes = async (request: object) => (await attemptClose(owner, request))?.map(({ code }) => code);
+  let review: object;
 
-  expect(await listCodes(review)).toEqual([
-    'parked_orders',
-    'unsynced_sales',
-    'device_unreachable',
-    'rejected_sales',
-    'totals_changed',
-  ]);
-  expect(await listCodes({ ...review, ...(await buildAcknowledgements()) })).toEqual([
-    'parked_orders',
-    'unsynced_sales',
-    'totals_changed',
-  ]);
+  beforeEach(async () => {
+    review = await owner.reviewDay();
+    await register.recordSale();
+    await pushRejectedSale();
+    await register.push([], { parkedOrderCount: 1, pendingRecordCount: 1, lastSaleNumber: 3 });
+    backend.clock.advanceTime(30_000);
+  });
+
+  it('lists every blocker', async () => {
+    expect(await listCodes(review)).toEqual([
+      'parked_orders',
+      'unsynced_sales',
+      'device_unreachable',
+      'rejected_sales',
+      'totals_changed',
+    ]);
+  });
+
+  it('lets the owner acknowledge only two kinds', async () => {
+    expect(await listCodes({ ...review, ...(await buildAcknowledgements()) })).toEqual([
+      'parked_orders',
+      'unsynced_sales',
+      'totals_changed',
+    ]);
+  });
 });

@@ -1,4 +1,5 @@
 import { ShopClient } from '@muselet/dev/shopClient';
+import type { ZReport } from '@muselet/domain';
 import { TEST_SHOP_FIELDS, buildCartLine, buildSaleDraft } from '@muselet/domain/testing';
 import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
@@ -19,32 +20,44 @@ async function listZNumbers() {
   return (await owner.request('listZReports', {})).zReports.map(({ number }) => number);
 }
 
-it('stores the Z, attaches its sales and starts an empty day', async () => {
-  await owner.recordCashMove({ kind: 'float', amountCents: 10_000, reason: '' });
-  const { id } = await owner.recordSale();
+describe('a close', () => {
+  let saleId: string;
+  let zReport: ZReport;
 
-  const zReport = await owner.closeDay({ countedCashCents: 11_000 });
+  beforeEach(async () => {
+    await owner.recordCashMove({ kind: 'float', amountCents: 10_000, reason: '' });
+    saleId = (await owner.recordSale()).id;
+    zReport = await owner.closeDay({ countedCashCents: 11_000 });
+  });
 
-  expect(zReport).toMatchObject({
-    number: 1,
-    businessDay: '2027-01-09',
-    shop: { name: 'La Cave', legalId: '123 456 789 00012' },
-    closedByMemberId: owner.member.id,
-    registerNames: { [owner.deviceId]: 'Counter' },
-    paymentsByMethod: { cash: 1200 },
-    expectedCashCents: 11_200,
-    cashVarianceCents: -200,
+  it('stores the Z', async () => {
+    expect(zReport).toMatchObject({
+      number: 1,
+      businessDay: '2027-01-09',
+      shop: { name: 'La Cave', legalId: '123 456 789 00012' },
+      closedByMemberId: owner.member.id,
+      registerNames: { [owner.deviceId]: 'Counter' },
+      paymentsByMethod: { cash: 1200 },
+      expectedCashCents: 11_200,
+      cashVarianceCents: -200,
+    });
+    expect(await owner.request('getZReport', { number: 1 })).toEqual(zReport);
   });
-  expect(await owner.request('getZReport', { number: 1 })).toEqual(zReport);
-  expect(await owner.request('getSale', { id })).toMatchObject({
-    zReportId: zReport.id,
-    hash: zReport.lastSaleHash,
+
+  it('attaches its sales', async () => {
+    expect(await owner.request('getSale', { id: saleId })).toMatchObject({
+      zReportId: zReport.id,
+      hash: zReport.lastSaleHash,
+    });
   });
-  expect(await owner.request('getDayReport', {})).toMatchObject({
-    lastZNumber: 1,
-    grossCents: 0,
-    cumulativeGrossCents: 1200,
-    expectedCashCents: 10_000,
+
+  it('starts an empty day', async () => {
+    expect(await owner.request('getDayReport', {})).toMatchObject({
+      lastZNumber: 1,
+      grossCents: 0,
+      cumulativeGrossCents: 1200,
+      expectedCashCents: 10_000,
+    });
   });
 });
 
