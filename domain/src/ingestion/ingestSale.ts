@@ -68,6 +68,7 @@ function buildLedgerSale(
 ): LedgerSale {
   const { shop, counters } = context.state;
   const soldAt = clampTimestamp(sale.createdAt, register.lastEmptyOutboxAt, context.now);
+  // V8 is slow to add fields to an object literal that starts with a spread.
   const unhashedSale = {
     shopId: shop.id,
     ...sale,
