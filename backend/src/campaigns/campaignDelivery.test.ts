@@ -1,9 +1,8 @@
-import { startLocalBackend } from '@muselet/dev/localBackend';
 import { sql } from 'kysely';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { CAMPAIGN_FIELDS, createCampaignShop } from '../../test/campaignShop';
 import { drainMailJobs, setUpSmtpBackend, WAIT_OPTIONS } from '../../test/scriptedSmtpServer';
-import { connectDatabase } from '../db/database';
+import { startTestInstance } from '../../test/testBackend';
 import { unlockAbandonedJobs } from '../jobs/maintenance';
 
 const { backend, smtp } = setUpSmtpBackend();
@@ -29,14 +28,8 @@ async function holdMessages(heldCount) {
   return { heldAddresses, releaseMessages };
 }
 
-async function startSecondInstance() {
-  const connection = await connectDatabase(backend.databaseUrl);
-  const instance = await startLocalBackend(connection, smtp.createServerOptions());
-  onTestFinished(async () => {
-    await instance.server.close();
-    await connection.db.destroy();
-  });
-  return instance;
+function startSecondInstance() {
+  return startTestInstance(backend.databaseUrl, smtp.createServerOptions());
 }
 
 describe('message', () => {
@@ -143,17 +136,19 @@ describe('sending', () => {
     expect(new Set(smtp.messages.map(({ connectionId }) => connectionId)).size).toBeLessThan(12);
   });
 
-  it('ignores a second Send, and refuses an edit or a deletion afterwards', async () => {
+  it('ignores a second Send', async () => {
     const shop = await createCampaignShop(backend, 2);
-    const { owner, id } = shop;
     await sendCampaign(shop);
     await sendCampaign(shop);
 
     expect(smtp.listRecipients()).toEqual(shop.emails);
-    await expect(owner.request('saveCampaign', { ...CAMPAIGN_FIELDS, id })).rejects.toMatchObject({
-      code: 'campaign_not_draft',
-    });
-    await expect(owner.request('deleteCampaign', { id })).rejects.toMatchObject({
+  });
+
+  it.each(['saveCampaign', 'deleteCampaign'])('refuses %s afterwards', async (routeName) => {
+    const shop = await createCampaignShop(backend, 1);
+    await sendCampaign(shop);
+
+    await expect(shop.owner.request(routeName, { ...CAMPAIGN_FIELDS, id: shop.id })).rejects.toMatchObject({
       code: 'campaign_not_draft',
     });
   });

@@ -3,6 +3,7 @@ import {
   indexById,
   type EditHistory,
   type LedgerSale,
+  type Member,
   type PushReferences,
   type PushState,
   type StoredStockMove,
@@ -25,13 +26,13 @@ interface Loader {
   foreignIds: Set<string>;
 }
 
-/** Runs `query`, which looks `ids` up across all shops, and returns the rows of this shop. */
+/** Runs `runQuery`, which looks `ids` up across all shops, and returns the rows of this shop. */
 async function loadOwnRows<Row extends { id: string; shopId: string }>(
   { shopId, foreignIds }: Loader,
   ids: readonly string[],
-  query: () => Promise<Row[]>,
+  runQuery: () => Promise<Row[]>,
 ): Promise<Row[]> {
-  const rows = ids.length === 0 ? [] : await query();
+  const rows = ids.length === 0 ? [] : await runQuery();
   for (const row of rows) if (row.shopId !== shopId) foreignIds.add(row.id);
   return rows.filter((row) => row.shopId === shopId);
 }
@@ -165,16 +166,17 @@ async function loadPriceListIds({ db, shopId }: Loader): Promise<Set<string>> {
 export async function loadPushState(
   db: Database,
   shop: ShopRow,
+  pusher: Member,
   references: PushReferences,
 ): Promise<PushState> {
   const { id: shopId, revision, lastLedgerSequence, lastSaleHash, itemCount, customerCount } = shop;
   const loader = { db, shopId, foreignIds: new Set<string>() };
   const registers = await listRegisters(db, shopId);
-  const hasReferences = Object.values(references).some((keys: unknown[]) => keys.length > 0);
+  const namesOtherMember = references.memberIds.some((id) => id !== pusher.id);
   return {
     shop: toShop(shop),
     counters: { revision, lastLedgerSequence, lastSaleHash, itemCount, customerCount },
-    members: indexById(hasReferences ? await listAllMembers(db, shopId) : []),
+    members: indexById(namesOtherMember ? await listAllMembers(db, shopId) : [pusher]),
     registers: new Map(registers.map((register) => [register.deviceId, register])),
     ...(await loadItems(loader, references.itemIds)),
     ...(await loadCustomers(loader, references.customerIds)),
