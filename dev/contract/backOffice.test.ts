@@ -52,6 +52,15 @@ describeContract((getBackend) => {
     expect((await owner.request('getCampaign', { id })).segment.category).toBe('Rouge');
   });
 
+  it('lets a category earn points after an excluded one is merged into it', async () => {
+    await owner.addItem({ category: 'Offers' });
+    await owner.request('updateLoyaltyRule', { ...LOYALTY_RULE, excludedCategories: ['Offers'] });
+
+    await owner.request('renameCategory', { name: 'Offers', newName: 'Red' });
+
+    expect((await owner.request('pullChanges', {})).profile.loyaltyRule.excludedCategories).toEqual([]);
+  });
+
   it('returns a pushed photo', async () => {
     await owner.pushAll([{ type: 'photo', data: { id, base64: '/9j/4AAQ' } }]);
 

@@ -30,13 +30,16 @@ export const catalogueHandlers = {
 
   renameCategory(context, { name, newName }) {
     const { state, now } = context;
+    const isMerge = listEntities(state.items).some(
+      ({ category, deleted }) => category === newName && !deleted,
+    );
     const records = listEntities(state.items)
       .filter(({ category }) => category === name)
       .map(({ id }) => ({ type: 'item', data: { id, updatedAt: now, category: newName } }));
     pushRecords(context, { records });
     for (const { segment } of state.campaigns.values())
       if (segment.kind === 'category' && segment.category === name) segment.category = newName;
-    state.loyaltyRule = renameExcludedCategory(state.loyaltyRule, name, newName);
+    state.loyaltyRule = renameExcludedCategory(state.loyaltyRule, { name, newName, isMerge });
     markProfileChanged(state);
   },
 

@@ -38,18 +38,21 @@ export const catalogueHandlers = {
     runWithShopLock(context, async (transaction, shop) => {
       const items = await transaction
         .selectFrom('items')
-        .select('id')
+        .select(['id', 'category', 'deleted'])
         .where('shopId', '=', shop.id)
-        .where('category', '=', name)
+        .where('category', 'in', [name, newName])
         .execute();
       const updatedAt = context.clock.now().toISOString();
-      const edits = items.map(({ id }): SyncRecord => ({
-        type: 'item',
-        data: { id, updatedAt, category: newName },
-      }));
+      const isMerge = items.some(({ category, deleted }) => category === newName && !deleted);
+      const edits = items
+        .filter(({ category }) => category === name)
+        .map(({ id }): SyncRecord => ({
+          type: 'item',
+          data: { id, updatedAt, category: newName },
+        }));
       await applyServerRecords(transaction, context, edits);
       await updateShopProfile(transaction, shop.id, {
-        loyaltyRule: renameExcludedCategory(shop.loyaltyRule, name, newName),
+        loyaltyRule: renameExcludedCategory(shop.loyaltyRule, { name, newName, isMerge }),
       });
       await transaction
         .updateTable('campaigns')

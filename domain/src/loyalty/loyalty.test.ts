@@ -43,8 +43,18 @@ it.each([
   },
 );
 
-it('keeps one exclusion when two excluded categories are merged', () => {
-  const rule = { ...RULE, excludedCategories: ['Rum', 'Spirits'] };
+it.each([
+  { excludedCategories: ['Rum', 'Spirits'], expected: ['Spirits'] },
+  { excludedCategories: ['Spirits'], expected: ['Spirits'] },
+  { excludedCategories: ['Rum'], expected: [] },
+])(
+  'keeps the setting of Spirits when Rum joins it, with $excludedCategories excluded',
+  ({ excludedCategories, expected }) => {
+    const rule = renameExcludedCategory(
+      { ...RULE, excludedCategories },
+      { name: 'Rum', newName: 'Spirits', isMerge: true },
+    );
 
-  expect(renameExcludedCategory(rule, 'Rum', 'Spirits').excludedCategories).toEqual(['Spirits']);
-});
+    expect(rule.excludedCategories).toEqual(expected);
+  },
+);

@@ -84,7 +84,15 @@ export function addSaleToBalance(
   };
 }
 
-export function renameExcludedCategory(rule: LoyaltyRule, name: string, newName: string): LoyaltyRule {
-  const categories = rule.excludedCategories.map((category) => (category === name ? newName : category));
+/** With `isMerge`, `newName` already has items, and keeps its own setting. */
+export function renameExcludedCategory(
+  rule: LoyaltyRule,
+  { name, newName, isMerge }: { name: string; newName: string; isMerge: boolean },
+): LoyaltyRule {
+  if (name === newName) return rule;
+  const replacement = isMerge ? [] : [newName];
+  const categories = rule.excludedCategories.flatMap((category) =>
+    category === name ? replacement : category,
+  );
   return { ...rule, excludedCategories: [...new Set(categories)] };
 }
