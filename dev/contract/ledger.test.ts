@@ -210,6 +210,21 @@ describeContract((getBackend) => {
     });
   });
 
+  it('lists the breakage of a corked bottle above its return', async () => {
+    const original = await sellItem(1);
+    const request = {
+      qtyByLineId: { [original.lines[0].id]: 1 },
+      reason: 'corked',
+      shouldRestock: false,
+      method: null,
+    };
+    await owner.recordSale(buildRefund({ original, refunds: [] }, request, createTestId));
+
+    const { moves } = await owner.request('listStockMoves', { id: item.id });
+
+    expect(moves.map((move) => move.reason)).toEqual(['adjust', 'refund', 'sale', 'count']);
+  });
+
   it('sums the statistics of a range', async () => {
     const range = { from: '2027-01-01', to: '2027-01-31' };
     const amounts = { grossCents: 3600, netCents: 3000, marginCents: 1200 };

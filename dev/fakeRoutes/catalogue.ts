@@ -15,7 +15,7 @@ function listStockHistory(state: ShopState): (StockHistoryEntry & { revision: nu
       stockMoves.map((move) => ({ ...move, saleId, at, memberId, revision, costCents: null })),
   );
   const otherMoves = [...state.stockMoves.values()].map((move) => ({ ...move, saleId: null }));
-  return [...saleMoves, ...otherMoves].sort((left, right) => right.revision - left.revision);
+  return [...saleMoves.reverse(), ...otherMoves].sort((left, right) => right.revision - left.revision);
 }
 
 export const catalogueHandlers = {

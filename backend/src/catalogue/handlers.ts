@@ -79,7 +79,7 @@ export const catalogueHandlers = {
   async listStockMoves({ db, shopId }, { id, before = Number.MAX_SAFE_INTEGER }) {
     const rows = await db
       .selectFrom('stockMoves')
-      .select([...STOCK_MOVE_COLUMNS, 'saleId'])
+      .select([...STOCK_MOVE_COLUMNS, 'saleId', 'position'])
       .where('shopId', '=', shopId)
       .where('itemId', '=', id)
       .where('revision', '<', before)
@@ -87,8 +87,11 @@ export const catalogueHandlers = {
       // The moves of one sale share a revision, and must not be split between two pages.
       .fetch(STOCK_MOVES_PAGE_SIZE, 'with ties')
       .execute();
+    rows.sort(
+      (left, right) => right.revision - left.revision || (right.position ?? 0) - (left.position ?? 0),
+    );
     return {
-      moves: rows.map(({ revision: _revision, ...move }) => move),
+      moves: rows.map(({ revision: _revision, position: _position, ...move }) => move),
       nextCursor: rows[STOCK_MOVES_PAGE_SIZE - 1]?.revision ?? null,
     };
   },
