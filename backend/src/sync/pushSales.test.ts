@@ -302,3 +302,12 @@ describe('anomalies', () => {
     expect((await owner.findCustomer(customerId))?.points).toBe(-10);
   });
 });
+
+it('ignores the shopId and hash that a pushed sale carries', async () => {
+  const otherOwner = await ShopClient.createShop(backend);
+  const data = { ...(await owner.numberSale()), shopId: otherOwner.shop.id, hash: '0'.repeat(64) };
+
+  await owner.pushAll([{ type: 'sale', data }]);
+
+  expect(await owner.request('verifyLedger', {})).toMatchObject({ failure: null, verifiedSaleCount: 1 });
+});
