@@ -16,7 +16,7 @@ const TEXTS = {
     unsubscribe: 'Unsubscribe',
   },
   fr: {
-    reason: 'Vous recevez ce message car vous avez accepté les actualités de',
+    reason: 'Vous recevez ce message car vous avez accepté les actualités de la boutique',
     unsubscribe: 'Se désinscrire',
   },
 };

@@ -23,6 +23,8 @@ const ENGLISH_TEXTS = {
   change: 'Change',
   pointsEarned: 'Points earned',
   pointsRedeemed: 'Points used',
+  pointsTakenBack: 'Points taken back',
+  pointsReturned: 'Points returned',
   pointsBalance: 'Points balance',
 };
 
@@ -43,6 +45,8 @@ const TEXTS: Record<Language, typeof ENGLISH_TEXTS> = {
     change: 'Rendu',
     pointsEarned: 'Points gagnés',
     pointsRedeemed: 'Points utilisés',
+    pointsTakenBack: 'Points repris',
+    pointsReturned: 'Points rendus',
     pointsBalance: 'Solde de points',
   },
 };
@@ -104,9 +108,16 @@ function buildPointsRows(
   { pointsEarned, pointsRedeemed, receiptContext }: Sale,
   language: Language,
 ): TicketRow[] {
-  const counts = { pointsRedeemed, pointsEarned, pointsBalance: receiptContext.pointsBalance ?? 0 };
-  return (['pointsRedeemed', 'pointsEarned', 'pointsBalance'] as const)
-    .filter((name) => counts[name] !== 0)
+  // A refund has negative counts, which read as positive ones under the opposite label.
+  const counts = {
+    pointsRedeemed,
+    pointsReturned: -pointsRedeemed,
+    pointsEarned,
+    pointsTakenBack: -pointsEarned,
+    pointsBalance: receiptContext.pointsBalance ?? 0,
+  };
+  return (['pointsRedeemed', 'pointsReturned', 'pointsEarned', 'pointsTakenBack', 'pointsBalance'] as const)
+    .filter((name) => (name === 'pointsBalance' ? counts[name] !== 0 : counts[name] > 0))
     .map((name) => ({ label: TEXTS[language][name], value: formatInteger(counts[name], language) }));
 }
 
