@@ -32,6 +32,27 @@ test.describe('an item import', () => {
     await app.tapButton('Done');
     await expect(app.getRow('Morgon')).toContainText(/12\.50\s€\s*24/);
   });
+
+  test('still lists its refused rows afterwards', async ({ app }) => {
+    await app.tapButton('Import 1 row');
+    await app.getText('Import complete').waitFor();
+
+    await expect(app.getFigure('Row 3 · Prix de vente TTC')).toContainText('Not a price');
+  });
+});
+
+test('a file that would replace the stock can be imported without its quantities', async ({ app, owner }) => {
+  const item = await owner.addItem({ stockQty: 6 });
+  await app.startBackOffice(owner);
+  await app.openMenuEntry('Import or export items');
+  await app.pickFile('Choose a file', 'cave.csv', 'Nom;Prix;Stock\nMorgon;13;24');
+
+  await app.tapButton('Ignore the quantities');
+  await app.getText('Ignored').waitFor();
+  await app.tapButton('Import 1 row');
+  await app.getText('Import complete').waitFor();
+
+  expect(await owner.findItem(item.id)).toMatchObject({ basePriceCents: 1300, stockQty: 6 });
 });
 
 test('an empty file is refused, and another can be chosen', async ({ app, owner }) => {

@@ -11,6 +11,7 @@ import { describeError } from '../../utils/descriptions';
 import { Button, EmptyState, FigureCard, Footer, Notice, ProgressBar, QueryContent, Row } from '../ui';
 import { ColumnMapping, type ImportChoices } from './ColumnMapping';
 import { RefusalList } from './RefusalList';
+import { StockChangeNotice } from './StockChangeNotice';
 
 const PROGRESS_POLL_INTERVAL_MS = 300;
 
@@ -107,6 +108,7 @@ export function ImportReview({ kind, file, onPickFile, onImported }: ImportRevie
               header={
                 <>
                   <ImportCounts preview={preview} />
+                  <StockChangeNotice preview={preview} onChange={setChoices} />
                   <ColumnMapping kind={kind} preview={preview} onChange={setChoices} />
                 </>
               }

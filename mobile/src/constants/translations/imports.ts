@@ -73,6 +73,9 @@ export const en = {
     several_matches: 'Matches several existing records. Add a column that tells them apart.',
   },
   correctRefused: 'Correct the rows below in your file and import it again, or enter them by hand.',
+  stockChange_one: 'The file’s quantity will replace the current stock of {{count, integer}} item.',
+  stockChange_other: 'The file’s quantities will replace the current stock of {{count, integer}} items.',
+  ignoreStock: 'Ignore the quantities',
 };
 
 export const fr: typeof en = {
@@ -151,4 +154,7 @@ export const fr: typeof en = {
   },
   correctRefused:
     'Corrigez les lignes ci-dessous dans votre fichier et réimportez-le, ou saisissez-les à la main.',
+  stockChange_one: 'La quantité du fichier remplacera le stock actuel de {{count, integer}} article.',
+  stockChange_other: 'Les quantités du fichier remplaceront le stock actuel de {{count, integer}} articles.',
+  ignoreStock: 'Ignorer les quantités',
 };
