@@ -1,12 +1,13 @@
 import type { VatRow } from '@muselet/domain';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { COLORS } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
-import { AppText, Card, Row } from '../ui';
+import { useIsCompact } from '../../hooks/useIsCompact';
+import { AmountRow, AppText, Caption, Card, Row } from '../ui';
 
 /** The largest scale at which three five-figure amounts fit side by side on a phone. */
-const MAX_CELL_FONT_SCALE = 1.1;
+const MAX_TABLE_FONT_SCALE = 1.1;
 
 function TableRow({ cells, isHeader }: { cells: string[]; isHeader?: boolean }): ReactNode {
   return (
@@ -15,7 +16,7 @@ function TableRow({ cells, isHeader }: { cells: string[]; isHeader?: boolean }):
         <AppText
           key={index}
           variant="amountSmall"
-          maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
+
           color={isHeader ? COLORS.textSecondary : COLORS.text}
           align={index === 0 ? 'left' : 'right'}
           style={index === 0 ? styles.rateCell : styles.amountCell}
@@ -27,9 +28,35 @@ function TableRow({ cells, isHeader }: { cells: string[]; isHeader?: boolean }):
   );
 }
 
+/** One rate on two lines, for a window with no room for the table. */
+function StackedRow({ vatRate, netCents, vatCents, grossCents }: VatRow): ReactNode {
+  const { t, format } = useLocale();
+  return (
+    <View>
+      <AmountRow
+        label={t('common.vatAt', { rate: format.percent(vatRate) })}
+        value={format.money(vatCents)}
+      />
+      <Caption>
+        {t('dayReport.netAndGross', { net: format.money(netCents), gross: format.money(grossCents) })}
+      </Caption>
+    </View>
+  );
+}
+
 export function VatTable({ rows }: { rows: readonly VatRow[] }): ReactNode {
   const { t, format } = useLocale();
+  const isCompact = useIsCompact();
+  const { fontScale } = useWindowDimensions();
   if (rows.length === 0) return null;
+  if (isCompact || fontScale > MAX_TABLE_FONT_SCALE)
+    return (
+      <Card>
+        {rows.map((row) => (
+          <StackedRow key={row.vatRate} {...row} />
+        ))}
+      </Card>
+    );
   return (
     <Card>
       <TableRow isHeader cells={[t('dayReport.rate'), t('common.net'), t('common.vat'), t('common.gross')]} />

@@ -20,7 +20,7 @@ export function MethodTiles({ selectedMethod, onSelect, pointsBlocker }: MethodT
   const { main, tint } = useAccent();
   const isCompact = useIsCompact();
   return (
-    <Row role="radiogroup" aria-label={t('payment.method')} style={styles.tiles}>
+    <Row role="radiogroup" aria-label={t('payment.method')} gap="xs" style={!isCompact && styles.tiles}>
       {PAYMENT_METHODS.map((method) => {
         const isSelected = method === selectedMethod;
         const blocker = method === 'points' ? pointsBlocker : null;
@@ -39,7 +39,13 @@ export function MethodTiles({ selectedMethod, onSelect, pointsBlocker }: MethodT
             ]}
           >
             <Icon name={PAYMENT_METHOD_STYLES[method].icon} size={blocker ? 16 : 22} color={color} />
-            <AppText variant="smallStrong" color={color} numberOfLines={1} maxFontSizeMultiplier={1}>
+            <AppText
+              variant="smallStrong"
+              color={color}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1}
+              style={isCompact && styles.compactLabel}
+            >
               {t(`common.methods.${method}`)}
             </AppText>
             {blocker && (
@@ -57,6 +63,7 @@ export function MethodTiles({ selectedMethod, onSelect, pointsBlocker }: MethodT
 const styles = StyleSheet.create({
   tiles: { gap: 6 },
   compactTile: { height: 50 },
+  compactLabel: { fontSize: 11 },
   unavailable: { gap: 0, backgroundColor: COLORS.fill },
   reason: { fontSize: 10, lineHeight: 13, letterSpacing: -0.3 },
   tile: {

@@ -7,6 +7,7 @@ import { useCartLineName } from '../../hooks/useCart';
 import { ItemThumbnail } from '../items/ItemThumbnail';
 import { VatSummaryRows } from '../sales/VatSummaryRows';
 import { AmountRow, CardList, Centered, Column, ListRow, useBottomInset } from '../ui';
+import { PaymentStatus } from './PaymentStatus';
 
 function RecapRow({ line }: { line: CartLine }): ReactNode {
   const { format } = useLocale();
@@ -23,7 +24,7 @@ function RecapRow({ line }: { line: CartLine }): ReactNode {
   );
 }
 
-/** Beside a tablet's keypad: what is being paid for. */
+/** Beside a tablet's keypad: what is being paid for, and what has been paid. */
 export function OrderRecap({ cart, totals }: { cart: Cart; totals: CartTotals }): ReactNode {
   const { t, format } = useLocale();
   const paddingBottom = useBottomInset();
@@ -34,10 +35,13 @@ export function OrderRecap({ cart, totals }: { cart: Cart; totals: CartTotals })
     <Column isFlexible style={[styles.panel, { paddingBottom }]}>
       <CardList rows={cart.lines} getKey={(line) => line.id} renderRow={(line) => <RecapRow line={line} />} />
       <Centered>
-        <View style={styles.totals}>
-          <VatSummaryRows vatRows={totals.vatRows} />
-          <AmountRow label={t('common.total')} value={format.money(totals.grossCents)} isStrong />
-        </View>
+        <Column gap="md" style={styles.totals}>
+          <View>
+            <VatSummaryRows vatRows={totals.vatRows} />
+            <AmountRow label={t('common.total')} value={format.money(totals.grossCents)} isStrong />
+          </View>
+          <PaymentStatus cart={cart} />
+        </Column>
       </Centered>
     </Column>
   );

@@ -11,6 +11,7 @@ import { useIsTablet } from '../../hooks/useIsTablet';
 import { AppText, Caption, Column, ScreenOverlay } from '../ui';
 import { CardChargeSheet } from './CardChargeSheet';
 import { OrderRecap } from './OrderRecap';
+import { PaymentStatus } from './PaymentStatus';
 import { TenderForm } from './TenderForm';
 import { useRemovePayments } from './useRemovePayments';
 
@@ -74,7 +75,12 @@ export function PaymentScreen({ onClose }: { onClose: () => void }): ReactNode {
         {isTablet && <OrderRecap cart={cart} totals={totals} />}
         <Column isFlexible={!isTablet} style={isTablet && styles.tabletForm}>
           {/* The key resets the method and the typed amount after each tender. */}
-          <TenderForm key={cart.payments.length} cart={cart} totals={totals} />
+          <TenderForm
+            key={cart.payments.length}
+            cart={cart}
+            totals={totals}
+            header={!isTablet && <PaymentStatus cart={cart} />}
+          />
         </Column>
       </View>
       {cart.pendingChargeCents !== null && <CardChargeSheet amountCents={cart.pendingChargeCents} />}

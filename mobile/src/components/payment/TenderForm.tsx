@@ -7,15 +7,11 @@ import {
   type PaymentMethod,
 } from '@muselet/domain';
 import { useState, type ReactNode } from 'react';
-import { useStore } from 'zustand';
 import { useLocale } from '../../context/LocaleContext';
-import { SectionContext } from '../../context/SectionContext';
-import { useShopRuntime } from '../../context/ShopContext';
 import { Chip, EmptyState, Footer, Notice, Row, ScrollBody } from '../ui';
 import { Keypad } from './Keypad';
 import { MethodTiles } from './MethodTiles';
 import { OfferedAmount } from './OfferedAmount';
-import { TakenPayments } from './TakenPayments';
 import { TenderButtons } from './TenderButtons';
 import { usePointsOffer } from './usePointsOffer';
 
@@ -23,11 +19,16 @@ import { usePointsOffer } from './usePointsOffer';
 const SPLIT_SHARE_COUNTS = [2, 3, 4];
 
 /** Takes one tender: its method, its amount and the button that applies it. */
-export function TenderForm({ cart, totals }: { cart: Cart; totals: CartTotals }): ReactNode {
+export function TenderForm({
+  cart,
+  totals,
+  header,
+}: {
+  cart: Cart;
+  totals: CartTotals;
+  header: ReactNode;
+}): ReactNode {
   const { t, format } = useLocale();
-  const chargeFailure = useStore(useShopRuntime().checkout.store, (state) =>
-    state.failedCharge?.cart === cart ? state.failedCharge.outcome : null,
-  );
   const [chosenMethod, setChosenMethod] = useState<PaymentMethod | null>(null);
   const [chosenCents, setChosenCents] = useState<number | null>(null);
   // The first key after a quick amount starts a new amount.
@@ -52,13 +53,7 @@ export function TenderForm({ cart, totals }: { cart: Cart; totals: CartTotals })
   return (
     <>
       <ScrollBody width="narrow">
-        {points.summary !== null && (
-          <SectionContext value="customers">
-            <Notice icon="star" message={points.summary} />
-          </SectionContext>
-        )}
-        <TakenPayments payments={cart.payments} />
-        {chargeFailure !== null && <Notice tone="danger" message={t(`payment.failures.${chargeFailure}`)} />}
+        {header}
         {dueCents === 0 ? (
           <EmptyState
             icon="checkmark-done-outline"

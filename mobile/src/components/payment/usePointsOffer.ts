@@ -1,9 +1,7 @@
 import {
-  computeCartPoints,
   computeRedeemablePoints,
   findRedemptionBlocker,
   isPaymentStarted,
-  joinParts,
   type Cart,
   type RedemptionBlocker,
 } from '@muselet/domain';
@@ -15,8 +13,6 @@ import { showToast } from '../ui';
 export interface PointsOffer {
   /** Why points cannot be used, and what a tap on their tile does instead. Null if they can. */
   blocker: { label: string; onPress: () => void } | null;
-  /** What the customer has and earns. Null with no customer, or if the shop gives no points. */
-  summary: string | null;
   /** Returns the value of the most whole points that fit in `cents`. */
   getRedeemableCents: (cents: number) => number;
 }
@@ -28,13 +24,8 @@ export function usePointsOffer(cart: Cart, dueCents: number): PointsOffer {
   const customer = useCustomer(cart.customerId);
   const code = findRedemptionBlocker(cart, dueCents, customer?.points ?? null, rule);
   const balance = (customer?.points ?? 0) - cart.pointsRedeemed;
-  const earnedPoints = computeCartPoints(cart, rule);
   const values = { minimum: format.integer(rule.minRedeem), balance: format.integer(balance) };
-  const summaryParts = [
-    customer?.name,
-    t('customers.pointCount', { count: balance }),
-    earnedPoints > 0 && t('payment.earns', { count: earnedPoints }),
-  ];
+
   function handleBlockedPress(blocker: RedemptionBlocker): void {
     // A customer can change the prices, so none is attached after a tender.
     if (blocker === 'no_customer' && !isPaymentStarted(cart)) openSheet({ kind: 'customer' });
@@ -46,7 +37,6 @@ export function usePointsOffer(cart: Cart, dueCents: number): PointsOffer {
       label: t(`payment.blockerLabels.${code}`, values),
       onPress: () => handleBlockedPress(code),
     },
-    summary: balance !== 0 || earnedPoints > 0 ? joinParts(summaryParts) : null,
     getRedeemableCents: (cents) => computeRedeemablePoints(cents, balance, rule) * rule.centsPerPoint,
   };
 }

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useLocale } from '../../context/LocaleContext';
 import { useServices } from '../../context/ServicesContext';
 import { useShopRuntime } from '../../context/ShopContext';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { Button, Row, showToast } from '../ui';
 import { CustomerEmailSheet } from './CustomerEmailSheet';
 
@@ -16,6 +17,7 @@ export function ReceiptButtons({ sale, isFirstIssue }: ReceiptButtonsProps): Rea
   const { t, language } = useLocale();
   const { printer } = useServices();
   const { outbox, sync, createId } = useShopRuntime();
+  const isCompact = useIsCompact();
   const [isDuplicate, setIsDuplicate] = useState(!isFirstIssue);
   const [isAskingEmail, setIsAskingEmail] = useState(false);
 
@@ -38,7 +40,7 @@ export function ReceiptButtons({ sale, isFirstIssue }: ReceiptButtonsProps): Rea
     <Row>
       <Button
         label={t('common.print')}
-        icon="print-outline"
+        icon={isCompact ? undefined : 'print-outline'}
         variant="tinted"
         isCompact
         isFlexible
@@ -46,7 +48,7 @@ export function ReceiptButtons({ sale, isFirstIssue }: ReceiptButtonsProps): Rea
       />
       <Button
         label={t('common.email')}
-        icon="mail-outline"
+        icon={isCompact ? undefined : 'mail-outline'}
         variant="tinted"
         isCompact
         isFlexible

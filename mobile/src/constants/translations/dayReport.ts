@@ -27,6 +27,7 @@ export const en = {
   notAClosing: 'NOT A CLOSING',
   openSinceDate: 'Open since {{time}}',
   notRefreshed: 'Could not be updated',
+  netAndGross: '{{net}} net · {{gross}} gross',
 };
 
 export const fr: typeof en = {
@@ -58,4 +59,5 @@ export const fr: typeof en = {
   notAClosing: 'NE VAUT PAS CLÔTURE',
   openSinceDate: 'Depuis le {{time}}',
   notRefreshed: 'Mise à jour impossible',
+  netAndGross: '{{net}} HT · {{gross}} TTC',
 };
