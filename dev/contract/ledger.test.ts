@@ -1,3 +1,4 @@
+import { buildRefund } from '@muselet/domain';
 import { buildCartLine, buildSaleDraft } from '@muselet/domain/testing';
 import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, it } from 'vitest';
@@ -218,7 +219,7 @@ describeContract((getBackend) => {
       shouldRestock: false,
       method: null,
     };
-    await owner.recordSale(buildRefund({ original, refunds: [] }, request, createTestId));
+    await owner.recordSale(buildRefund({ original, refunds: [] }, request, randomUUID));
 
     const { moves } = await owner.request('listStockMoves', { id: item.id });
 

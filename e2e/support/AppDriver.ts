@@ -153,6 +153,20 @@ export class AppDriver {
     await this.typeCode(mailer.getSignInCode(email));
   }
 
+  async addVirtualAuthenticator() {
+    const devTools = await this.page.context().newCDPSession(this.page);
+    await devTools.send('WebAuthn.enable');
+    await devTools.send('WebAuthn.addVirtualAuthenticator', {
+      options: {
+        protocol: 'ctap2',
+        transport: 'internal',
+        hasResidentKey: true,
+        hasUserVerification: true,
+        isUserVerified: true,
+      },
+    });
+  }
+
   async signOut() {
     await this.openMenuEntry(this.t('menu.signOut'));
     await this.getButton(this.t('auth.sendCode')).waitFor();

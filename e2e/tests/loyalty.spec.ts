@@ -74,3 +74,17 @@ test('points pay for part of a sale once an adjustment reaches the minimum', asy
   ]);
   expect(await owner.findCustomer(customerId)).toMatchObject({ points: 10 });
 });
+
+test('Points attaches a customer without leaving Payment', async ({ app, owner }) => {
+  await enableLoyalty(owner);
+  await owner.addCustomer();
+  await owner.addItem({ stockQty: 6 });
+  await app.startSelling(owner);
+  await app.tapRow('Morgon');
+  await app.startPayment();
+
+  await app.tapChip('Points No customer');
+  await app.tapRow('Bistrot du Quai');
+
+  await expect(app.getSheet('Payment')).toContainText('Bistrot du Quai · 0 points · +10 with this sale');
+});

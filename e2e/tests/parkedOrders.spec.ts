@@ -44,3 +44,15 @@ test('resuming an order parks the current cart', async ({ app, owner }) => {
     { number: 1, grossCents: 1200 },
   ]);
 });
+
+test('a resumed tab is parked again from the cart pill', async ({ app }) => {
+  await parkMorgon(app);
+  await app.tapRow('Parked');
+  await app.tapRow('Table 4');
+  await app.tapRow('Morgon');
+
+  await app.tapButton('Park order');
+
+  await app.tapRow('Parked');
+  await expect(app.getRow('Table 4')).toContainText('2 items');
+});

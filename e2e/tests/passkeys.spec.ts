@@ -5,18 +5,8 @@ import type { AddressInfo } from 'node:net';
 import type { AppDriver } from '../support/AppDriver';
 import { test } from '../support/fixtures';
 
-test.beforeEach(async ({ app, owner, context }) => {
-  const devTools = await context.newCDPSession(app.page);
-  await devTools.send('WebAuthn.enable');
-  await devTools.send('WebAuthn.addVirtualAuthenticator', {
-    options: {
-      protocol: 'ctap2',
-      transport: 'internal',
-      hasResidentKey: true,
-      hasUserVerification: true,
-      isUserVerified: true,
-    },
-  });
+test.beforeEach(async ({ app, owner }) => {
+  await app.addVirtualAuthenticator();
   await app.startBackOffice(owner);
   await app.openMenuEntry('Passkeys and devices');
   await app.tapButton('Add a passkey');

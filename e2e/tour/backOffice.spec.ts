@@ -63,6 +63,7 @@ test('catalogue and stock', async ({ app, capture, demo: { owner } }) => {
   await app.getField(t('stock.countedQty')).fill('29');
   await capture('count-sheet-filled');
   await app.tapButton(t('common.save'));
+  await capture('stock-count-started');
   await app.tapButton(t('stock.reviewTitle'));
   await capture('count-review-filled');
 });
@@ -130,7 +131,7 @@ test('customers and campaigns', async ({ app, capture, demo: { owner } }) => {
   await capture('loyalty-error');
 });
 
-test('renaming and a missing item', async ({ app, capture, demo: { owner } }) => {
+test('renaming, a passkey and a missing item', async ({ app, capture, demo: { owner } }) => {
   const { t, page } = app;
   await app.startSelling(owner);
   await page.goto('/categories');
@@ -140,6 +141,12 @@ test('renaming and a missing item', async ({ app, capture, demo: { owner } }) =>
   await page.goto('/registers');
   await app.tapRow(t('common.rename'));
   await capture('register-name-sheet-filled');
+
+  await app.addVirtualAuthenticator();
+  await page.goto('/security');
+  await app.tapButton(t('account.addPasskey'));
+  await app.getText(t('account.passkeyAdded')).waitFor();
+  await capture('security-passkey');
 
   await page.goto(`/items/${createTestId()}`);
   await capture('item-not-found');

@@ -109,8 +109,6 @@ test('payment', async ({ app, capture, demo: { owner } }) => {
   for (const name of ['Apremont', 'Bandol', 'Bandol', 'Bandol']) await app.tapRow(name);
   await app.startPayment();
   await capture('payment-empty');
-  await app.page.getByRole('radio', { name: t('common.methods.points') }).click();
-  await capture('payment-no-customer');
   await app.tapButton(t('common.methods.card'));
   await capture('card-sheet-filled');
   await app.tapButton(t('payment.outcomes.declined'));
@@ -147,6 +145,7 @@ test('long names, large totals and closing', async ({ app, capture, owner }) => 
     name: LONG_NAME,
     producer: 'Domaine des Héritiers du Comte de la Tour',
     volumeMl: 1500,
+    category: 'Rouges',
     basePriceCents: 1_248_000,
     stockQty: 2,
     reorderLevel: 3,
@@ -154,6 +153,7 @@ test('long names, large totals and closing', async ({ app, capture, owner }) => 
   await owner.addItem({
     name: 'Coffret cadeau',
     type: 'other',
+    category: 'Cadeaux',
     vintage: null,
     volumeMl: null,
     hasOpenPrice: true,

@@ -22,6 +22,8 @@ const ACCESSIBILITY_RULES = [
 ];
 
 interface TourFixtures {
+  /** The demo shop, without the registers of earlier tests. */
+  demo: DemoShop;
   /** Saves `<screen>-<state>.png`, and checks the screen for unlabelled controls and low contrast. */
   capture: (name: string) => Promise<void>;
 }
@@ -36,8 +38,8 @@ async function signInClient(backend: Backend, email: string) {
   return new ShopClient(backend, grant, grant.shops[0]);
 }
 
-export const test = base.extend<TourFixtures, { demo: DemoShop }>({
-  demo: [
+export const test = base.extend<TourFixtures, { seededShop: DemoShop }>({
+  seededShop: [
     async ({ database, preview }, use) => {
       await seedDemoShop(database);
       await use({
@@ -47,6 +49,12 @@ export const test = base.extend<TourFixtures, { demo: DemoShop }>({
     },
     { scope: 'worker', timeout: 300_000 },
   ],
+  async demo({ seededShop }, use) {
+    const { registers } = await seededShop.owner.request('listRegisters', {});
+    for (const { deviceId, retiredAt } of registers)
+      if (retiredAt === null) await seededShop.owner.request('retireRegister', { deviceId });
+    await use(seededShop);
+  },
   capture: ({ app: { page, t } }, use, { project }) =>
     use(async (name) => {
       await page.getByRole('heading').first().waitFor();
