@@ -89,6 +89,7 @@ function RegisterContent(): ReactNode {
     ({ assignment }) => assignment?.isRetired === false && assignment.name,
   );
   const [query, setQuery] = useCartQuery();
+  const deferredQuery = useDeferredValue(query);
   const header = {
     section: 'register',
     title: t('shell.tabs.index'),
@@ -133,7 +134,7 @@ function RegisterContent(): ReactNode {
       {!isTablet && <CartCustomer isStrip />}
       <View style={styles.body}>
         <Column isFlexible>
-          <ItemGrid query={useDeferredValue(query)} />
+          <ItemGrid query={deferredQuery} />
           {!isTablet && <CartDock />}
         </Column>
         {isTablet && <CartPanel />}
