@@ -80,3 +80,12 @@ it('keeps markup in every user field as text', () => {
   expect(html).not.toContain('<img');
   expect(html.match(/&lt;\/title&gt;&lt;img src=&quot;x&quot;&gt;/g)).toHaveLength(8);
 });
+
+it('names the points of a refund as returned and taken back', () => {
+  const refund = { ...sale, pointsEarned: -14, pointsRedeemed: -100 };
+
+  expect(renderLines(refund, 'fr').filter((line) => line.startsWith('Points'))).toEqual([
+    'Points rendus  100',
+    'Points repris  14',
+  ]);
+});
