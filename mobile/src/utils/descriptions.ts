@@ -31,8 +31,8 @@ export function describeUnusualVolume(
 }
 
 /** Returns an item's second line. The vintage and an unusual volume come first, so truncation never hides them. */
-export function describeItem(item: Item, format: Formatters): string {
-  return joinParts([item.vintage, describeUnusualVolume(item, format), item.producer]);
+export function describeItem(item: Item, format: Formatters, detail = item.producer): string {
+  return joinParts([item.vintage, describeUnusualVolume(item, format), detail]);
 }
 
 export function describeAge(timestamp: string, now: string, t: TFunction): string {

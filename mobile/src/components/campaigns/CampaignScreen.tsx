@@ -1,13 +1,14 @@
-import type { Campaign } from '@muselet/domain';
+import type { Campaign, Segment } from '@muselet/domain';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useLocale } from '../../context/LocaleContext';
+import { useLocale, type Locale } from '../../context/LocaleContext';
 import { useShop } from '../../context/ShopContext';
 import { useRouteMutation, useRouteQuery } from '../../hooks/useShopQuery';
 import {
   AmountRow,
   AppText,
   Button,
+  Caption,
   Card,
   Footer,
   Notice,
@@ -24,8 +25,20 @@ import { CampaignStatusBadge } from './CampaignStatusBadge';
 
 const PROGRESS_POLL_INTERVAL_MS = 1000;
 
+function describeSegment(segment: Segment, { t, format }: Locale): string {
+  switch (segment.kind) {
+    case 'all':
+      return t('campaigns.segments.all');
+    case 'spent':
+      return t('campaigns.spentMoreThan', { amount: format.money(segment.thresholdCents) });
+    case 'category':
+      return t('campaigns.boughtCategory', { category: segment.category });
+  }
+}
+
 function CampaignProgress({ campaign }: { campaign: Campaign }): ReactNode {
-  const { t, format } = useLocale();
+  const locale = useLocale();
+  const { t, format } = locale;
   const sendMutation = useRouteMutation();
   const { timeZone } = useShop();
   const { id, status, sentAt, recipients, sentCount, skippedCount, failure } = campaign;
@@ -42,13 +55,10 @@ function CampaignProgress({ campaign }: { campaign: Campaign }): ReactNode {
                 </AppText>
                 <CampaignStatusBadge status={status} />
               </Row>
+              <Caption>{describeSegment(campaign.segment, locale)}</Caption>
               <ProgressBar
                 label={t(`campaigns.statuses.${status}`)}
                 fraction={1 - remainingCount / recipients}
-              />
-              <AmountRow
-                label={t('campaigns.sendTo')}
-                value={t(`campaigns.segments.${campaign.segment.kind}`)}
               />
               {sentAt !== null && (
                 <AmountRow label={t('common.date')} value={format.dateAtTime(sentAt, timeZone)} />

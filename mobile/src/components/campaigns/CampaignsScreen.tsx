@@ -29,7 +29,7 @@ export function CampaignsScreen(): ReactNode {
                     format.date(toLocalTime(sentAt ?? updatedAt, timeZone).date, 'medium'),
                     status !== 'draft' && t('campaigns.recipientCount', { count: recipients }),
                   ])}
-                  trailing={<CampaignStatusBadge status={status} />}
+                  badge={<CampaignStatusBadge status={status} />}
                   onPress={() => router.navigate(`/campaigns/${id}`)}
                 />
               )}

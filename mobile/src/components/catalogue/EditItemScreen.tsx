@@ -1,5 +1,5 @@
 import {
-  formatItemName,
+  joinParts,
   pickChangedFields,
   resolveCategoryName,
   type Item,
@@ -123,7 +123,11 @@ export function EditItemScreen(): ReactNode {
   const { t } = useLocale();
   const item = useItem(useLocalSearchParams<{ id: string }>().id);
   return (
-    <Screen section="catalogue" title={t('items.edit')} subtitle={item && formatItemName(item)}>
+    <Screen
+      section="catalogue"
+      title={t('items.edit')}
+      subtitle={item && joinParts([item.vintage, item.name])}
+    >
       {item ? <EditItemForm item={item} /> : <NotFoundState />}
     </Screen>
   );

@@ -70,7 +70,11 @@ export function CustomerHistory({ customer }: { customer: Customer }): ReactNode
               onPress={() => setShowsPoints(true)}
             />
           </Row>
-          <InlineQueryStatus query={query} emptyMessage={rows.length === 0 && t('customers.noHistory')} />
+          <InlineQueryStatus
+            query={query}
+            errorTitle={t('common.historyErrorTitle')}
+            emptyMessage={rows.length === 0 && t('customers.noHistory')}
+          />
         </>
       }
       rows={rows}

@@ -22,7 +22,7 @@ export function CustomerPicker({ onClose }: { onClose: () => void }): ReactNode 
   return (
     <ScreenOverlay
       section="customers"
-      title={t('customers.customer')}
+      title={t('shell.tabs.customers')}
       onClose={onClose}
       actions={
         <Button label={t('customers.newShort')} icon="add" variant="header" isCompact onPress={openForm} />

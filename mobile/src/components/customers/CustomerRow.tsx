@@ -33,7 +33,7 @@ export function CustomerRow({
       leading={<Avatar name={customer.name} />}
       title={customer.name}
       subtitle={joinParts([customer.phone ?? customer.email, priceList?.name])}
-      maxSubtitleLines={1}
+
       trailing={<PointsBadge customerId={customer.id} />}
       onPress={onPress}
     />

@@ -1,4 +1,4 @@
-import { formatItemName, getCartItemQty, type Item } from '@muselet/domain';
+import { getCartItemQty, type Item } from '@muselet/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { SECTION_ACCENTS } from '../../constants/theme';
@@ -9,6 +9,7 @@ import { useCart } from '../../hooks/useCart';
 import { useFocusedStore } from '../../hooks/useFocusedStore';
 import { useRouteQuery } from '../../hooks/useShopQuery';
 import { attachCustomer } from '../../stores/cartEditing';
+import { describeItem } from '../../utils/descriptions';
 import { ItemRow } from '../items/ItemRow';
 import { Badge, Icon, ListCard, showToast } from '../ui';
 
@@ -46,8 +47,7 @@ export function FavoriteItems({ customerId }: { customerId: string }): ReactNode
           <ItemRow
             key={itemId}
             item={item}
-            title={formatItemName(item)}
-            subtitle={t('customers.boughtCount', { count: qty })}
+            subtitle={describeItem(item, format, t('customers.boughtCount', { count: qty }))}
             value={undefined}
             trailing={trailing}
             onPress={() => addToCart(item)}

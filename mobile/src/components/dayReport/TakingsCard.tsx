@@ -1,6 +1,6 @@
 import { computeAverageSaleCents, joinParts, type Totals } from '@muselet/domain';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useLocale } from '../../context/LocaleContext';
 import { AppText, Caption, Card, Row } from '../ui';
 import { PaymentBreakdown } from './PaymentBreakdown';
@@ -13,7 +13,7 @@ export function TakingsCard({ totals, badge }: { totals: Totals; badge?: ReactNo
   return (
     <Card gap="md">
       <View>
-        <Row justify="space-between" isWrapping>
+        <Row justify="space-between" style={styles.labelRow}>
           <Caption>{t('dayReport.takings')}</Caption>
           {badge}
         </Row>
@@ -24,3 +24,6 @@ export function TakingsCard({ totals, badge }: { totals: Totals; badge?: ReactNo
     </Card>
   );
 }
+
+// A badge that wraps goes above the label, not between it and its amount.
+const styles = StyleSheet.create({ labelRow: { flexWrap: 'wrap-reverse' } });

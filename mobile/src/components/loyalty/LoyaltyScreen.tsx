@@ -125,9 +125,7 @@ export function LoyaltyScreen(): ReactNode {
           <WorkedExample rule={loyaltyFormSchema.safeParse(values).data} />
         </Card>
         <Card title={t('loyalty.excluded')}>
-          <Caption>
-            {categories.length === 0 ? t('items.noCategoriesMessage') : t('loyalty.excludedHint')}
-          </Caption>
+          <Caption>{categories.length === 0 ? t('loyalty.noCategories') : t('loyalty.excludedHint')}</Caption>
           <ChipGroup>
             {categories.map((category) => (
               <Chip

@@ -44,7 +44,7 @@ export function AccountCard(): ReactNode {
           title={member.name}
           subtitle={member.email}
           maxSubtitleLines={1}
-          trailing={<Badge label={t(`common.roles.${member.role}`)} tone="accent" />}
+          badge={<Badge label={t(`common.roles.${member.role}`)} tone="accent" />}
         />
         <ListRow
           icon="swap-horizontal-outline"

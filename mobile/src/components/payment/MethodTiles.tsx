@@ -1,8 +1,8 @@
-import { PAYMENT_METHODS, type PaymentMethod } from '@muselet/domain';
+import { joinParts, PAYMENT_METHODS, type PaymentMethod } from '@muselet/domain';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { PAYMENT_METHOD_STYLES } from '../../constants/paymentMethods';
-import { COLORS, RADIUS } from '../../constants/theme';
+import { COLORS, RADIUS, SPACING } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
 import { useAccent } from '../../context/SectionContext';
 import { useIsCompact } from '../../hooks/useIsCompact';
@@ -29,6 +29,7 @@ export function MethodTiles({ selectedMethod, onSelect, pointsBlocker }: MethodT
           <Touchable
             key={method}
             role="radio"
+            aria-label={joinParts([t(`common.methods.${method}`), blocker?.label], ' ')}
             aria-checked={isSelected}
             onPress={blocker?.onPress ?? (() => onSelect(method))}
             style={[
@@ -38,7 +39,15 @@ export function MethodTiles({ selectedMethod, onSelect, pointsBlocker }: MethodT
               isSelected && { borderWidth: 2, borderColor: main, backgroundColor: tint },
             ]}
           >
-            <Icon name={PAYMENT_METHOD_STYLES[method].icon} size={blocker ? 16 : 22} color={color} />
+            {blocker === null ? (
+              <Icon name={PAYMENT_METHOD_STYLES[method].icon} size={22} color={color} />
+            ) : (
+              <View style={styles.reasonBox}>
+                <AppText color={color} align="center" maxFontSizeMultiplier={1} style={styles.reason}>
+                  {blocker.label}
+                </AppText>
+              </View>
+            )}
             <AppText
               variant="smallStrong"
               color={color}
@@ -48,11 +57,6 @@ export function MethodTiles({ selectedMethod, onSelect, pointsBlocker }: MethodT
             >
               {t(`common.methods.${method}`)}
             </AppText>
-            {blocker && (
-              <AppText color={color} numberOfLines={1} maxFontSizeMultiplier={1} style={styles.reason}>
-                {blocker.label}
-              </AppText>
-            )}
           </Touchable>
         );
       })}
@@ -64,8 +68,10 @@ const styles = StyleSheet.create({
   tiles: { gap: 6 },
   compactTile: { height: 50 },
   compactLabel: { fontSize: 11 },
-  unavailable: { gap: 0, backgroundColor: COLORS.fill },
-  reason: { fontSize: 10, lineHeight: 13, letterSpacing: -0.3 },
+  unavailable: { backgroundColor: COLORS.fill },
+  // The reason takes the icon's place, so the labels of the five tiles stay aligned.
+  reasonBox: { height: 24, justifyContent: 'center', paddingHorizontal: SPACING.xs },
+  reason: { fontSize: 10, lineHeight: 11, letterSpacing: -0.3 },
   tile: {
     flex: 1,
     height: 62,

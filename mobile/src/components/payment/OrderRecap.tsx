@@ -3,7 +3,8 @@ import { useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { COLORS, SPACING } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
-import { useCartLineName } from '../../hooks/useCart';
+import { useItem } from '../../hooks/useCatalogue';
+import { describeUnusualVolume } from '../../utils/descriptions';
 import { ItemThumbnail } from '../items/ItemThumbnail';
 import { VatSummaryRows } from '../sales/VatSummaryRows';
 import { AmountRow, CardList, Centered, Column, ListRow, useBottomInset } from '../ui';
@@ -11,11 +12,14 @@ import { PaymentStatus } from './PaymentStatus';
 
 function RecapRow({ line }: { line: CartLine }): ReactNode {
   const { format } = useLocale();
+  const item = useItem(line.itemId);
   return (
     <ListRow
       leading={<ItemThumbnail itemId={line.itemId} />}
-      title={useCartLineName(line)}
+      title={line.name}
       subtitle={joinParts([
+        line.vintage,
+        item && describeUnusualVolume(item, format),
         `${line.qty} × ${format.money(line.unitPriceCents)}`,
         line.discountPct > 0 && format.percent(-line.discountPct),
       ])}

@@ -1,9 +1,7 @@
 import { computeCartPoints, joinParts, type Cart } from '@muselet/domain';
 import type { ReactNode } from 'react';
-import { useStore } from 'zustand';
 import { useLocale } from '../../context/LocaleContext';
 import { SectionContext } from '../../context/SectionContext';
-import { useShopRuntime } from '../../context/ShopContext';
 import { useCustomer, useLoyaltyRule } from '../../hooks/useCustomers';
 import { Notice } from '../ui';
 import { TakenPayments } from './TakenPayments';
@@ -27,17 +25,12 @@ function PointsSummary({ cart }: { cart: Cart }): ReactNode {
   );
 }
 
-/** The customer's points, the tenders taken so far, and the last card failure. */
+/** The customer's points and the tenders taken so far. */
 export function PaymentStatus({ cart }: { cart: Cart }): ReactNode {
-  const { t } = useLocale();
-  const chargeFailure = useStore(useShopRuntime().checkout.store, (state) =>
-    state.failedCharge?.cart === cart ? state.failedCharge.outcome : null,
-  );
   return (
     <>
       <PointsSummary cart={cart} />
       <TakenPayments payments={cart.payments} />
-      {chargeFailure !== null && <Notice tone="danger" message={t(`payment.failures.${chargeFailure}`)} />}
     </>
   );
 }

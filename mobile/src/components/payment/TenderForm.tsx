@@ -7,8 +7,13 @@ import {
   type PaymentMethod,
 } from '@muselet/domain';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useStore } from 'zustand';
+import { SPACING } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
-import { Chip, EmptyState, Footer, Notice, Row, ScrollBody } from '../ui';
+import { useShopRuntime } from '../../context/ShopContext';
+import { useIsCompact } from '../../hooks/useIsCompact';
+import { Centered, Chip, EmptyState, Footer, Notice, Row, ScrollBody } from '../ui';
 import { Keypad } from './Keypad';
 import { MethodTiles } from './MethodTiles';
 import { OfferedAmount } from './OfferedAmount';
@@ -17,6 +22,8 @@ import { usePointsOffer } from './usePointsOffer';
 
 /** A bar's bill is often shared between two, three or four cards. */
 const SPLIT_SHARE_COUNTS = [2, 3, 4];
+/** In a lower window, such as a phone in landscape, a pinned keypad would leave no room for the amount. */
+const PINNED_KEYPAD_MIN_HEIGHT = 600;
 
 /** Takes one tender: its method, its amount and the button that applies it. */
 export function TenderForm({
@@ -29,6 +36,11 @@ export function TenderForm({
   header: ReactNode;
 }): ReactNode {
   const { t, format } = useLocale();
+  const chargeFailure = useStore(useShopRuntime().checkout.store, (state) =>
+    state.failedCharge?.cart === cart ? state.failedCharge.outcome : null,
+  );
+  const { height } = useWindowDimensions();
+  const isKeypadPinned = useIsCompact() && height >= PINNED_KEYPAD_MIN_HEIGHT;
   const [chosenMethod, setChosenMethod] = useState<PaymentMethod | null>(null);
   const [chosenCents, setChosenCents] = useState<number | null>(null);
   // The first key after a quick amount starts a new amount.
@@ -50,10 +62,18 @@ export function TenderForm({
     setIsTyped(isFromKeypad);
   }
 
+  const keypad = (
+    <Keypad
+      cents={isTyped ? (chosenCents ?? 0) : 0}
+      onChange={(cents) => chooseAmount(cents === 0 ? null : cents, true)}
+    />
+  );
+
   return (
     <>
       <ScrollBody width="narrow">
         {header}
+        {chargeFailure !== null && <Notice tone="danger" message={t(`payment.failures.${chargeFailure}`)} />}
         {dueCents === 0 ? (
           <EmptyState
             icon="checkmark-done-outline"
@@ -79,16 +99,23 @@ export function TenderForm({
                 />
               ))}
             </Row>
-            <Keypad
-              cents={isTyped ? (chosenCents ?? 0) : 0}
-              onChange={(cents) => chooseAmount(cents === 0 ? null : cents, true)}
-            />
+            {!isKeypadPinned && keypad}
           </>
         )}
       </ScrollBody>
+      {/* In a small window the notices scroll, and every key stays in view. */}
+      {isKeypadPinned && dueCents > 0 && (
+        <Centered width="narrow">
+          <View style={styles.pinnedKeypad}>{keypad}</View>
+        </Centered>
+      )}
       <Footer width="narrow">
         <TenderButtons method={method} offeredCents={offeredCents} dueCents={dueCents} />
       </Footer>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  pinnedKeypad: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
+});

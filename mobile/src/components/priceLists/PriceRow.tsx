@@ -1,14 +1,7 @@
-import {
-  computeUnitMargin,
-  formatItemName,
-  joinParts,
-  resolveUnitPrice,
-  type Item,
-  type PriceList,
-} from '@muselet/domain';
+import { computeUnitMargin, resolveUnitPrice, type Item, type PriceList } from '@muselet/domain';
 import type { ReactNode } from 'react';
 import { useLocale, type Locale } from '../../context/LocaleContext';
-import { describeMargin, describeUnusualVolume } from '../../utils/descriptions';
+import { describeItem, describeMargin } from '../../utils/descriptions';
 import { describeItemRow, ItemRow } from '../items/ItemRow';
 import { MarginFigure } from '../items/MarginFigure';
 import { AppText, Badge, Row, type Table } from '../ui';
@@ -30,11 +23,12 @@ export function PriceRow({ item, priceList, onPress }: PricedItem & { onPress: (
   const { t, format } = locale;
   const priceCents = resolveUnitPrice(item, priceList);
   const margin = computeUnitMargin(priceCents, item);
+  const basePrice = t('priceLists.basePrice', { amount: format.money(item.basePriceCents) });
   return (
     <ItemRow
       item={item}
-      title={joinParts([formatItemName(item), describeUnusualVolume(item, format)])}
-      subtitle={`${t('priceLists.basePrice', { amount: format.money(item.basePriceCents) })}\n${describeMargin(margin, locale)}`}
+      subtitle={`${describeItem(item, format, basePrice)}\n${describeMargin(margin, locale)}`}
+      maxSubtitleLines={4}
       value={format.money(priceCents)}
       trailing={<PriceBadge item={item} priceList={priceList} />}
       onPress={onPress}

@@ -38,7 +38,7 @@ export function CartCustomer({ fallback, isStrip }: { fallback?: ReactNode; isSt
             <AppText variant="bodyStrong" numberOfLines={1}>
               {name}
             </AppText>
-            <Caption color={CUSTOMER_COLOR} numberOfLines={1}>
+            <Caption color={CUSTOMER_COLOR} numberOfLines={2}>
               {joinParts([
                 priceList && describePriceList(priceList, locale),
                 customer && t('customers.pointCount', { count: customer.points }),

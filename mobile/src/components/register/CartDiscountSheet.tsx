@@ -1,13 +1,18 @@
-import { discountPctSchema, exceedsCashierDiscount, setCartDiscount, withError } from '@muselet/domain';
+import {
+  discountPctSchema,
+  exceedsCashierDiscount,
+  negate,
+  setCartDiscount,
+  withError,
+} from '@muselet/domain';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
+import { QUICK_DISCOUNTS_PCT } from '../../constants/discounts';
 import { useLocale } from '../../context/LocaleContext';
 import { useIsOwner, useShopRuntime } from '../../context/ShopContext';
 import { useCart } from '../../hooks/useCart';
 import { createPercentField } from '../../utils/formFields';
 import { Button, PromptSheet, Row } from '../ui';
-
-const QUICK_DISCOUNTS_PCT = [5, 10, 15, 20];
 
 export function CartDiscountSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t, format } = useLocale();
@@ -46,7 +51,7 @@ export function CartDiscountSheet({ onClose }: { onClose: () => void }): ReactNo
         {QUICK_DISCOUNTS_PCT.map((percent) => (
           <Button
             key={percent}
-            label={format.percent(-percent)}
+            label={format.percent(negate(percent))}
             variant="tinted"
             isCompact
             isFlexible

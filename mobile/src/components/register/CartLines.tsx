@@ -1,4 +1,4 @@
-import { computeLineAmounts, MAX_LINE_QTY, type CartLine } from '@muselet/domain';
+import { computeLineAmounts, formatItemName, joinParts, MAX_LINE_QTY, type CartLine } from '@muselet/domain';
 import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -6,16 +6,17 @@ import { COLORS, MIN_TOUCH_SIZE, SECTION_ACCENTS, SPACING } from '../../constant
 import { useLocale } from '../../context/LocaleContext';
 import { useRegisterActions } from '../../context/RegisterActionsContext';
 import { useShopRuntime } from '../../context/ShopContext';
-import { useCartLineName } from '../../hooks/useCart';
 import { useItem } from '../../hooks/useCatalogue';
+import { describeUnusualVolume } from '../../utils/descriptions';
 import { ItemThumbnail } from '../items/ItemThumbnail';
 import { AppText, Badge, Caption, Column, Divider, Row, Stepper, Touchable } from '../ui';
 
 export function CartLineRow({ line }: { line: CartLine }): ReactNode {
   const { t, format } = useLocale();
   const { openSheet, saveLine, removeLine } = useRegisterActions();
-  const stockQty = useItem(line.itemId)?.stockQty ?? Infinity;
-  const name = useCartLineName(line);
+  const item = useItem(line.itemId);
+  const stockQty = item?.stockQty ?? Infinity;
+  const name = joinParts([formatItemName(line), item && describeUnusualVolume(item, format)]);
   const hasCustomerPrice =
     !line.hasOpenPrice && !line.isPriceEdited && line.listPriceCents !== line.basePriceCents;
   const editLine = (): void => openSheet({ kind: 'line', line });

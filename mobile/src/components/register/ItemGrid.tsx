@@ -11,7 +11,7 @@ import type { TileLayout } from '../../stores/tileLayout';
 import { DownloadProgress, useIsCatalogueDownloaded } from '../items/CatalogueDownload';
 import { EmptyCatalogue } from '../items/EmptyCatalogue';
 import { NoMatchingItem } from '../items/NoMatchingItem';
-import { Caption, Chip, ChipBar } from '../ui';
+import { Caption, Chip, ChipBar, Column } from '../ui';
 import { TileList } from './TileList';
 
 /** A category name cannot collide with these, since names are trimmed. */
@@ -65,7 +65,9 @@ export function ItemGrid({ query }: { query: string }): ReactNode {
         </ChipBar>
       )}
       {tiles.length === 0 ? (
-        <NoMatchingItem query={query} addTo="cart" />
+        <Column isFlexible style={styles.aboveCartPill}>
+          <NoMatchingItem query={query} addTo="cart" />
+        </Column>
       ) : (
         <TileList tiles={tiles} scrollKey={isSearching ? query : filter} />
       )}
@@ -74,5 +76,6 @@ export function ItemGrid({ query }: { query: string }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  aboveCartPill: { paddingBottom: 72 },
   resultCount: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md, paddingBottom: SPACING.xs },
 });

@@ -33,7 +33,7 @@ export function ItemTile({ itemId }: { itemId: string }): ReactNode {
         <Caption variant="small" numberOfLines={1}>
           {describeItem(item, format) || item.category}
         </Caption>
-        <Row gap="xs" justify="space-between" isWrapping style={styles.priceRow}>
+        <Row gap="xs" justify="space-between" style={styles.priceRow}>
           <AppText variant="amountStrong">
             {item.hasOpenPrice ? t('items.openPrice') : format.money(resolveUnitPrice(item, priceList))}
           </AppText>
@@ -64,7 +64,8 @@ const styles = StyleSheet.create({
   },
   details: { flexGrow: 1, paddingHorizontal: 10, paddingVertical: SPACING.sm },
   name: { letterSpacing: -0.2 },
-  priceRow: { marginTop: 'auto', paddingTop: SPACING.xs },
+  // A badge that wraps goes above the price, so the prices of a row of tiles stay aligned.
+  priceRow: { flexWrap: 'wrap-reverse', marginTop: 'auto', paddingTop: SPACING.xs },
   selection: {
     alignItems: 'flex-end',
     padding: 6,

@@ -15,6 +15,7 @@ import {
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
+import { QUICK_DISCOUNTS_PCT } from '../../constants/discounts';
 import { useLocale } from '../../context/LocaleContext';
 import { useRegisterActions } from '../../context/RegisterActionsContext';
 import { useIsOwner } from '../../context/ShopContext';
@@ -24,7 +25,7 @@ import { createAmountField, createPercentField, createWholeNumberField } from '.
 import { AmountRow, Button, Chip, FormSheet, FormTextField, IconButton, Row } from '../ui';
 
 const CASE_SIZES = [6, 12];
-const QUICK_DISCOUNTS_PCT = [0, 5, 10, 20];
+
 const EDIT_OPTIONS = { shouldDirty: true, shouldValidate: true };
 
 const lineFormSchema = z.object({
@@ -57,6 +58,8 @@ export function LineSheet({ line, onClose }: { line: CartLine; onClose: () => vo
     },
   });
   const changes = lineFormSchema.safeParse(useWatch({ control })).data;
+  const priceKey =
+    line.listPriceCents === line.basePriceCents ? 'register.listPrice' : 'register.customerPrice';
   const qty = changes?.qty ?? line.qty;
   const setQty = (value: number): void => setValue('qty', String(value), EDIT_OPTIONS);
   const { runAction: submitForm } = useAction(
@@ -75,9 +78,7 @@ export function LineSheet({ line, onClose }: { line: CartLine; onClose: () => vo
     <FormSheet
       control={control}
       title={formatItemName(line)}
-      subtitle={
-        line.hasOpenPrice ? undefined : t('register.listPrice', { amount: format.money(line.listPriceCents) })
-      }
+      subtitle={line.hasOpenPrice ? undefined : t(priceKey, { amount: format.money(line.listPriceCents) })}
       onClose={onClose}
     >
       <FormTextField

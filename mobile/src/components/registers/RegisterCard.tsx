@@ -10,6 +10,7 @@ import {
 import { useState, type ReactNode } from 'react';
 import { useLocale } from '../../context/LocaleContext';
 import { useShopRuntime } from '../../context/ShopContext';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { useNow } from '../../hooks/useNow';
 import { useRouteMutation } from '../../hooks/useShopQuery';
 import { describeAge } from '../../utils/descriptions';
@@ -35,6 +36,7 @@ export function RegisterCard({
 }): ReactNode {
   const { t, format } = useLocale();
   const now = useNow();
+  const isCompact = useIsCompact();
   const sendMutation = useRouteMutation();
   const confirmRetirement = useRetireRegister();
   const isThisDevice = useShopRuntime().deviceId === status.deviceId;
@@ -52,7 +54,7 @@ export function RegisterCard({
   return (
     <Card gap="md">
       <Row gap="md">
-        <IconTile icon="calculator-outline" tone={isActive ? 'accent' : 'neutral'} />
+        {!isCompact && <IconTile icon="calculator-outline" tone={isActive ? 'accent' : 'neutral'} />}
         <Column isFlexible>
           <AppText variant="button" role="heading">
             {status.name}

@@ -25,7 +25,7 @@ export function useSalesTable(): Table<SaleView> {
     columns: [
       {
         title: t('sales.items'),
-        width: 200,
+        width: 230,
         kind: 'text',
         renderCell: ({ lines }) => lines.map((line) => line.name).join(', '),
       },
@@ -37,7 +37,7 @@ export function useSalesTable(): Table<SaleView> {
       },
       {
         title: t('payment.title'),
-        width: 115,
+        width: 120,
         kind: 'text',
         renderCell: (sale) => describeSaleMethods(sale, locale),
       },
@@ -49,7 +49,7 @@ export function useSalesTable(): Table<SaleView> {
       },
       {
         title: t('common.total'),
-        width: 110,
+        width: 100,
         kind: 'mainFigure',
         renderCell: (sale) => (
           <AppText variant="amountStrong" color={isRefund(sale) ? COLORS.danger : undefined}>

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { useLocale } from '../../context/LocaleContext';
 import { useSession } from '../../context/SessionContext';
 import { ignoreError } from '../../services/appError';
-import { Button, ListCard, ListRow, Screen, ScrollBody } from '../ui';
+import { Button, IconButton, ListCard, ListRow, requestConfirmation, Screen, ScrollBody } from '../ui';
 
 export function ShopPickerScreen(): ReactNode {
   const { t } = useLocale();
@@ -16,6 +16,15 @@ export function ShopPickerScreen(): ReactNode {
     session.refreshMemberships().catch(ignoreError);
   }, [session]);
 
+  async function confirmSignOut(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('menu.signOutTitle'),
+      message: t('menu.signOutMessage'),
+      confirmLabel: t('menu.signOut'),
+    });
+    if (isConfirmed) await session.signOut();
+  }
+
   return (
     <Screen
       section="register"
@@ -23,6 +32,14 @@ export function ShopPickerScreen(): ReactNode {
       subtitle={memberships[0]?.member.email}
       isTab
       hasBottomInset
+      actions={
+        <IconButton
+          icon="log-out-outline"
+          variant="header"
+          label={t('menu.signOut')}
+          onPress={confirmSignOut}
+        />
+      }
     >
       <ScrollBody>
         <ListCard>

@@ -34,7 +34,7 @@ export function StaffScreen(): ReactNode {
                     title={member.name}
                     subtitle={member.email}
                     maxSubtitleLines={1}
-                    trailing={
+                    badge={
                       <Badge
                         tone={member.role === 'owner' ? 'accent' : 'neutral'}
                         label={t(`common.roles.${member.role}`)}

@@ -51,11 +51,11 @@ export function Headlines({ choice, days }: { choice: RangeChoice; days: readonl
     formatValue = format.money,
   ): ReactNode {
     return (
-      <Column isFlexible>
+      <Row align="stretch" isFlexible>
         <FigureCard isLarge={isWide} label={label} value={formatValue(getValue(figures))}>
           {previousFigures && <Trend value={getValue(figures)} previousValue={getValue(previousFigures)} />}
         </FigureCard>
-      </Column>
+      </Row>
     );
   }
 

@@ -7,7 +7,7 @@ import { useServices } from '../../context/ServicesContext';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { useToday } from '../../hooks/useNow';
 import type { Formatters } from '../../utils/formatters';
-import { Button, Chip, Row, TwoColumns } from '../ui';
+import { Button, Chip, ChipBar, Row, TwoColumns } from '../ui';
 
 export interface RangeChoice {
   /** Null for a custom range. */
@@ -49,6 +49,16 @@ export function RangePicker({
     { label: t('statistics.presets.year'), ...buildPresetChoice('year', today) },
   ];
 
+  const chips = presets.map(({ label, unit, range }) => (
+    <Chip
+      key={label}
+      label={label}
+      isFlexible={!isCompact}
+      isSelected={choice.unit === unit && choice.range.to === range.to}
+      onPress={() => onChange({ unit, range })}
+    />
+  ));
+
   /** The other end follows, so the range is never reversed. */
   function changeEnd(end: keyof DateRange, date: string): void {
     const range = { ...choice.range, [end]: date };
@@ -59,17 +69,15 @@ export function RangePicker({
     <View style={styles.picker}>
       <TwoColumns
         first={
-          <Row gap="xs" isWrapping>
-            {presets.map(({ label, unit, range }) => (
-              <Chip
-                key={label}
-                label={label}
-                isFlexible
-                isSelected={choice.unit === unit && choice.range.to === range.to}
-                onPress={() => onChange({ unit, range })}
-              />
-            ))}
-          </Row>
+          isCompact ? (
+            <View style={styles.bar}>
+              <ChipBar>{chips}</ChipBar>
+            </View>
+          ) : (
+            <Row gap="xs" isWrapping>
+              {chips}
+            </Row>
+          )
         }
         second={
           <Row>
@@ -100,4 +108,8 @@ export function RangePicker({
   );
 }
 
-const styles = StyleSheet.create({ picker: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md } });
+const styles = StyleSheet.create({
+  picker: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
+  // The bar has its own padding, and scrolls from edge to edge.
+  bar: { marginHorizontal: -SPACING.lg, marginVertical: -SPACING.sm },
+});

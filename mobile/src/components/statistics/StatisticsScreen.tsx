@@ -52,7 +52,7 @@ export function StatisticsScreen(): ReactNode {
             >
               <Button
                 label={t('common.openRegister')}
-                variant="tinted"
+
                 onPress={() => router.dismissTo('/')}
               />
             </EmptyState>

@@ -1,10 +1,11 @@
-import { formatItemName, sumBy } from '@muselet/domain';
+import { sumBy } from '@muselet/domain';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { COLORS } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
 import { useAllItems } from '../../hooks/useCatalogue';
 import { getDraftQty, type StockDraft } from '../../stores/stockDraft';
+import { describeItem } from '../../utils/descriptions';
 import { goBack } from '../../utils/navigation';
 import { ItemRow } from '../items/ItemRow';
 import { Button, Caption, CardList, FigureCard, Footer, Notice, Row, ScreenOverlay, showToast } from '../ui';
@@ -59,11 +60,14 @@ export function CountReview({ draft, uncountedCount, onClose }: CountReviewProps
         renderRow={({ item, entry, valueCents }) => (
           <ItemRow
             item={item}
-            title={formatItemName(item)}
-            subtitle={t('stock.expectedAndCounted', {
-              expected: format.integer(entry.expectedQty),
-              counted: format.integer(getDraftQty(entry)),
-            })}
+            subtitle={describeItem(
+              item,
+              format,
+              t('stock.expectedAndCounted', {
+                expected: format.integer(entry.expectedQty),
+                counted: format.integer(getDraftQty(entry)),
+              }),
+            )}
             value={format.signedInteger(entry.move.delta)}
             valueColor={entry.move.delta < 0 ? COLORS.danger : COLORS.success}
             trailing={<Caption>{format.signedMoney(valueCents)}</Caption>}

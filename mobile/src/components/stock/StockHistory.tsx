@@ -66,7 +66,15 @@ export function StockHistory({ item }: { item: Item }): ReactNode {
   return (
     <HistoryList
       summary={<StockSummary item={item} />}
-      header={hasMoves ? undefined : <InlineQueryStatus query={query} emptyMessage={t('stock.noMoves')} />}
+      header={
+        hasMoves ? undefined : (
+          <InlineQueryStatus
+            query={query}
+            errorTitle={t('common.historyErrorTitle')}
+            emptyMessage={t('stock.noMoves')}
+          />
+        )
+      }
       rows={[...moves.values()]}
       getKey={(move) => move.id}
       renderRow={(move) => <StockMoveRow move={move} />}

@@ -1,6 +1,7 @@
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { COLORS, RADIUS, SHADOWS, SPACING } from '../../constants/theme';
+import { useIsWide } from '../../hooks/useIsWide';
 import { AppText, Caption } from './AppText';
 import { Column, Divider, type LayoutProps } from './Layout';
 
@@ -60,8 +61,9 @@ interface FigureCardProps {
 
 /** One headline figure. Several sit side by side in a wrapping row. */
 export function FigureCard({ label, value, color, isLarge, children }: FigureCardProps): ReactNode {
+  const isWide = useIsWide();
   return (
-    <View style={[styles.surface, styles.figure]}>
+    <View style={[styles.surface, styles.figure, isWide && styles.equalWidth]}>
       <Caption>{label}</Caption>
       <AppText variant={isLarge ? 'amountMedium' : 'amountStrong'} color={color}>
         {value}
@@ -82,5 +84,6 @@ const styles = StyleSheet.create({
   padded: { padding: SPACING.lg },
   clipped: { overflow: 'hidden' },
   figure: { flexGrow: 1, minWidth: '28%', padding: SPACING.md },
+  equalWidth: { flexBasis: 0 },
   sectionTitle: { paddingTop: SPACING.sm, paddingBottom: SPACING.sm, paddingHorizontal: SPACING.xs },
 });

@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING, type Tone } from '../../constants/theme';
 import { useAccent } from '../../context/SectionContext';
 import { useAction, type Action } from '../../hooks/useAction';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { AppText, Caption } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Column } from './Layout';
@@ -31,6 +32,8 @@ export interface ListRowProps {
   valueColor?: string;
   /** Shown under `value`. */
   trailing?: ReactNode;
+  /** A status. It is at the end of the row or, in a small window, under the subtitle. */
+  badge?: ReactNode;
   onPress?: Action;
   hasChevron?: boolean;
   /** Makes the row a radio button. */
@@ -48,21 +51,27 @@ export function ListRow({
   value,
   valueColor,
   trailing,
+  badge,
   onPress,
   hasChevron,
   isSelected,
 }: ListRowProps): ReactNode {
   const { runAction, isPending } = useAction(() => onPress?.());
   const { main } = useAccent();
+  const isCompact = useIsCompact();
+  // A small window has no room for an icon, a long word and an amount side by side.
+  const hasIcon = icon !== undefined && !(isCompact && value !== undefined);
   const content = (
     <>
-      {icon === undefined ? leading : <IconTile icon={icon} tone={tone} />}
+      {hasIcon ? <IconTile icon={icon} tone={tone} /> : leading}
       <Column isFlexible>
         <AppText variant="bodyStrong" numberOfLines={2}>
           {title}
         </AppText>
         {Boolean(subtitle) && <Caption numberOfLines={maxSubtitleLines}>{subtitle}</Caption>}
+        {isCompact && badge !== undefined && <View style={styles.stackedBadge}>{badge}</View>}
       </Column>
+      {!isCompact && badge}
       {cells}
       {(value !== undefined || Boolean(trailing)) && (
         <Column gap="xs" align="flex-end">
@@ -110,6 +119,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: 10,
   },
+  stackedBadge: { alignItems: 'flex-start', marginTop: SPACING.xs },
   iconTile: {
     width: 38,
     height: 38,

@@ -30,12 +30,16 @@ export function QueryContent<Data>({ query, skeleton, children }: QueryContentPr
 export function InlineQueryStatus({
   query,
   emptyMessage,
-}: Pick<QueryContentProps<unknown>, 'query'> & { emptyMessage: string | false }): ReactNode {
+  errorTitle,
+}: Pick<QueryContentProps<unknown>, 'query'> & {
+  emptyMessage: string | false;
+  errorTitle?: string;
+}): ReactNode {
   const { t } = useLocale();
   if (query.data !== undefined) return emptyMessage && <Notice tone="neutral" message={emptyMessage} />;
   if (query.error === null) return <InlineSkeleton />;
   return (
-    <Notice tone="warning" message={describeError(query.error, t)}>
+    <Notice tone="warning" title={errorTitle} message={describeError(query.error, t)}>
       <Button
         label={t('common.retry')}
         variant="white"

@@ -31,7 +31,12 @@ export interface Table<Item> {
 function renderTableCell<Item>({ title, width, kind, renderCell }: TableColumn<Item>, item: Item): ReactNode {
   const content = renderCell(item) || '–';
   return typeof content === 'string' ? (
-    <AppText key={title} {...CELL_PROPS_BY_KIND[kind]} numberOfLines={2} style={{ width }}>
+    <AppText
+      key={title}
+      {...CELL_PROPS_BY_KIND[kind]}
+      numberOfLines={2}
+      style={[{ width }, kind === 'text' && styles.text]}
+    >
       {content}
     </AppText>
   ) : (
@@ -90,6 +95,7 @@ export function TableList<Item extends object>({
 }
 
 const styles = StyleSheet.create({
+  text: { paddingRight: SPACING.md },
   header: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
   // A row's padding and the card's border.
   titles: { paddingHorizontal: 15, paddingBottom: SPACING.sm },

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { SECTION_ACCENTS } from '../../constants/theme';
@@ -34,7 +35,9 @@ export function VerifyScreen(): ReactNode {
           icon="shield-outline"
           title={t('zReports.nothingToVerifyTitle')}
           message={t('zReports.nothingToVerifyMessage')}
-        />
+        >
+          <Button label={t('common.openRegister')} onPress={() => router.dismissTo('/')} />
+        </EmptyState>
       );
     const counts = {
       sales: t('zReports.receiptCount', { count: data.verifiedSaleCount }),

@@ -8,6 +8,7 @@ import {
 } from '@muselet/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { SECTION_ACCENTS } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
 import { useIsOwner } from '../../context/ShopContext';
 import { usePagedQuery } from '../../hooks/useShopQuery';
@@ -45,18 +46,18 @@ function ClosingRow({ entry }: { entry: ClosingEntry }): ReactNode {
           t('common.saleCount', { count: entry.salesCount }),
         ])}
         value={format.money(entry.grossCents)}
-        hasChevron
+
         onPress={() => router.navigate(`/z-reports/${entry.number}`)}
       />
     );
   }
   return (
     <ListRow
-      icon={entry.kind === 'year' ? 'ribbon-outline' : 'calendar-outline'}
       title={t(`zReports.closingKinds.${entry.kind}`)}
       subtitle={describePeriod(entry, locale)}
       value={format.money(entry.totals.grossCents)}
-      hasChevron
+      valueColor={SECTION_ACCENTS.reports.main}
+
       onPress={() => router.navigate(`/period-closings/${entry.period}`)}
     />
   );

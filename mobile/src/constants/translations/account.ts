@@ -11,7 +11,7 @@ export const en = {
   removePasskeyTitle: 'Remove this passkey?',
   removePasskeyMessage: 'It will no longer sign you in. An emailed code always works.',
   lostDevice: 'Lost a phone?',
-  lostDeviceHint: 'Sign your account out everywhere but here, and remove that phone’s passkey.',
+  lostDeviceHint: 'First remove its passkey above, if it has one. Then sign out your other devices.',
   signOutOthers: 'Sign out other devices',
   signOutOthersTitle: 'Sign out other devices?',
   signOutOthersMessage: 'Registers that use your account must sign in again. Their unsent sales are kept.',
@@ -48,7 +48,7 @@ export const fr: typeof en = {
   removePasskeyTitle: 'Retirer cette clé d’accès ?',
   removePasskeyMessage: 'Elle ne permettra plus de vous connecter. Le code par e-mail reste disponible.',
   lostDevice: 'Téléphone perdu ?',
-  lostDeviceHint: 'Déconnectez votre compte partout ailleurs, et retirez la clé d’accès du téléphone perdu.',
+  lostDeviceHint: 'Retirez d’abord sa clé d’accès, s’il en a une. Déconnectez ensuite vos autres appareils.',
   signOutOthers: 'Déconnecter les autres appareils',
   signOutOthersTitle: 'Déconnecter les autres appareils ?',
   signOutOthersMessage:

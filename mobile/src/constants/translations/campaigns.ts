@@ -4,7 +4,8 @@ export const en = {
   new: 'New campaign',
   create: 'Create campaign',
   emptyTitle: 'Tell them what is new',
-  emptyMessage: 'Email a tasting, a new arrival or an offer to the customers who have agreed to it.',
+  emptyMessage:
+    'Announce a tasting, a new arrival or an offer to the customers who have agreed to your emails.',
   statuses: {
     draft: 'Draft',
     sending: 'Sending',
@@ -50,6 +51,8 @@ export const en = {
   resume: 'Resume sending',
   deleteTitle: 'Delete this draft?',
   deleteMessage: 'Its text will be lost.',
+  spentMoreThan: 'Customers who spent more than {{amount}}',
+  boughtCategory: 'Customers who bought from {{category}}',
 };
 
 export const fr: typeof en = {
@@ -81,8 +84,8 @@ export const fr: typeof en = {
     category: 'Par catégorie achetée',
   },
   threshold: 'A dépensé plus de',
-  recipientCount_one: '{{count, integer}} destinataire',
-  recipientCount_other: '{{count, integer}} destinataires',
+  recipientCount_one: '{{count, integer}} destinataire',
+  recipientCount_other: '{{count, integer}} destinataires',
   recipientsHint: 'Seuls les clients ayant donné leur accord et leur e-mail.',
   preview: 'Aperçu',
   unsubscribe: 'Se désinscrire',
@@ -105,4 +108,6 @@ export const fr: typeof en = {
   resume: 'Reprendre l’envoi',
   deleteTitle: 'Supprimer ce brouillon ?',
   deleteMessage: 'Son texte sera perdu.',
+  spentMoreThan: 'Clients ayant dépensé plus de {{amount}}',
+  boughtCategory: 'Clients ayant acheté dans la catégorie {{category}}',
 };

@@ -4,8 +4,8 @@ export const en = {
   confirmTitle: 'Close the day?',
   confirmMessage: 'Z no. {{number}} will seal takings of {{amount}}. It can never be changed.',
   notCounted: 'The cash has not been counted.',
-  blockedHint_one: 'The day cannot be closed yet: {{count, integer}} point to settle above.',
-  blockedHint_other: 'The day cannot be closed yet: {{count, integer}} points to settle above.',
+  blockedHint_one: 'The day cannot be closed yet: see the warning at the top.',
+  blockedHint_other: 'The day cannot be closed yet: see the {{count, integer}} warnings at the top.',
   offlineTitle: 'Closing needs a connection',
   offlineMessage:
     'The server must check every register’s sales before it numbers the Z. You can keep selling meanwhile.',
@@ -45,8 +45,8 @@ export const fr: typeof en = {
   confirmMessage:
     'Le Z n° {{number}} scellera un chiffre d’affaires de {{amount}}. Il ne pourra plus être modifié.',
   notCounted: 'Les espèces n’ont pas été comptées.',
-  blockedHint_one: 'Clôture impossible : {{count, integer}} point à régler ci-dessus.',
-  blockedHint_other: 'Clôture impossible : {{count, integer}} points à régler ci-dessus.',
+  blockedHint_one: 'Clôture impossible : voir l’alerte en haut de page.',
+  blockedHint_other: 'Clôture impossible : voir les {{count, integer}} alertes en haut de page.',
   offlineTitle: 'La clôture nécessite une connexion',
   offlineMessage:
     'Le serveur doit vérifier les ventes de chaque caisse avant de numéroter le Z. Vous pouvez continuer à vendre en attendant.',

@@ -71,6 +71,7 @@ export const en = {
   yesterday: 'Yesterday',
   add: 'Add',
   dateAtTime: '{{date}} at {{time}}',
+  historyErrorTitle: 'The history did not load',
 };
 
 export const fr: typeof en = {
@@ -144,4 +145,5 @@ export const fr: typeof en = {
   yesterday: 'Hier',
   add: 'Ajouter',
   dateAtTime: '{{date}} à {{time}}',
+  historyErrorTitle: 'Historique indisponible',
 };

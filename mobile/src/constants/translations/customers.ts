@@ -30,7 +30,7 @@ export const en = {
   useExisting: 'Go to {{name}}',
   detach: 'Remove the customer from the sale',
   totalSpent: 'Total spent',
-  pointsWorth: 'Worth',
+  pointsWorth: 'Points value',
   favorites: 'Bought most: tap to add to the cart',
   boughtCount_one: '{{count, integer}} bought',
   boughtCount_other: '{{count, integer}} bought',

@@ -26,7 +26,7 @@ export const en = {
   xReport: 'X report',
   notAClosing: 'NOT A CLOSING',
   openSinceDate: 'Open since {{time}}',
-  notRefreshed: 'Could not be updated',
+  notRefreshed: 'The server could not update these figures',
   netAndGross: '{{net}} net · {{gross}} gross',
 };
 
@@ -58,6 +58,6 @@ export const fr: typeof en = {
   xReport: 'Ticket X',
   notAClosing: 'NE VAUT PAS CLÔTURE',
   openSinceDate: 'Depuis le {{time}}',
-  notRefreshed: 'Mise à jour impossible',
+  notRefreshed: 'Le serveur n’a pas pu actualiser ces chiffres',
   netAndGross: '{{net}} HT · {{gross}} TTC',
 };

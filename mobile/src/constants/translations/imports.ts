@@ -123,7 +123,7 @@ export const fr: typeof en = {
   nothingToImport: 'Rien à importer',
   importing: 'Import en cours',
   doneTitle: 'Import terminé',
-  doneMessage: 'Nouveaux : {{added}} · Modifiés : {{updated}} · Refusés : {{refused}}',
+  doneMessage: 'Nouveaux : {{added}} · Modifiés : {{updated}} · Refusés : {{refused}}',
   fields: IMPORT_FIELD_LABELS.fr,
   refusals: {
     required: 'Cette valeur est manquante',

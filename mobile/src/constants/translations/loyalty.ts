@@ -12,6 +12,7 @@ export const en = {
     'It is {{net}} before VAT, and its points are worth {{value}}. Customers can pay with points once they have {{minimum}} ({{minimumValue}}). The programme costs you up to {{percent}} of net sales.',
   excluded: 'Excluded categories',
   excludedHint: 'Items in the selected categories earn no points.',
+  noCategories: 'Once your items have categories, you can choose those that earn no points.',
 };
 
 export const fr: typeof en = {
@@ -28,4 +29,6 @@ export const fr: typeof en = {
     'Calculés sur {{net}} HT, ils valent {{value}}. Le client peut régler en points dès {{minimum}} ({{minimumValue}}). Le programme vous coûte au plus {{percent}} des ventes HT.',
   excluded: 'Catégories exclues',
   excludedHint: 'Les articles des catégories choisies ne rapportent pas de points.',
+  noCategories:
+    'Quand vos articles auront des catégories, vous pourrez choisir celles qui ne rapportent pas de points.',
 };

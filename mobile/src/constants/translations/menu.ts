@@ -15,6 +15,8 @@ export const en = {
   offlineSignOutPending_one: '{{count, integer}} unsent record stays on this device until someone signs in.',
   offlineSignOutPending_other:
     '{{count, integer}} unsent records stay on this device until someone signs in.',
+  signOutTitle: 'Sign out?',
+  signOutMessage: 'Signing in again needs a connection.',
 };
 
 export const fr: typeof en = {
@@ -35,4 +37,6 @@ export const fr: typeof en = {
     '{{count, integer}} opération non envoyée reste sur cet appareil jusqu’à la prochaine connexion.',
   offlineSignOutPending_other:
     '{{count, integer}} opérations non envoyées restent sur cet appareil jusqu’à la prochaine connexion.',
+  signOutTitle: 'Se déconnecter ?',
+  signOutMessage: 'Il faudra Internet pour vous reconnecter.',
 };

@@ -47,7 +47,7 @@ export const fr: typeof en = {
   markup: 'Majoration',
   percent: 'Pourcentage',
   example: 'Une bouteille à {{base}} passe à {{price}}.',
-  ruleSummary: '{{percent}} sur les prix de base',
+  ruleSummary: 'Prix de base {{percent}}',
   overrideCount_one: '{{count, integer}} prix fixe',
   overrideCount_other: '{{count, integer}} prix fixes',
   emptyTitle: 'Un seul prix pour tous',

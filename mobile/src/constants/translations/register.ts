@@ -15,7 +15,7 @@ export const en = {
   lineTotal: 'Line total',
   discount: 'Discount',
   cartDiscount: 'Discount on the cart',
-  cartDiscountHint: 'Replaces the discount of every line. Enter 0 to remove it.',
+  cartDiscountHint: 'Applies on top of the customer’s prices, and replaces any line discount.',
   stockWarning: '{{name}}: this takes the stock below zero',
   inStock: 'Stock: {{qty}}',
   park: 'Park',
@@ -35,6 +35,7 @@ export const en = {
   salePaid: 'Sale no. {{number}} paid',
   openSale: 'Invoice or correct',
   dayStillOpen: '{{day}} has not been closed',
+  customerPrice: 'Customer’s price {{amount}}',
 };
 
 export const fr: typeof en = {
@@ -54,7 +55,7 @@ export const fr: typeof en = {
   lineTotal: 'Total de la ligne',
   discount: 'Remise',
   cartDiscount: 'Remise sur le panier',
-  cartDiscountHint: 'Remplace la remise de chaque ligne. Saisissez 0 pour l’enlever.',
+  cartDiscountHint: 'S’ajoute au tarif du client et remplace les remises de ligne.',
   stockWarning: '{{name}} : le stock passera sous zéro',
   inStock: 'Stock : {{qty}}',
   park: 'En attente',
@@ -75,4 +76,5 @@ export const fr: typeof en = {
   salePaid: 'Vente n° {{number}} encaissée',
   openSale: 'Facturer ou corriger',
   dayStillOpen: 'La journée du {{day}} n’est pas clôturée',
+  customerPrice: 'Prix du client {{amount}}',
 };

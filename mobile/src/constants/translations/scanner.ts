@@ -12,8 +12,8 @@ export const en = {
   whichTitle: 'Which one?',
   whichMessage: 'Several items share this barcode.',
   unknownTitle: 'Unknown barcode',
-  unknownOwner: 'No item on sale has this barcode. Create it now and carry on where you left off.',
-  unknownCashier: 'No item on sale has this barcode. Search by name, or ask an owner to add it.',
+  unknownOwner: 'No item in the Register has this barcode. Create it now and carry on where you left off.',
+  unknownCashier: 'No item in the Register has this barcode. Search by name, or ask an owner to add it.',
 };
 
 export const fr: typeof en = {

@@ -1,6 +1,6 @@
 export const en = {
   setupTitle: 'Set up your shop',
-  setupSubtitle: 'These details appear on your receipts',
+  setupSubtitle: 'Printed on your receipts',
   noMembership: 'Joining a team? Ask its owner for an invitation, then sign in again.',
   settingsTitle: 'Shop settings',
   pickerTitle: 'Choose a shop',
@@ -32,7 +32,7 @@ export const en = {
 
 export const fr: typeof en = {
   setupTitle: 'Votre boutique',
-  setupSubtitle: 'Ces informations figurent sur vos tickets',
+  setupSubtitle: 'Pour l’en-tête de vos tickets',
   noMembership: 'Pour rejoindre une équipe, faites-vous inviter par son gérant, puis reconnectez-vous.',
   settingsTitle: 'Réglages de la boutique',
   pickerTitle: 'Vos boutiques',

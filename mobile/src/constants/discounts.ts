@@ -1,0 +1,1 @@
+export const QUICK_DISCOUNTS_PCT = [0, 5, 10, 20];
