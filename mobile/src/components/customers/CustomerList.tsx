@@ -44,7 +44,7 @@ export function CustomerList({ query, onSelect, onCreate, emptyAction }: Custome
       table={table}
       rows={filterCustomers(listings, deferredQuery)}
       getKey={({ id }) => id}
-      renderRow={(customer) => <CustomerRow customer={customer} onPress={() => onSelect(customer.id)} />}
+      renderRow={({ id }) => <CustomerRow customerId={id} onPress={() => onSelect(id)} />}
       scrollKey={deferredQuery}
       emptyState={<NoResults>{createButton}</NoResults>}
     />

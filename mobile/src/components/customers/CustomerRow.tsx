@@ -1,48 +1,37 @@
 import { joinParts } from '@muselet/domain';
 import type { ReactNode } from 'react';
 import { useLocale } from '../../context/LocaleContext';
+import { useShopRuntime } from '../../context/ShopContext';
 import { useCustomer, usePriceLists } from '../../hooks/useCustomers';
+import { useFocusedStore } from '../../hooks/useFocusedStore';
 import type { CustomerListing } from '../../stores/customers';
-import { AppText, Avatar, Badge, ListRow, type Table } from '../ui';
+import { Avatar, Badge, ListRow, type Table } from '../ui';
 
-// A listing does not change with a sale, so the points and the total spent follow the customer themselves.
-
-function PointsBadge({ customerId }: { customerId: string }): ReactNode {
+export function CustomerRow({ customerId, onPress }: { customerId: string; onPress: () => void }): ReactNode {
   const { t } = useLocale();
-  const count = useCustomer(customerId)?.points ?? 0;
-  return count !== 0 && <Badge tone="accent" label={t('customers.shortPoints', { count })} />;
-}
-
-function TotalSpent({ customerId }: { customerId: string }): ReactNode {
-  const { format } = useLocale();
-  return (
-    <AppText variant="amountStrong">{format.money(useCustomer(customerId)?.totalSpentCents ?? 0)}</AppText>
-  );
-}
-
-export function CustomerRow({
-  customer,
-  onPress,
-}: {
-  customer: CustomerListing;
-  onPress: () => void;
-}): ReactNode {
-  const priceList = usePriceLists().find(({ id }) => id === customer.priceListId);
+  const customer = useCustomer(customerId);
+  const priceList = usePriceLists().find(({ id }) => id === customer?.priceListId);
+  if (customer === undefined) return null;
   return (
     <ListRow
       leading={<Avatar name={customer.name} />}
       title={customer.name}
       subtitle={joinParts([customer.phone ?? customer.email, priceList?.name])}
-
-      trailing={<PointsBadge customerId={customer.id} />}
+      trailing={
+        customer.points !== 0 && (
+          <Badge tone="accent" label={t('customers.shortPoints', { count: customer.points })} />
+        )
+      }
       onPress={onPress}
     />
   );
 }
 
 export function useCustomerTable(onSelect: (customerId: string) => void): Table<CustomerListing> {
-  const { t } = useLocale();
+  const { t, format } = useLocale();
   const priceLists = usePriceLists();
+  // A listing does not change with a sale, so the balances come from `byId`.
+  const { byId } = useFocusedStore(useShopRuntime().customers.store);
   return {
     title: t('customers.customer'),
     describeRow: ({ id, name, email }) => ({
@@ -63,13 +52,13 @@ export function useCustomerTable(onSelect: (customerId: string) => void): Table<
         title: t('customers.totalSpent'),
         width: 130,
         kind: 'mainFigure',
-        renderCell: ({ id }) => <TotalSpent customerId={id} />,
+        renderCell: ({ id }) => format.money(byId.get(id)?.totalSpentCents ?? 0),
       },
       {
         title: t('common.methods.points'),
         width: 120,
         kind: 'figure',
-        renderCell: ({ id }) => <PointsBadge customerId={id} />,
+        renderCell: ({ id }) => format.integer(byId.get(id)?.points ?? 0),
       },
     ],
   };

@@ -15,7 +15,7 @@ import { Badge, Icon, ListCard, showToast } from '../ui';
 
 /** What the customer buys most. A tap adds the item to the cart, and makes the cart theirs if it is nobody's. */
 export function FavoriteItems({ customerId }: { customerId: string }): ReactNode {
-  const { t } = useLocale();
+  const { t, format } = useLocale();
   const runtime = useShopRuntime();
   const { addItem } = useRegisterActions();
   const { byId } = useFocusedStore(runtime.catalogue.store);
