@@ -77,6 +77,17 @@ if (Platform.OS === 'android')
       expect(screen.getByRole('button', { name: /View cart/ })).toBeOnTheScreen();
     });
 
+    it('returns from Payment to the same cart on the back button', async () => {
+      await openRegister();
+      await pressButton(/Morgon/);
+      await pressButton('Pay');
+
+      pressBackButton();
+
+      expect(await screen.findByRole('button', { name: 'View cart, 1 item, 12.00 €' })).toBeOnTheScreen();
+      expect(screen.queryByText('Amount due')).toBeNull();
+    });
+
     it('labels the drop-down picker for a screen reader', async () => {
       await openRegister();
       await openRoute('/items/new');

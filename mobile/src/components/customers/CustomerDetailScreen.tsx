@@ -83,7 +83,7 @@ export function CustomerDetailScreen(): ReactNode {
     >
       <CustomerHistory customer={customer} />
       <Footer width="wide">
-        <Row>
+        <Row align="stretch">
           {isOwner && (
             <Button
               label={t('customers.adjustPoints')}

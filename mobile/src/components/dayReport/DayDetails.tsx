@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useLocale } from '../../context/LocaleContext';
 import { useShopRuntime } from '../../context/ShopContext';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { RegisterStatusBadge } from '../registers/RegisterStatusBadge';
 import { ListCard, ListRow } from '../ui';
 import { RejectedSaleRow } from './RejectedSaleRow';
@@ -11,6 +12,7 @@ import { RejectedSaleRow } from './RejectedSaleRow';
 /** The lists of the Day report: what needs a look, the drawer, who refunded, and each register. */
 export function DayDetails({ report, isLocal }: { report: DayReport; isLocal: boolean }): ReactNode {
   const { t, format } = useLocale();
+  const isCompact = useIsCompact();
   const memberNames = useStore(useShopRuntime().profile, (profile) => profile.memberNames);
   const registers = report.registers.filter(
     ({ retiredAt, deviceId }) => retiredAt === null || deviceId in report.totalsByRegister,
@@ -30,7 +32,8 @@ export function DayDetails({ report, isLocal }: { report: DayReport; isLocal: bo
           onPress={() => router.navigate('/cash-drawer')}
         />
         <ListRow
-          icon="receipt-outline"
+          // In a small window, the rows around this one drop their icon to make room for their amount.
+          icon={isCompact ? undefined : 'receipt-outline'}
           title={t('sales.historyTitle')}
           subtitle={t('dayReport.historyHint')}
           hasChevron

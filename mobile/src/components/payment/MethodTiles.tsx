@@ -1,11 +1,10 @@
-import { joinParts, PAYMENT_METHODS, type PaymentMethod } from '@muselet/domain';
+import { PAYMENT_METHODS, type PaymentMethod } from '@muselet/domain';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { PAYMENT_METHOD_STYLES } from '../../constants/paymentMethods';
-import { COLORS, RADIUS, SPACING } from '../../constants/theme';
+import { COLORS, COMPACT_WINDOW, RADIUS, SPACING } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
 import { useAccent } from '../../context/SectionContext';
-import { useIsCompact } from '../../hooks/useIsCompact';
 import { AppText, Icon, Row, Touchable } from '../ui';
 import type { PointsOffer } from './usePointsOffer';
 
@@ -18,9 +17,11 @@ interface MethodTilesProps {
 export function MethodTiles({ selectedMethod, onSelect, pointsBlocker }: MethodTilesProps): ReactNode {
   const { t } = useLocale();
   const { main, tint } = useAccent();
-  const isCompact = useIsCompact();
+  const { width, height } = useWindowDimensions();
+  const isNarrow = width < COMPACT_WINDOW.width;
+  const isShort = height < COMPACT_WINDOW.height;
   return (
-    <Row role="radiogroup" aria-label={t('payment.method')} gap="xs" style={!isCompact && styles.tiles}>
+    <Row role="radiogroup" aria-label={t('payment.method')} gap="xs" style={!isNarrow && styles.tiles}>
       {PAYMENT_METHODS.map((method) => {
         const isSelected = method === selectedMethod;
         const blocker = method === 'points' ? pointsBlocker : null;
@@ -29,34 +30,30 @@ export function MethodTiles({ selectedMethod, onSelect, pointsBlocker }: MethodT
           <Touchable
             key={method}
             role="radio"
-            aria-label={joinParts([t(`common.methods.${method}`), blocker?.label], ' ')}
             aria-checked={isSelected}
             onPress={blocker?.onPress ?? (() => onSelect(method))}
             style={[
               styles.tile,
-              isCompact && styles.compactTile,
+              isShort && styles.shortTile,
               blocker && styles.unavailable,
               isSelected && { borderWidth: 2, borderColor: main, backgroundColor: tint },
             ]}
           >
-            {blocker === null ? (
-              <Icon name={PAYMENT_METHOD_STYLES[method].icon} size={22} color={color} />
-            ) : (
-              <View style={styles.reasonBox}>
-                <AppText color={color} align="center" maxFontSizeMultiplier={1} style={styles.reason}>
-                  {blocker.label}
-                </AppText>
-              </View>
-            )}
+            {blocker === null && <Icon name={PAYMENT_METHOD_STYLES[method].icon} size={22} color={color} />}
             <AppText
               variant="smallStrong"
               color={color}
               numberOfLines={1}
               maxFontSizeMultiplier={1}
-              style={isCompact && styles.compactLabel}
+              style={isNarrow && styles.narrowLabel}
             >
               {t(`common.methods.${method}`)}
             </AppText>
+            {blocker && (
+              <AppText color={color} align="center" maxFontSizeMultiplier={1} style={styles.reason}>
+                {blocker.label}
+              </AppText>
+            )}
           </Touchable>
         );
       })}
@@ -66,12 +63,10 @@ export function MethodTiles({ selectedMethod, onSelect, pointsBlocker }: MethodT
 
 const styles = StyleSheet.create({
   tiles: { gap: 6 },
-  compactTile: { height: 50 },
-  compactLabel: { fontSize: 11 },
+  shortTile: { height: 50 },
+  narrowLabel: { fontSize: 11 },
   unavailable: { backgroundColor: COLORS.fill },
-  // The reason takes the icon's place, so the labels of the five tiles stay aligned.
-  reasonBox: { height: 24, justifyContent: 'center', paddingHorizontal: SPACING.xs },
-  reason: { fontSize: 10, lineHeight: 11, letterSpacing: -0.3 },
+  reason: { paddingHorizontal: SPACING.xs, fontSize: 10, lineHeight: 11, letterSpacing: -0.3 },
   tile: {
     flex: 1,
     height: 62,

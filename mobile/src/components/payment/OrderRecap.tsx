@@ -37,15 +37,17 @@ export function OrderRecap({ cart, totals }: { cart: Cart; totals: CartTotals })
   if (!isReady) return <Column isFlexible style={styles.panel} />;
   return (
     <Column isFlexible style={[styles.panel, { paddingBottom }]}>
-      <CardList rows={cart.lines} getKey={(line) => line.id} renderRow={(line) => <RecapRow line={line} />} />
+      <CardList
+        header={<PaymentStatus cart={cart} />}
+        rows={cart.lines}
+        getKey={(line) => line.id}
+        renderRow={(line) => <RecapRow line={line} />}
+      />
       <Centered>
-        <Column gap="md" style={styles.totals}>
-          <View>
-            <VatSummaryRows vatRows={totals.vatRows} />
-            <AmountRow label={t('common.total')} value={format.money(totals.grossCents)} isStrong />
-          </View>
-          <PaymentStatus cart={cart} />
-        </Column>
+        <View style={styles.totals}>
+          <VatSummaryRows vatRows={totals.vatRows} />
+          <AmountRow label={t('common.total')} value={format.money(totals.grossCents)} isStrong />
+        </View>
       </Centered>
     </Column>
   );

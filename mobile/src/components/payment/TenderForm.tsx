@@ -9,10 +9,9 @@ import {
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
-import { SPACING } from '../../constants/theme';
+import { COMPACT_WINDOW, SPACING } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
 import { useShopRuntime } from '../../context/ShopContext';
-import { useIsCompact } from '../../hooks/useIsCompact';
 import { Centered, Chip, EmptyState, Footer, Notice, Row, ScrollBody } from '../ui';
 import { Keypad } from './Keypad';
 import { MethodTiles } from './MethodTiles';
@@ -40,7 +39,7 @@ export function TenderForm({
     state.failedCharge?.cart === cart ? state.failedCharge.outcome : null,
   );
   const { height } = useWindowDimensions();
-  const isKeypadPinned = useIsCompact() && height >= PINNED_KEYPAD_MIN_HEIGHT;
+  const isKeypadPinned = height >= PINNED_KEYPAD_MIN_HEIGHT && height < COMPACT_WINDOW.height;
   const [chosenMethod, setChosenMethod] = useState<PaymentMethod | null>(null);
   const [chosenCents, setChosenCents] = useState<number | null>(null);
   // The first key after a quick amount starts a new amount.
@@ -103,7 +102,7 @@ export function TenderForm({
           </>
         )}
       </ScrollBody>
-      {/* In a small window the notices scroll, and every key stays in view. */}
+      {/* In a short window the notices scroll, and every key stays in view. */}
       {isKeypadPinned && dueCents > 0 && (
         <Centered width="narrow">
           <View style={styles.pinnedKeypad}>{keypad}</View>

@@ -39,7 +39,7 @@ export function CartSummary(): ReactNode {
         </AppText>
         <AppText variant="amountMedium">{total}</AppText>
       </Row>
-      <Row>
+      <Row align="stretch">
         <Button
           label={t('register.park')}
           icon="pause"

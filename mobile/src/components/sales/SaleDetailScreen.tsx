@@ -107,7 +107,7 @@ function CorrectionButtons({ sale }: { sale: SaleView }): ReactNode {
 
   return (
     <Footer width="wide">
-      <Row>
+      <Row align="stretch">
         {canCorrectPayment(sale) && (
           <Button
             label={t('sales.correctPayment')}
