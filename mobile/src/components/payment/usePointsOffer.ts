@@ -27,8 +27,9 @@ export function usePointsOffer(cart: Cart, dueCents: number): PointsOffer {
   const values = { minimum: format.integer(rule.minRedeem), balance: format.integer(balance) };
 
   function handleBlockedPress(blocker: RedemptionBlocker): void {
-    // A customer can change the prices, so none is attached after a tender.
-    if (blocker === 'no_customer' && !isPaymentStarted(cart)) openSheet({ kind: 'customer' });
+    // A customer changes the list prices, on which a tender and the cashier's limit for a typed price depend.
+    const canAttach = !isPaymentStarted(cart) && !cart.lines.some((line) => line.isPriceEdited);
+    if (blocker === 'no_customer' && canAttach) openSheet({ kind: 'customer' });
     else showToast({ tone: 'warning', message: t(`payment.blockers.${blocker}`, values) });
   }
 
