@@ -7,7 +7,7 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import { z } from 'zod';
-import { useDiscardGuard } from './useLeaveGuard';
+import { useDiscardGuard } from './useDiscardGuard';
 
 interface GuardedForm<Values extends FieldValues, Output> extends UseFormReturn<Values, unknown, Output> {
   /** Call it before navigating away after a save. */

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useLocale } from '../../context/LocaleContext';
 import { useServices } from '../../context/ServicesContext';
 import { useIsOffline, useShopRuntime } from '../../context/ShopContext';
-import { useDiscardGuard } from '../../hooks/useLeaveGuard';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useShopQuery } from '../../hooks/useShopQuery';
 import type { ShopRuntime } from '../../stores/shopRuntime';
 import { TakingsCard } from '../dayReport/TakingsCard';

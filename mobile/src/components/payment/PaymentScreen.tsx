@@ -50,7 +50,6 @@ export function PaymentScreen({ onClose }: { onClose: () => void }): ReactNode {
   });
   const returnToRegister = useEffectEvent(() => {
     haptics.play('success');
-
     onClose();
   });
 

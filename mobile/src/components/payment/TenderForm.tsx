@@ -21,7 +21,7 @@ import { usePointsOffer } from './usePointsOffer';
 
 /** A bar's bill is often shared between two, three or four cards. */
 const SPLIT_SHARE_COUNTS = [2, 3, 4];
-/** In a lower window, such as a phone in landscape, a pinned keypad would leave no room for the amount. */
+/** In a shorter window, such as a phone in landscape, a pinned keypad would leave no room for the amount. */
 const PINNED_KEYPAD_MIN_HEIGHT = 600;
 
 /** Takes one tender: its method, its amount and the button that applies it. */

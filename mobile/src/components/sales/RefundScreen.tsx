@@ -13,7 +13,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useLocale } from '../../context/LocaleContext';
 import { useShopRuntime } from '../../context/ShopContext';
-import { useDiscardGuard } from '../../hooks/useLeaveGuard';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useSale } from '../../hooks/useSale';
 import { refundSale } from '../../stores/refunds';
 import type { SaleView } from '../../stores/saleHistory';

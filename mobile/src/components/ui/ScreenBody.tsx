@@ -46,7 +46,10 @@ export function ScrollBody({ width = 'form', children }: ContentProps): ReactNod
   );
 }
 
-/** Holds a screen's main action within thumb reach, and above the keyboard. In landscape, a `wide` one is under the second column. */
+/**
+ * Holds a screen's main action within thumb reach, and above the keyboard.
+ * On a tablet in landscape, a `wide` footer is under the second column.
+ */
 export function Footer({ width = 'form', children }: ContentProps): ReactNode {
   const bottomInset = useBottomInset();
   const isHalfWidth = useIsWide() && width === 'wide';
