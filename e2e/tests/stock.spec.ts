@@ -93,7 +93,7 @@ test('a count interrupted by a restart and a sale applies only its own differenc
   await app.sellItem('Morgon');
   await app.openMenuEntry('Stock count');
   await app.tapButton('Review the differences');
-  await expect(app.getText('Expected 10, counted 8')).toBeVisible();
+  await expect(app.getText('2022 · Expected 10, counted 8')).toBeVisible();
   await expect(app.getFigure('Value')).toHaveText('−6.00 €');
   await app.tapButton('Confirm the count');
 

@@ -58,7 +58,7 @@ export function useCustomerTable(onSelect: (customerId: string) => void): Table<
         title: t('common.methods.points'),
         width: 120,
         kind: 'figure',
-        renderCell: ({ id }) => format.integer(byId.get(id)?.points ?? 0),
+        renderCell: ({ id }) => t('customers.shortPoints', { count: byId.get(id)?.points ?? 0 }),
       },
     ],
   };
